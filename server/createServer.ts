@@ -1,0 +1,39 @@
+import {ApiError} from '@skyperch/domain/errors';
+import type {Capability, ServerContext} from '@skyperch/server/capability';
+import {openDatabase} from '@skyperch/server/db/database';
+import {migrate} from '@skyperch/server/db/migrate';
+import {createApi, type Api} from '@skyperch/server/http/api';
+import {startJobs} from '@skyperch/server/jobs/startJobs';
+
+export type ServerServices = Omit<ServerContext, 'database'>;
+
+export interface SkyperchServer {
+  api: Api;
+  /** Starts the API, the jobs or both, as the ROLE setting says. */
+  start: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+export async function createServer(services: ServerServices): Promise<SkyperchServer> {
+  const {settings, log} = services;
+  const context: ServerContext = {...services, database: openDatabase(settings.DATABASE_URL, log)};
+  await migrate(context.database);
+
+  const capabilities: Capability[] = [];
+  const api = await createApi(context, capabilities, () => Promise.reject(new ApiError('unauthorized', 'This token is not valid.')));
+  const jobs = capabilities.flatMap(capability => capability.jobs ?? []);
+  let stopJobs: (() => Promise<void>) | undefined;
+
+  return {
+    api,
+    start: async () => {
+      if (settings.ROLE !== 'api') stopJobs = await startJobs(context, jobs);
+      if (settings.ROLE !== 'worker') await api.listen({host: settings.HOST, port: settings.PORT});
+    },
+    stop: async () => {
+      await Promise.all([api.close(), stopJobs?.()]);
+      for (const capability of capabilities.toReversed()) await capability.close?.();
+      await context.database.destroy();
+    },
+  };
+}

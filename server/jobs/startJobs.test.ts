@@ -1,0 +1,49 @@
+import {createTestContext} from '@skyperch/dev/testing/testContext';
+import {HOUR} from '@skyperch/domain/time';
+import {queueDueJobs} from '@skyperch/server/jobs/schedule';
+import {startJobs} from '@skyperch/server/jobs/startJobs';
+import {sql} from 'kysely';
+import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+
+let context;
+let stops;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  stops = [];
+});
+
+afterEach(async () => {
+  await Promise.all(stops.map(stop => stop()));
+  await context.close();
+});
+
+async function passMinutes(minutes, job) {
+  const queued = async () => (await sql`select 1 from graphile_worker.jobs`.execute(context.database)).rows;
+  await expect.poll(queued, {timeout: 20_000}).toEqual([]);
+  await sql`update job_schedule set queued_at = queued_at - ${minutes} * interval '1 min'`.execute(context.database);
+  await queueDueJobs(context.database, [job]);
+  await expect.poll(queued, {timeout: 20_000}).toEqual([]);
+}
+
+test('two workers run a job once per interval between them', async () => {
+  const job = {name: 'poll', interval: HOUR, run: vi.fn(async () => {})};
+  stops.push(await startJobs(context, [job]), await startJobs(context, [job]));
+
+  await passMinutes(50, job);
+  expect(job.run).toHaveBeenCalledTimes(1);
+  await passMinutes(10, job);
+  expect(job.run).toHaveBeenCalledTimes(2);
+});
+
+test('a failing job is tried again early, then waits longer each time', async () => {
+  const job = {name: 'poll', interval: HOUR, run: vi.fn(() => Promise.reject(new Error('down')))};
+  stops.push(await startJobs(context, [job]));
+
+  await passMinutes(15, job);
+  expect(job.run).toHaveBeenCalledTimes(2);
+  await passMinutes(15, job);
+  expect(job.run).toHaveBeenCalledTimes(2);
+  await passMinutes(15, job);
+  expect(job.run).toHaveBeenCalledTimes(3);
+});
