@@ -1,0 +1,9 @@
+/** One version of one object in a bucket. A new copy under the same key has a new `version`. */
+export interface SourceFile {
+  url: string;
+  size: number;
+  version: string;
+}
+
+/** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. They may be shared: do not change or transfer them. */
+export type ReadRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<Uint8Array>;
