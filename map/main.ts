@@ -1,0 +1,3 @@
+import {sendToApp} from '@skyperch/map/bridge';
+
+sendToApp({type: 'ready'});

@@ -1,0 +1,15 @@
+import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
+import {z} from 'zod';
+
+const baseSchema = z.object({id: z.string(), color: z.string().optional()});
+
+/** What tools put on the map. Every pane shows every marker. */
+export const markerSchema = z.discriminatedUnion('kind', [
+  /** The user can drag a handle or a crosshair. A dot only marks a place, and a location is the device's. */
+  baseSchema.extend({kind: z.enum(['handle', 'crosshair', 'dot', 'location']), position: latLonSchema, label: z.string().optional()}),
+  /** Great circles between the points, with a label for each leg. */
+  baseSchema.extend({kind: z.literal('line'), points: z.array(latLonSchema), labels: z.array(z.string()).optional(), dashed: z.boolean().optional()}),
+  baseSchema.extend({kind: z.literal('circle'), center: latLonSchema, radiusKm: z.number().nonnegative()}),
+  baseSchema.extend({kind: z.literal('box'), bbox: bboxSchema}),
+]);
+export type Marker = z.infer<typeof markerSchema>;
