@@ -1,0 +1,40 @@
+import type {Level} from '@skyperch/domain/frames';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import type {Footprint} from '@skyperch/server/abi/footprint';
+import type {ViewGrid} from '@skyperch/server/render/viewGrid';
+import type {SourceFile} from '@skyperch/server/sources/sourceFile';
+
+/** One channel's image. A multi-channel file is named once for each of its channels. */
+export interface ChannelFile {
+  channel: number;
+  file: SourceFile;
+}
+
+export interface FrameJob {
+  productId: string;
+  colorTable?: string;
+  /** Every channel of the product, all from one scan. */
+  files: ChannelFile[];
+  /** The scan's start, which places the sun. */
+  scanTime: number;
+  grid: ViewGrid;
+}
+
+export interface EncodedPicture {
+  contentType: 'image/webp' | 'image/jpeg';
+  bytes: Buffer;
+}
+
+/** Every call rejects with a `DamagedFileError` for a bad file, with the reader's own error for a failed read, and with the signal's reason once aborted. */
+export interface Renderer {
+  /** One level's tiles, row by row from the top left. */
+  renderLevel: (job: FrameJob, level: Level, signal?: AbortSignal) => Promise<EncodedPicture[]>;
+  /** The whole grid as one JPEG. */
+  renderPicture: (job: FrameJob, signal?: AbortSignal) => Promise<EncodedPicture>;
+  footprint: (image: ChannelFile) => Promise<Footprint>;
+  /** The nearest pixel in kelvin or percent. Null outside the image and where it has no value. */
+  probe: (image: ChannelFile, place: LatLon) => Promise<number | null>;
+  /** The lowest of the nearest pixel and those within the radius. Null where the place is outside the image or none has a value. */
+  minimumWithin: (image: ChannelFile, place: LatLon, radiusKm: number) => Promise<number | null>;
+  close: () => Promise<void>;
+}
