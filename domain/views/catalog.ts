@@ -1,5 +1,6 @@
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {satelliteSchema} from '@skyperch/domain/satellites';
+import {LOCAL_VIEWS} from '@skyperch/domain/views/localViews';
 import type {View} from '@skyperch/domain/views/view';
 import {satellitesSeeing} from '@skyperch/domain/views/visibility';
 
@@ -14,6 +15,7 @@ export const VIEWS: View[] = [
   {id: 'meso1', name: 'Meso 1', group: 'meso', tier: 'pro', satellites, grid: {kind: 'meso', sector: 'M1'}},
   {id: 'disk-north', name: 'Disk North', group: 'hemisphere', tier: 'pro', satellites, grid: {kind: 'fixed', sector: 'F', width: 5424, height: 2712, half: 'north'}},
   {id: 'disk-south', name: 'Disk South', group: 'hemisphere', tier: 'pro', satellites, grid: {kind: 'fixed', sector: 'F', width: 5424, height: 2712, half: 'south'}},
+  ...LOCAL_VIEWS,
 ];
 
 /** Its `satellites` is empty where neither sees any of the box. */

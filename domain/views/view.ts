@@ -20,4 +20,6 @@ export interface View {
   /** Those that see it, the one with the better angle first. */
   satellites: Satellite[];
   grid: ViewGrid;
+  /** The postal code of a state, or of a metro's state. */
+  state?: string;
 }
