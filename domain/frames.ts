@@ -24,7 +24,19 @@ export const frameSchema = tiledPictureSchema.extend({
 });
 export type Frame = z.infer<typeof frameSchema>;
 
-export const frameListSchema = z.object({frames: z.array(frameSchema), gaps: z.array(isoTimeSchema), sectorMovedAt: isoTimeSchema.optional()});
+export const frameListSchema = z.object({
+  frames: z.array(frameSchema),
+  gaps: z.array(isoTimeSchema),
+  /** Set when a mesoscale sector's move cut the loop short: the first scan in its new place. */
+  sectorMovedAt: isoTimeSchema.optional(),
+  /** The oldest instant that the caller's tier may see. */
+  archiveStart: isoTimeSchema,
+  /** The sector that the frames are read from, and how often it is scanned. */
+  sector: z.enum(['F', 'C', 'M1', 'M2']),
+  cadenceSeconds: z.int(),
+  /** A mesoscale sector that covers this local view. Asking with `rapid=1` gives its scans. */
+  rapidSector: z.enum(['M1', 'M2']).optional(),
+});
 export type FrameList = z.infer<typeof frameListSchema>;
 
 export interface PixelBox {

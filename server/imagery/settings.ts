@@ -1,6 +1,17 @@
+import {commaListSchema} from '@skyperch/domain/numbers';
+import {countSetting} from '@skyperch/server/settingTypes';
 import {z} from 'zod';
 
+const familySchema = z.enum(['l1b', 'cmip', 'mcmip']);
+export type Family = z.infer<typeof familySchema>;
+
+const bucketSetting = z.string().regex(/^[a-z0-9][a-z0-9.-]+$/, 'expected the name of an S3 bucket, such as noaa-goes19');
+
 export const imagerySettings = {
-  EAST_BUCKET: z.string().default('noaa-goes19'),
-  WEST_BUCKET: z.string().default('noaa-goes18'),
+  EAST_BUCKET: bucketSetting.default('noaa-goes19'),
+  WEST_BUCKET: bucketSetting.default('noaa-goes18'),
+  IMAGERY_FAMILIES: commaListSchema.pipe(z.array(z.string().toLowerCase().pipe(familySchema))).default(familySchema.options),
+  BUCKET_TIMEOUT_SECONDS: z.coerce.number().positive().default(10),
+  SOURCE_CACHE_MB: countSetting.default(4096),
+  TILE_CACHE_MB: countSetting.default(4096),
 };

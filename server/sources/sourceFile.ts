@@ -7,3 +7,17 @@ export interface SourceFile {
 
 /** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. They may be shared: do not change or transfer them. */
 export type ReadRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<Uint8Array>;
+
+export function fileIdentity({url, version}: Pick<SourceFile, 'url' | 'version'>): string {
+  return `${url} ${version}`;
+}
+
+/** A listed file that is gone, cut short or unreadable. Asking again does not help until a new copy arrives. */
+export class DamagedFileError extends Error {
+  constructor(
+    readonly file: SourceFile,
+    reason: string,
+  ) {
+    super(`${file.url} cannot be read: ${reason}`);
+  }
+}

@@ -1,0 +1,25 @@
+import {ApiError} from '@skyperch/domain/errors';
+import {setTimeout as sleep} from 'node:timers/promises';
+
+const RETRY_DELAYS = [100, 400];
+
+export function sourceUnavailable(): ApiError {
+  return new ApiError('source_unavailable', 'NOAA is not answering right now. Try again shortly.');
+}
+
+/** S3 throttles and drops a small share of requests by design, and asks its clients to repeat them. */
+export async function withRetries<Result>(attempt: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
+  for (const delay of RETRY_DELAYS) {
+    try {
+      return await attempt();
+    } catch {
+      await sleep(delay * (0.5 + Math.random()), undefined, {signal});
+    }
+  }
+  return attempt();
+}
+
+/** An ETag comes in quotes, which a listing may escape. */
+export function versionOfTag(tag: string): string {
+  return tag.replaceAll(/"|&quot;|&#34;/g, '');
+}

@@ -1,0 +1,40 @@
+import {SECOND} from '@skyperch/domain/time';
+import type {Settings} from '@skyperch/server/settings';
+import {versionOfTag, withRetries} from '@skyperch/server/sources/bucketRequest';
+import {fetchSource} from '@skyperch/server/sources/fetchSource';
+
+export interface BucketObject {
+  key: string;
+  size: number;
+  version: string;
+}
+
+// A listing is flat, and a long loop needs a hundred full pages at once: an XML parser would hold up every other request for seconds.
+function textOf(xml: string, tag: string): string {
+  const start = xml.indexOf(`<${tag}>`);
+  return start < 0 ? '' : xml.slice(start + tag.length + 2, xml.indexOf(`</${tag}>`, start));
+}
+
+function objectsOf(page: string): BucketObject[] {
+  const [, ...entries] = page.split('<Contents>');
+  return entries.map(entry => ({key: textOf(entry, 'Key'), size: Number(textOf(entry, 'Size')), version: versionOfTag(textOf(entry, 'ETag'))}));
+}
+
+async function fetchPage(settings: Settings, address: string, signal: AbortSignal): Promise<string> {
+  const response = await fetchSource(settings, address, {signal, timeout: settings.BUCKET_TIMEOUT_SECONDS * SECOND});
+  const page = await response.text();
+  if (!response.ok || !page.includes('</ListBucketResult>')) throw new Error(`The bucket answered ${response.status} without a whole listing`);
+  return page;
+}
+
+export async function listBucket(settings: Settings, host: string, prefix: string, signal: AbortSignal): Promise<BucketObject[]> {
+  const query = new URLSearchParams({'list-type': '2', prefix});
+  const objects: BucketObject[] = [];
+  for (;;) {
+    const page = await withRetries(() => fetchPage(settings, `https://${host}/?${query}`, signal), signal);
+    objects.push(...objectsOf(page));
+    const token = textOf(page, 'NextContinuationToken');
+    if (!token) return objects;
+    query.set('continuation-token', token);
+  }
+}
