@@ -39,6 +39,10 @@ function sectorBox(satellite: Satellite, extent: Extent): Bbox {
   return [wrapLongitude(longitude + Math.min(...offsets)), Math.min(...latitudes), wrapLongitude(longitude + Math.max(...offsets)), Math.max(...latitudes)];
 }
 
+function reachesLimb([left, bottom, right, top]: Extent): boolean {
+  return Math.hypot(Math.max(-left, right), Math.max(-bottom, top)) > LIMB_RADIANS * nominalViewpoint(0).height;
+}
+
 function localBounds(bbox: Bbox, satellite: Satellite): Bbox {
   const [left, bottom, right, top] = localExtent(bbox);
   if (right - left > HALF_EQUATOR_METERS) return diskBox(satellite);
@@ -61,5 +65,7 @@ export function homeBox({grid}: View, satellite: Satellite, extent?: Extent): Bb
 export function viewBounds(view: View, satellite: Satellite, extent?: Extent): Bbox {
   const {grid} = view;
   if (grid.kind === 'local') return roundOutward(localBounds(grid.bbox, satellite));
+  // The last few pixels before the limb cover thousands of kilometers.
+  if (grid.kind === 'meso' && extent && reachesLimb(extent)) return diskBox(satellite);
   return grid.sector === 'C' ? CONUS_BOUNDS[satellite] : roundOutward(homeBox(view, satellite, extent));
 }

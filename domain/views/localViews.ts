@@ -1,6 +1,6 @@
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import places from '@skyperch/domain/views/places.generated.json' with {type: 'json'};
-import type {View, ViewGroup} from '@skyperch/domain/views/view';
+import type {LocalView, ViewGroup} from '@skyperch/domain/views/view';
 import {usefulSatellites} from '@skyperch/domain/views/visibility';
 
 /** Favorites and links hold the slug, so it stays when the name changes. */
@@ -62,11 +62,11 @@ const SUBREGIONS: Place[] = [
   ['southcentral-alaska', 'Southcentral Alaska', [-156, 57.5, -142, 63.5]],
 ];
 
-function localViews(group: ViewGroup, rows: Place[]): View[] {
+function localViews(group: ViewGroup, rows: Place[]): LocalView[] {
   return rows.map(([slug, name, bbox, state]) => ({id: `${group}-${slug}`, name, group, state, tier: 'pro', satellites: usefulSatellites(bbox), grid: {kind: 'local', bbox}}));
 }
 
-export const LOCAL_VIEWS: View[] = [
+export const LOCAL_VIEWS: LocalView[] = [
   ...localViews('ocean', OCEANS),
   ...localViews('region', REGIONS),
   ...localViews('subregion', SUBREGIONS),

@@ -23,3 +23,5 @@ export interface View {
   /** The postal code of a state, or of a metro's state. */
   state?: string;
 }
+
+export type LocalView = View & {grid: {kind: 'local'}};
