@@ -9,6 +9,8 @@ export const MEGABYTE = 1024 * 1024;
 
 // Node has four threads for all file work, and reads must not wait behind a burst of writes.
 const CONCURRENT_WRITES = 2;
+// Waiting writes hold their bytes, so a disk that cannot keep up is passed over.
+const MOST_WAITING_WRITES = 2048;
 
 interface ByteCacheOptions {
   folder: string;
@@ -21,6 +23,7 @@ interface ByteCacheOptions {
 export class ByteCache {
   private readonly inMemory: LRUCache<string, Uint8Array>;
   private readonly fileSizes: LRUCache<string, number>;
+  private readonly unwritten = new Map<string, {bytes: Uint8Array; written: Promise<void>}>();
   private readonly writes = new PQueue({concurrency: CONCURRENT_WRITES});
   private isDiskFailing = false;
 
@@ -41,25 +44,31 @@ export class ByteCache {
   }
 
   getFromMemory(key: string): Uint8Array | undefined {
-    return this.inMemory.get(key);
+    return this.inMemory.get(key) ?? this.unwritten.get(key)?.bytes;
   }
 
   async get(key: string): Promise<Uint8Array | undefined> {
-    return this.inMemory.get(key) ?? (await this.readFromDisk(key)) ?? this.inMemory.get(key);
+    return this.getFromMemory(key) ?? (await this.readFromDisk(key)) ?? this.getFromMemory(key);
+  }
+
+  has(key: string): boolean {
+    return this.inMemory.has(key) || this.unwritten.has(key) || this.fileSizes.get(fileName(key)) !== undefined;
   }
 
   set(key: string, bytes: Uint8Array): void {
     this.inMemory.set(key, bytes);
-    void this.writes.add(() => this.writeToDisk(fileName(key), bytes));
+    if (this.unwritten.size >= MOST_WAITING_WRITES) return;
+    const written = this.writes.add(() => this.writeToDisk(fileName(key), bytes)).finally(() => this.unwritten.delete(key));
+    this.unwritten.set(key, {bytes, written});
   }
 
-  delete(key: string): void {
+  async delete(key: string): Promise<void> {
+    await this.unwritten.get(key)?.written;
     this.inMemory.delete(key);
     this.fileSizes.delete(fileName(key));
   }
 
-  /** Resolves once the disk has caught up. */
-  flush(): Promise<void> {
+  close(): Promise<void> {
     return this.writes.onIdle();
   }
 

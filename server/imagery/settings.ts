@@ -14,4 +14,7 @@ export const imagerySettings = {
   BUCKET_TIMEOUT_SECONDS: z.coerce.number().positive().default(10),
   SOURCE_CACHE_MB: countSetting.default(4096),
   TILE_CACHE_MB: countSetting.default(4096),
+  CONCURRENT_RENDERS: countSetting.default(4),
+  RENDER_QUEUE_LENGTH: countSetting.default(512),
+  RENDER_AHEAD_VIEWS: z.coerce.number().int().min(0).default(12),
 };

@@ -2,11 +2,12 @@ import type {ByteCache} from '@skyperch/server/cache/byteCache';
 import type {ServerContext} from '@skyperch/server/capability';
 import {sourceUnavailable, withRetries} from '@skyperch/server/sources/bucketRequest';
 import {fetchRange} from '@skyperch/server/sources/fetchRange';
-import {DamagedFileError, fileIdentity, type ReadRange, type SourceFile} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, fileIdentity, type PrefetchRange, type ReadRange, type SourceFile} from '@skyperch/server/sources/sourceFile';
 
 const BLOCK_BYTES = 128 * 1024;
 // One connection to S3 is slower than a server's link, so a long read goes out as several requests.
 const MOST_BLOCKS_PER_REQUEST = 32;
+const PREFETCH_CONNECTIONS = 6;
 
 function blockKey(file: SourceFile, index: number): string {
   return `${fileIdentity(file)} ${index * BLOCK_BYTES}+${BLOCK_BYTES}`;
@@ -51,8 +52,21 @@ export class BlockReader {
     return joinBlocks(blocks, start, end);
   };
 
-  forget(file: SourceFile): void {
-    for (const index of blocksBetween(0, file.size)) this.cache.delete(blockKey(file, index));
+  readonly prefetchRange: PrefetchRange = async (file, start, end, signal) => {
+    const isMissing = (index: number): boolean => !this.arriving.has(blockKey(file, index)) && !this.cache.has(blockKey(file, index));
+    const runs = splitIntoRuns(blocksBetween(start, Math.min(end, file.size)));
+    const fetchInTurn = async (): Promise<void> => {
+      for (let run = runs.shift(); run; run = runs.shift()) {
+        signal?.throwIfAborted();
+        const underWay = run.flatMap(index => this.arriving.get(blockKey(file, index)) ?? []);
+        await Promise.all([...underWay, ...splitIntoRuns(run.filter(isMissing)).flatMap(missing => this.fetchRun(file, missing))]);
+      }
+    };
+    await Promise.all(Array.from({length: PREFETCH_CONNECTIONS}, fetchInTurn));
+  };
+
+  async forget(file: SourceFile): Promise<void> {
+    await Promise.all(blocksBetween(0, file.size).map(index => this.cache.delete(blockKey(file, index))));
   }
 
   /** Another reader may have asked for the block while this one was looking on disk. */
@@ -65,13 +79,9 @@ export class BlockReader {
     const reply = this.fetchBytes(file, start, Math.min(start + run.length * BLOCK_BYTES, file.size));
     return run.map((index, position) => {
       const key = blockKey(file, index);
-      const block = reply
-        .then(bytes => {
-          const copy = bytes.slice(position * BLOCK_BYTES, (position + 1) * BLOCK_BYTES);
-          this.cache.set(key, copy);
-          return copy;
-        })
-        .finally(() => this.arriving.delete(key));
+      const block = reply.then(bytes => bytes.slice(position * BLOCK_BYTES, (position + 1) * BLOCK_BYTES));
+      const stored = block.then(bytes => this.cache.set(key, bytes));
+      void Promise.allSettled([stored]).then(() => this.arriving.delete(key));
       this.arriving.set(key, block);
       return block;
     });

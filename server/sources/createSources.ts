@@ -1,3 +1,4 @@
+import {ApiError} from '@skyperch/domain/errors';
 import {TIER_LIMITS} from '@skyperch/domain/tiers';
 import {DAY, HOUR} from '@skyperch/domain/time';
 import {ByteCache, MEGABYTE} from '@skyperch/server/cache/byteCache';
@@ -5,18 +6,23 @@ import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {BlockReader} from '@skyperch/server/sources/blockReader';
 import {BucketIndex} from '@skyperch/server/sources/bucketIndex';
 import {ListingStore} from '@skyperch/server/sources/listingStore';
-import type {DamagedFileError, ReadRange} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, type PrefetchRange, type ReadRange} from '@skyperch/server/sources/sourceFile';
 import {join} from 'node:path';
 
 /** The longest archive, with room for a listing that covers a whole day. */
 export const INDEX_RETENTION = TIER_LIMITS.pro.archiveHours * HOUR + 2 * DAY;
 
+const MOST_DAMAGED_IN_A_ROW = 8;
+
 /** The one way to NOAA's buckets, shared by imagery and every other bucket product. */
 export interface Sources extends Capability {
   index: BucketIndex;
   readRange: ReadRange;
+  prefetchRange: PrefetchRange;
   /** Logs it, drops its cached bytes and takes it out of every process's index until a new copy arrives. */
   reportDamage: (damage: DamagedFileError) => Promise<void>;
+  /** Runs work that looks files up and reads them. When one proves damaged it is reported, and the work starts over without it. */
+  avoidingDamage: <Result>(work: () => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }
 
@@ -27,19 +33,34 @@ export async function createSources(context: ServerContext): Promise<Sources> {
   const blocks = new BlockReader(context, cache, shutdown.signal);
   const store = new ListingStore(database);
 
+  const reportDamage: Sources['reportDamage'] = async damage => {
+    log.warn({err: damage}, 'skipping a damaged file');
+    await Promise.all([blocks.forget(damage.file), store.noteDamage(damage.file, clock.now())]);
+  };
+
+  const avoidingDamage: Sources['avoidingDamage'] = async work => {
+    for (let attempt = 0; attempt < MOST_DAMAGED_IN_A_ROW; attempt++) {
+      try {
+        return await work();
+      } catch (error) {
+        if (!(error instanceof DamagedFileError)) throw error;
+        await reportDamage(error);
+      }
+    }
+    throw new ApiError('source_unavailable', 'NOAA’s files for this time are damaged. Try again shortly.');
+  };
+
   return {
     index: new BucketIndex(context, store, shutdown.signal),
     readRange: blocks.readRange,
-    reportDamage: async damage => {
-      log.warn({err: damage}, 'skipping a damaged file');
-      blocks.forget(damage.file);
-      await store.noteDamage(damage.file, clock.now());
-    },
+    prefetchRange: blocks.prefetchRange,
+    reportDamage,
+    avoidingDamage,
     addRoutes: () => undefined,
     jobs: [{name: 'prune-bucket-index', interval: HOUR, run: () => store.removeBefore(clock.now() - INDEX_RETENTION)}],
     close: () => {
       shutdown.abort();
-      return cache.flush();
+      return cache.close();
     },
   };
 }

@@ -8,7 +8,10 @@ export interface SourceFile {
 /** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. They may be shared: do not change or transfer them. */
 export type ReadRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<Uint8Array>;
 
-export function fileIdentity({url, version}: Pick<SourceFile, 'url' | 'version'>): string {
+/** Brings the bytes into the cache without holding them all in memory. */
+export type PrefetchRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<void>;
+
+export function fileIdentity({url, version}: SourceFile): string {
   return `${url} ${version}`;
 }
 
@@ -16,8 +19,8 @@ export function fileIdentity({url, version}: Pick<SourceFile, 'url' | 'version'>
 export class DamagedFileError extends Error {
   constructor(
     readonly file: SourceFile,
-    reason: string,
+    readonly reason: string,
   ) {
-    super(`${file.url} cannot be read: ${reason}`);
+    super(`${file.url} is damaged: ${reason}`);
   }
 }
