@@ -20,8 +20,8 @@ export interface View {
   /** Those that see it, the one with the better angle first. */
   satellites: Satellite[];
   grid: ViewGrid;
-  /** The postal code of a state, or of a metro's state. */
-  state?: string;
+  /** The postal codes of the states that it is mainly about. */
+  states?: string[];
 }
 
 export type LocalView = View & {grid: {kind: 'local'}};

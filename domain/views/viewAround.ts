@@ -14,9 +14,3 @@ export function viewAround(place: LatLon, groups: ViewGroup[]): LocalView | unde
     (first, second) => offCenter(first.grid.bbox, place) - offCenter(second.grid.bbox, place),
   )[0];
 }
-
-/** The states whose middle lies in the box, and the one around the box's own middle. */
-export function statesIn(bbox: Bbox): LocalView[] {
-  const central = viewAround(bboxCenter(bbox), ['state']);
-  return LOCAL_VIEWS.filter(view => view === central || (view.group === 'state' && bboxContains(bbox, bboxCenter(view.grid.bbox))));
-}
