@@ -1,0 +1,57 @@
+import {NavigationContainer, type DocumentTitleOptions} from '@react-navigation/native';
+import {Notices} from '@skyperch/app/components/content/Notices';
+import {CrashScreen} from '@skyperch/app/components/screens/CrashScreen';
+import {NAVIGATION_THEME} from '@skyperch/app/components/screens/navigation/navigationTheme';
+import {ScreenStack} from '@skyperch/app/components/screens/navigation/ScreenStack';
+import {useLaunch} from '@skyperch/app/hooks/useLaunch';
+import {useRefetchTriggers} from '@skyperch/app/hooks/useRefetchTriggers';
+import {RuntimeContext} from '@skyperch/app/hooks/useRuntime';
+import {LINKING} from '@skyperch/app/routes';
+import type {Runtime} from '@skyperch/app/runtime';
+import {COLORS} from '@skyperch/app/theme/colors';
+import {QueryClientProvider} from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import {StatusBar} from 'expo-status-bar';
+import type {ComponentType, ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {formatter: (options, route) => (route?.name === 'viewer' || !options ? 'Skyperch' : `${options.title} · Skyperch`)};
+
+function RunningApp({runtime}: {runtime: Runtime}): ReactNode {
+  useRefetchTriggers(runtime.device);
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING} documentTitle={DOCUMENT_TITLE} onReady={SplashScreen.hide}>
+          <ScreenStack />
+        </NavigationContainer>
+        <Notices />
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}
+
+/** The root component. The entry point chooses the services that the runtime is built from. */
+export function createApp(openRuntime: () => Promise<Runtime>): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+
+  function Launch(): ReactNode {
+    const runtime = useLaunch(openRuntime);
+    return runtime && <RunningApp runtime={runtime} />;
+  }
+
+  return function App(): ReactNode {
+    return (
+      <GestureHandlerRootView style={{flex: 1, backgroundColor: COLORS.page}}>
+        <SafeAreaProvider testID="safe-area">
+          <StatusBar style="light" />
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
+            <Launch />
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,20 @@
+import {Icon, Tappable, type IconName, type TappableProps} from '@skyperch/app/components/core';
+import type {ColorToken} from '@skyperch/app/theme/colors';
+import type {ReactNode} from 'react';
+
+export interface IconButtonProps extends TappableProps {
+  icon: IconName;
+  label: string;
+  color?: ColorToken;
+  size?: number;
+}
+
+/** Children lie over the icon, as a badge does. */
+export function IconButton({icon, label, color, size, children, ...props}: IconButtonProps): ReactNode {
+  return (
+    <Tappable aria-label={label} alignItems="center" radius="pill" {...props}>
+      <Icon name={icon} color={color} size={size} />
+      {children}
+    </Tappable>
+  );
+}

@@ -1,0 +1,3 @@
+export * from '@skyperch/app/components/core/Box';
+export * from '@skyperch/app/components/core/Icon';
+export * from '@skyperch/app/components/core/Tappable';

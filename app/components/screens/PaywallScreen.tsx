@@ -1,0 +1,6 @@
+import {ScrollingPage} from '@skyperch/app/components/content/ScrollingPage';
+import type {ReactNode} from 'react';
+
+export function PaywallScreen(): ReactNode {
+  return <ScrollingPage />;
+}
