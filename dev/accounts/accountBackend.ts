@@ -37,5 +37,9 @@ export async function startAccountBackend({
   standIns.addRoutes(api, settings);
 
   const url = await api.listen({host: '127.0.0.1', port: 0});
-  return {url, settings, openId: standIns.openId, stop: async () => void (await Promise.all([api.close(), standIns.stop()]))};
+  const stop = async (): Promise<void> => {
+    api.server.close().closeAllConnections();
+    await Promise.all([api.close(), standIns.stop()]);
+  };
+  return {url, settings, openId: standIns.openId, stop};
 }

@@ -1,6 +1,7 @@
 import {SECOND} from '@skyperch/domain/time';
 import {sessionRevoked} from '@skyperch/server/accounts/sessions';
 import type {Api} from '@skyperch/server/http/api';
+import {Socket} from 'node:net';
 import {setTimeout} from 'node:timers/promises';
 import {z} from 'zod';
 
@@ -19,7 +20,8 @@ export function addFaults(api: Api): void {
   api.post('/dev/faults', {schema: {body: faultSchema}}, ({body}) => (fault = body));
 
   api.addHook('onRequest', async (request, reply) => {
-    if (request.url.startsWith('/dev/')) return;
+    // The `/dev` routes call the real ones in process, with no socket.
+    if (request.url.startsWith('/dev/') || !(request.socket instanceof Socket)) return;
     if (fault.mode === 'slow') await setTimeout(fault.delay);
     if (fault.mode === 'offline') reply.hijack().raw.destroy();
     if (fault.mode === 'revoked' && (request.headers.authorization || request.url === '/auth/refresh')) throw sessionRevoked();
