@@ -1,11 +1,14 @@
-import type {Level, TiledPicture} from '@skyperch/domain/frames';
-import {bboxCenter, bboxWidth, type Bbox, type LatLon} from '@skyperch/domain/geo/coordinates';
+import type {TiledPicture} from '@skyperch/domain/frames';
+import {bboxCenter, type Bbox, type LatLon} from '@skyperch/domain/geo/coordinates';
 import {anglesToGround} from '@skyperch/domain/geo/fixedGrid';
-import {interpolate, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {LOCAL_HEIGHT, LOCAL_WIDTH, localExtent, mercatorToGround} from '@skyperch/domain/views/localGrid';
 import type {Footprint} from '@skyperch/server/abi/footprint';
+import {fromPixel, type Layout} from '@skyperch/server/render/sampling/layout';
+import {levelsUpTo} from '@skyperch/server/render/tiling';
 
 /** North up on a sphere. It is centered on its own meridian, so a box across 180° is like any other. */
-interface MercatorGrid extends Omit<Footprint, 'viewpoint'> {
+interface MercatorGrid extends Layout {
   centralLongitude: number;
 }
 
@@ -13,9 +16,6 @@ interface MercatorGrid extends Omit<Footprint, 'viewpoint'> {
 export type ViewGrid = Footprint | MercatorGrid;
 
 const MERCATOR_RADIUS = 6_378_137;
-const LOCAL_SIZE = {width: 2500, height: 1500};
-const WIDEST_TILE = 1400;
-const WIDEST_FIRST_LEVEL = 700;
 
 export function halfDiskGrid(disk: Footprint, half: 'north' | 'south'): Footprint {
   const [left, bottom, right, top] = disk.extent;
@@ -23,40 +23,23 @@ export function halfDiskGrid(disk: Footprint, half: 'north' | 'south'): Footprin
   return {...disk, extent: half === 'north' ? [left, equator, right, top] : [left, bottom, right, equator], width: 5424, height: 2712};
 }
 
-function mercatorNorthing(latitude: number): number {
-  return MERCATOR_RADIUS * Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE));
-}
-
 /** A local view of the box, widened about its middle to 5:3. */
 export function mercatorGrid(bbox: Bbox): ViewGrid {
-  const [south, north] = [mercatorNorthing(bbox[1]), mercatorNorthing(bbox[3])];
-  const aspect = LOCAL_SIZE.width / LOCAL_SIZE.height;
-  const halfWidth = Math.max(bboxWidth(bbox) * RADIANS_PER_DEGREE * MERCATOR_RADIUS, (north - south) * aspect) / 2;
-  const middle = (south + north) / 2;
-  return {centralLongitude: bboxCenter(bbox).lon, extent: [-halfWidth, middle - halfWidth / aspect, halfWidth, middle + halfWidth / aspect], ...LOCAL_SIZE};
+  const [left, bottom, right, top] = localExtent(bbox);
+  return {centralLongitude: bboxCenter(bbox).lon, extent: [(left - right) / 2, bottom, (right - left) / 2, top], width: LOCAL_WIDTH, height: LOCAL_HEIGHT};
 }
 
-/** Projected meters of a position given in pixels from the grid's top left corner. */
-export function pixelToMeters({extent: [left, bottom, right, top], width, height}: ViewGrid, column: number, row: number): {x: number; y: number} {
-  return {x: interpolate(left, right, column / width), y: interpolate(top, bottom, row / height)};
-}
-
-/** Null in space. A Mercator grid's longitudes run on past 180°. */
+/** Null in space. */
 export function pixelToGround(grid: ViewGrid, column: number, row: number): LatLon | null {
-  const {x, y} = pixelToMeters(grid, column, row);
+  const {x, y} = fromPixel(grid, column, row);
   if ('viewpoint' in grid) return anglesToGround(grid.viewpoint, {x: x / grid.viewpoint.height, y: y / grid.viewpoint.height});
-  return {lat: Math.atan(Math.sinh(y / MERCATOR_RADIUS)) / RADIANS_PER_DEGREE, lon: grid.centralLongitude + x / MERCATOR_RADIUS / RADIANS_PER_DEGREE};
+  return mercatorToGround(x + grid.centralLongitude * RADIANS_PER_DEGREE * MERCATOR_RADIUS, y);
 }
 
 function projString(grid: ViewGrid): string {
   if (!('viewpoint' in grid)) return `+proj=merc +lon_0=${grid.centralLongitude} +a=${MERCATOR_RADIUS} +b=${MERCATOR_RADIUS} +units=m`;
   const {longitude, height, equatorialRadius, polarRadius} = grid.viewpoint;
   return `+proj=geos +sweep=x +lon_0=${longitude} +h=${height} +a=${equatorialRadius} +b=${polarRadius} +units=m`;
-}
-
-function levelsUpTo(width: number, height: number): Level[] {
-  const level = {width, height, columns: Math.ceil(width / WIDEST_TILE), rows: Math.ceil(height / WIDEST_TILE)};
-  return width > WIDEST_FIRST_LEVEL ? [...levelsUpTo(Math.round(width / 2), Math.round(height / 2)), level] : [level];
 }
 
 /** What a client needs to place a grid's tiles. */

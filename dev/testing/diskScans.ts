@@ -1,0 +1,28 @@
+import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
+import type {FrameJob} from '@skyperch/server/render/renderer';
+import {goesStartTime} from '@skyperch/server/sources/goesNames';
+import {readdirSync, statSync} from 'node:fs';
+import {open} from 'node:fs/promises';
+import {join} from 'node:path';
+
+/** Feeds the renderer from local files, whose paths stand in for URLs. */
+export const diskSource: ByteSource = {
+  readRange: async (file, start, end) => {
+    const handle = await open(file.url);
+    const {buffer, bytesRead} = await handle.read({buffer: Buffer.allocUnsafe(end - start), position: start}).finally(() => handle.close());
+    return buffer.subarray(0, bytesRead);
+  },
+  prefetchRange: () => Promise.resolve(),
+};
+
+/** The single-channel images in a folder that holds one scan. */
+export function scanInFolder(folder: string): Pick<FrameJob, 'files' | 'scanTime'> {
+  const files = readdirSync(folder).flatMap(name => {
+    const channel = Number(/^OR_ABI-.*-M\dC(\d\d)_.*\.nc$/.exec(name)?.[1]);
+    const url = join(folder, name);
+    return channel ? {channel, file: {url, size: statSync(url).size, version: ''}} : [];
+  });
+  const scanTime = files.length > 0 ? goesStartTime(files[0].file.url) : null;
+  if (scanTime === null) throw new Error(`${folder} holds no ABI images under NOAA's names.`);
+  return {files, scanTime};
+}

@@ -1,0 +1,44 @@
+import type {PixelBox} from '@skyperch/domain/frames';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {findProduct} from '@skyperch/domain/products/catalog';
+import type {Channel} from '@skyperch/domain/products/channels';
+import {productRecipe} from '@skyperch/domain/products/product';
+import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
+import type {Footprint} from '@skyperch/server/abi/footprint';
+import type {HdfFile} from '@skyperch/server/abi/hdfFile';
+import {minimumWithin} from '@skyperch/server/abi/pointValues';
+import {paintRows} from '@skyperch/server/render/painting/painter';
+import {recipePainter} from '@skyperch/server/render/painting/recipePainter';
+import {Scene} from '@skyperch/server/render/painting/scene';
+import type {ChannelFile, FrameJob} from '@skyperch/server/render/renderer';
+import type {SourceFile} from '@skyperch/server/sources/sourceFile';
+
+/** The file stays open until the task ends. */
+export type OpenFile = (file: SourceFile) => HdfFile;
+
+function openImage({file, channel}: ChannelFile, open: OpenFile): AbiImage {
+  return openAbiImage(open(file), channel as Channel);
+}
+
+function paintImagery({job, box}: {job: FrameJob; box: PixelBox}, open: OpenFile): ArrayBuffer {
+  const product = findProduct(job.productId);
+  if (!product) throw new Error(`There is no product ${job.productId}`);
+  const scene = new Scene({...box, grid: job.grid}, job.scanTime, channel => {
+    const image = job.files.find(candidate => candidate.channel === channel);
+    if (!image) throw new Error(`${product.name} needs a file for channel ${channel}`);
+    return open(image.file);
+  });
+  return paintRows(box.width, box.height, recipePainter(scene, productRecipe(product, job.colorTable)));
+}
+
+/** What a worker thread can do. Inputs and results cross between threads, so they are plain data. */
+export const TASKS = {
+  paintImagery,
+  footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
+  minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
+    minimumWithin(openImage(image, open), place, radiusKm),
+};
+
+export type TaskName = keyof typeof TASKS;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[0];
+export type TaskResult<Name extends TaskName> = ReturnType<(typeof TASKS)[Name]>;
