@@ -1,8 +1,9 @@
 import type {ServerContext} from '@skyperch/server/capability';
 import type {Footprints} from '@skyperch/server/imagery/footprints';
+import type {FrameSubject} from '@skyperch/server/imagery/frames/frameTiles';
 import type {Renderer} from '@skyperch/server/render/renderer';
 import type {Sources} from '@skyperch/server/sources/createSources';
-import type {Tiles} from '@skyperch/server/tiles/createTiles';
+import type {PictureKind, Tiles} from '@skyperch/server/tiles/createTiles';
 
 /** What imagery shares with the picture layers. */
 export interface Pipeline {
@@ -13,4 +14,5 @@ export interface Pipeline {
 
 export interface ImageryContext extends ServerContext, Pipeline {
   footprints: Footprints;
+  frameTiles: PictureKind<FrameSubject>;
 }

@@ -15,7 +15,7 @@ export interface ScanQuery extends ScanSource {
 }
 
 export interface ScanImage {
-  channel: number;
+  channel: Channel;
   file: IndexedFile;
 }
 
@@ -26,7 +26,7 @@ export interface Scan {
   images: ScanImage[];
 }
 
-interface ScanSurvey {
+export interface ScanSurvey {
   /** Oldest first. */
   scans: Scan[];
   /** The scans that would be among them but for a damaged file. */
@@ -61,7 +61,7 @@ export async function surveyScans({settings, sources}: ImageryContext, query: Sc
       .filter(isComplete)
       .sort((a, b) => a - b)
       .map(toScan),
-    damagedTimes: [...damagedTimes].filter(time => !isComplete(time)),
+    damagedTimes: [...damagedTimes].filter(time => !isComplete(time)).sort((a, b) => a - b),
   };
 }
 

@@ -7,8 +7,8 @@ import {sourceUnavailable} from '@skyperch/server/sources/bucketRequest';
 import {listBucket} from '@skyperch/server/sources/listBucket';
 import type {Listing, ListingStore} from '@skyperch/server/sources/listingStore';
 import {fileIdentity} from '@skyperch/server/sources/sourceFile';
+import {waitAtMost} from '@skyperch/server/sources/waitAtMost';
 import {LRUCache} from 'lru-cache';
-import {setTimeout as sleep} from 'node:timers/promises';
 import PQueue from 'p-queue';
 
 /** How long after a period's end its last files still arrive as a matter of course. */
@@ -25,6 +25,7 @@ export interface Survey {
 }
 
 function periodsBetween({period}: BucketProduct, from: number, to: number): number[] {
+  if (to < from) return [];
   const first = floorTime(from, period);
   return Array.from({length: Math.floor((to - first) / period) + 1}, (_, index) => first + index * period);
 }
@@ -112,7 +113,7 @@ export class BucketIndex {
         if (failedAt === undefined && !this.shutdown.aborted) log.warn({err: error, product: product.name}, 'could not list a bucket');
       })
       .finally(() => this.waits.delete(key));
-    const wait = Promise.race([attempt, sleep(failedAt === undefined ? patience : PATIENCE.again, undefined, {ref: false})]);
+    const wait = waitAtMost(failedAt === undefined ? patience : PATIENCE.again, attempt);
     this.waits.set(key, wait);
     return wait;
   }

@@ -23,3 +23,8 @@ export async function withRetries<Result>(attempt: () => Promise<Result>, signal
 export function versionOfTag(tag: string): string {
   return tag.replaceAll(/"|&quot;|&#34;/g, '');
 }
+
+/** A `catch` handler for work that an answer can do without while the bucket is down. */
+export function ignoreOutage(error: unknown): undefined {
+  if (!(error instanceof ApiError && error.code === 'source_unavailable')) throw error;
+}
