@@ -1,4 +1,4 @@
-import {ApiError} from '@skyperch/domain/errors';
+import {createAccounts, postgresStores} from '@skyperch/server/accounts/createAccounts';
 import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
 import {migrate} from '@skyperch/server/db/migrate';
@@ -19,8 +19,9 @@ export async function createServer(services: ServerServices): Promise<SkyperchSe
   const context: ServerContext = {...services, database: openDatabase(settings.DATABASE_URL, log)};
   await migrate(context.database);
 
-  const capabilities: Capability[] = [];
-  const api = await createApi(context, capabilities, () => Promise.reject(new ApiError('unauthorized', 'This token is not valid.')));
+  const accounts = createAccounts(context, postgresStores(context.database));
+  const capabilities: Capability[] = [accounts];
+  const api = await createApi(context, capabilities, accounts.identifyCaller);
   const jobs = capabilities.flatMap(capability => capability.jobs ?? []);
   let stopJobs: (() => Promise<void>) | undefined;
 

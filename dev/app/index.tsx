@@ -6,7 +6,7 @@ import {findDevApiUrl, loadDevSetup} from '@skyperch/dev-app/devSetup';
 import {clockStartingAt} from '@skyperch/dev/clock';
 import {registerRootComponent} from 'expo';
 
-const DATA_BADGES = {simulated: 'Simulated data', replay: 'Replay', live: undefined};
+const DATA_BADGES = {simulated: 'Simulated data', recorded: 'Replay', live: undefined};
 
 async function openDevRuntime(): Promise<Runtime> {
   const apiUrl = findDevApiUrl();

@@ -1,4 +1,5 @@
 import {createScratchDatabase} from '@skyperch/dev/server/databases';
+import {STAND_IN_SETTINGS} from '@skyperch/dev/server/standInSettings';
 import {systemClock, type Clock} from '@skyperch/domain/time';
 import type {ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
@@ -13,19 +14,8 @@ export interface TestContext extends ServerContext {
   close: () => Promise<void>;
 }
 
-/** Every address has port 0 on loopback, which leads nowhere, until a test names a stand-in. */
 export function testSettings(environment: Environment = {}): Settings {
-  return readSettings({
-    DATABASE_URL: 'postgres://127.0.0.1:0/none',
-    SOURCE_URL_TEMPLATE: 'http://127.0.0.1:0/{host}',
-    SMTP_URL: 'smtp://127.0.0.1:0',
-    MAIL_FROM: 'Skyperch <hello@skyperch.test>',
-    SIGNING_SECRET: 'signing-secret-for-tests-and-nothing-else',
-    BILLING_SECRET: 'billing-secret-for-tests-and-nothing-else',
-    PORT: '0',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
-    ...environment,
-  });
+  return readSettings({...STAND_IN_SETTINGS, ...environment});
 }
 
 /** A migrated database and an empty cache folder of its own, for testing one capability. */

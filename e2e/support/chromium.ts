@@ -1,0 +1,15 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+function findChromium(): string {
+  const path = process.env.CHROMIUM_PATH ?? ['chromium', 'chromium-browser', 'google-chrome'].map(name => which.sync(name, {nothrow: true})).find(Boolean);
+  if (!path) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic', '--no-first-run'],
+  };
+}
