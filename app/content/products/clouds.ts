@@ -11,9 +11,9 @@ export const CLOUD_TEXTS: ProductTexts = {
     goodFor: 'Telling fog and low cloud from snow cover',
     about: 'Snow and fog are both white to the eye, but only droplets reflect shortwave infrared. Here snow turns red and fog stays pale. Dense forest can hide snow.',
     key: [
-      ['#e6e6c8', 'Fog', 'Fog or low cloud made of droplets'],
+      ['#d7e1dc', 'Fog', 'Fog or low cloud made of droplets'],
       ['#dc5a46', 'Snow', 'Snow on the ground'],
-      ['#dc9bb9', 'Ice cloud', 'Cloud with a frozen top'],
+      ['#e696d2', 'Ice cloud', 'Cloud with a frozen top'],
       ['#6e9b6e', 'Land', 'Snow-free land'],
     ],
     aliases: 'stratus winter aviation',
@@ -48,7 +48,7 @@ export const CLOUD_TEXTS: ProductTexts = {
     about:
       'Combines thickness, particle size and temperature. Low cloud that turns pink has large drops and may be drizzling, and a storm top that turns orange has small ice from a strong updraft.',
     key: [
-      ['#c8d2a5', 'Small drops', 'Fog or low cloud with small droplets'],
+      ['#bec3aa', 'Small drops', 'Fog or low cloud with small droplets'],
       ['#c878a0', 'Large drops', 'Water cloud with large droplets'],
       ['#e63c1e', 'Ice', 'Thick ice cloud with large crystals'],
       ['#f08c1e', 'Fine ice', 'Thick ice cloud with small crystals'],
@@ -65,7 +65,7 @@ export const CLOUD_TEXTS: ProductTexts = {
       ['#bedc28', 'Mid cloud', 'Cooler cloud made of droplets'],
       ['#b40f05', 'High cloud', 'Thick high cloud, speckled yellow where coldest'],
       ['#1e0a3c', 'Cirrus', 'Thin high cloud'],
-      ['#7864dc', 'Clear', 'Warm, clear ground or sea'],
+      ['#968cd7', 'Clear', 'Warm, clear ground or sea'],
     ],
     aliases: 'nighttime stratus',
   },
@@ -73,11 +73,11 @@ export const CLOUD_TEXTS: ProductTexts = {
     goodFor: 'Low cloud and fog in the same colors all day',
     about: 'Uses no reflected sunlight, so a loop runs through dawn and dusk unchanged. Fog is fainter than it is in Night Microphysics.',
     key: [
-      ['#afbe78', 'Low cloud', 'Fog or low cloud'],
+      ['#b4aa78', 'Low cloud', 'Fog or low cloud'],
       ['#b47828', 'Mid cloud', 'Thick mid-level cloud'],
       ['#aa1405', 'High cloud', 'Thick ice cloud'],
       ['#140a28', 'Cirrus', 'Thin high cloud'],
-      ['#96aadc', 'Clear', 'Clear ground or sea'],
+      ['#8ca5d2', 'Clear', 'Clear ground or sea'],
     ],
     aliases: 'stratus',
   },

@@ -16,9 +16,9 @@ export const EVERYDAY_TEXTS: ProductTexts = {
   },
   'day-cloud-phase-distinction': {
     goodFor: 'Catching cumulus as it freezes and becomes a storm',
-    about: 'Growing cumulus turns from pale blue to green as its top freezes, then to yellow as it towers. The first lightning often follows soon after the green.',
+    about: 'Growing cumulus turns from cyan to green as its top freezes, then to yellow as it towers. The first lightning often follows soon after the green.',
     key: [
-      ['#8fd6eb', 'Water', 'Low cloud made of droplets'],
+      ['#50d2e6', 'Water', 'Low cloud made of droplets'],
       ['#6fdc6a', 'Freezing', 'Cloud tops that are turning to ice'],
       ['#f5dc4a', 'Thick ice', 'Deep cloud with a frozen top'],
       ['#e0603a', 'Cirrus', 'Thin high cloud'],
@@ -36,7 +36,7 @@ export const EVERYDAY_TEXTS: ProductTexts = {
       ['#b9965a', 'Mid cloud', 'Thick mid-level cloud'],
       ['#a81408', 'High cloud', 'Thick high cloud, speckled yellow where coldest'],
       ['#1e0a50', 'Cirrus', 'Thin high cloud'],
-      ['#b478c8', 'Clear', 'Clear ground or sea'],
+      ['#aa64c8', 'Clear', 'Clear ground or sea'],
     ],
     aliases: 'nighttime stratus aviation ceiling',
   },
@@ -44,11 +44,11 @@ export const EVERYDAY_TEXTS: ProductTexts = {
     goodFor: 'Following fog and storms through sunrise and sunset',
     about: 'Day Cloud Phase Distinction where the sun is up and Night Microphysics where it is down. The same cloud changes color as twilight passes over it.',
     key: [
-      ['#a5e6dc', 'Low cloud', 'Fog and low cloud: pale blue by day, pale green at night'],
+      ['#82e6d7', 'Low cloud', 'Fog and low cloud: cyan by day, pale green at night'],
       ['#f5dc4a', 'Ice by day', 'Deep cloud with a frozen top, by day'],
       ['#a81408', 'Ice at night', 'Deep cloud with a frozen top, at night'],
       ['#6fdc6a', 'Freezing', 'Freezing tops or snow cover, by day'],
-      ['#b478c8', 'Clear', 'Clear ground or sea, at night'],
+      ['#aa64c8', 'Clear', 'Clear ground or sea, at night'],
     ],
     aliases: 'combo blend stratus',
   },
@@ -57,7 +57,7 @@ export const EVERYDAY_TEXTS: ProductTexts = {
     about: 'Close to natural color, except that everything frozen is cyan. Loop it to tell snow, which stays put, from ice cloud.',
     key: [
       ['#55d2dc', 'Ice or snow', 'Ice cloud, snow cover or sea ice'],
-      ['#dcd7d7', 'Water cloud', 'Low cloud made of droplets'],
+      ['#c8cdcd', 'Water cloud', 'Low cloud made of droplets'],
       ['#3c7823', 'Plants', 'Green vegetation'],
       ['#826446', 'Bare', 'Bare or dormant ground'],
       ['#050a14', 'Water', 'Open water'],

@@ -4,7 +4,7 @@ const CONVECTION_KEY: KeyEntry[] = [
   ['#fae628', 'Strong updraft', 'Small ice crystals, a sign of a strong updraft'],
   ['#dc2814', 'Mature top', 'Large ice crystals in a weaker or older storm'],
   ['#a03c8c', 'Cirrus', 'Thin high cloud'],
-  ['#7882b4', 'Low cloud', 'Low or mid-level water cloud'],
+  ['#6e55a5', 'Low cloud', 'Low or mid-level water cloud'],
   ['#5a14d2', 'Clear', 'Clear ground or sea'],
 ];
 
@@ -33,7 +33,7 @@ export const STORM_TEXTS: ProductTexts = {
       ['#dcdc5a', 'Low cloud', 'Low or mid-level cloud, or snow cover'],
       ['#f0f0f5', 'Deep cloud', 'Thick cloud with a high, cold top'],
       ['#7882be', 'Cirrus', 'Thin high cloud'],
-      ['#505032', 'Land', 'Clear land'],
+      ['#464637', 'Land', 'Clear land'],
     ],
     aliases: 'storm',
   },
