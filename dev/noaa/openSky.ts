@@ -1,6 +1,7 @@
 import {clockStartingAt} from '@skyperch/dev/clock';
 import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
 import {surveyReplay, type Opening} from '@skyperch/dev/noaa/replay/surveyReplay';
+import {simulatedImagery} from '@skyperch/dev/noaa/simulated/simulatedImagery';
 import {combineSkies, type Sky} from '@skyperch/dev/noaa/sky';
 import type {Clock} from '@skyperch/domain/time';
 
@@ -8,6 +9,8 @@ interface SkyChoice {
   /** A folder of recorded files. Without one, the weather is simulated. */
   replay?: string;
   now?: number;
+  /** Scales the simulated grids. */
+  detail?: number;
 }
 
 export interface OpenSky {
@@ -21,8 +24,10 @@ export interface OpenSky {
 }
 
 /** The sky and the clock that `--replay` and `--now` stand for. */
-export async function openSky({replay, now}: SkyChoice = {}): Promise<OpenSky> {
+export async function openSky({replay, now, detail}: SkyChoice = {}): Promise<OpenSky> {
   const {startTime, opening} = replay ? await surveyReplay(replay, now) : {startTime: now ?? Date.now()};
   const clock = clockStartingAt(startTime);
-  return {sky: replay ? folderSky(replay) : combineSkies(), clock, simulated: !opening, opening, close: () => Promise.resolve()};
+  const imagery = simulatedImagery(clock, detail);
+  const files = replay ? folderSky(replay) : combineSkies();
+  return {sky: opening ? files : combineSkies(files, imagery.sky), clock, simulated: !opening, opening, close: imagery.close};
 }

@@ -33,3 +33,8 @@ export function abiGrid(satellite: Satellite, sector: Sector, width: number, aim
 export function pixelAngles({x, y, step}: AbiGrid, column: number, row: number): ScanAngles {
   return {x: x + column * step, y: y - row * step};
 }
+
+/** Below the satellite. */
+export function pixelKm({step, viewpoint}: AbiGrid): number {
+  return (step * viewpoint.height) / 1000;
+}

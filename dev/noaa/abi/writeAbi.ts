@@ -1,6 +1,6 @@
 import {abiNamer, channelCode, publishedAt, scanEnd, SPACECRAFT, type Family, type Scan} from '@skyperch/dev/noaa/abi/abiName';
 import {bandConstants, imageryPacking, radiancePacking, type Packing} from '@skyperch/dev/noaa/abi/calibration';
-import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
+import {pixelKm, type AbiGrid} from '@skyperch/dev/noaa/abi/grid';
 import {writeNetcdf, type Attributes, type Variable} from '@skyperch/dev/noaa/abi/netcdf';
 import {noaaAddress} from '@skyperch/dev/noaa/names';
 import {clamp} from '@skyperch/domain/numbers';
@@ -37,7 +37,7 @@ export async function writeAbi({grid, start, channels, family = 'L1b-Rad'}: AbiC
   return {name, address: noaaAddress(name), bytes: await writeNetcdf(fileAttributes(scan, name), variables)};
 }
 
-function fileAttributes(scan: Scan, name: string): Attributes {
+function fileAttributes(scan: Scan & AbiGrid, name: string): Attributes {
   const inTenths = (instant: number): string => `${toIsoTime(instant).slice(0, 21)}Z`;
   return {
     title: 'Simulated ABI imagery, not an observation',
@@ -45,6 +45,7 @@ function fileAttributes(scan: Scan, name: string): Attributes {
     platform_ID: SPACECRAFT[scan.satellite],
     orbital_slot: `GOES-${SATELLITES[scan.satellite].name}`,
     scene_id: SCENE_NAMES[scan.sector],
+    spatial_resolution: `${Number(pixelKm(scan).toFixed(1))}km at nadir`,
     timeline_id: 'ABI Mode 6',
     time_coverage_start: inTenths(scan.start),
     time_coverage_end: inTenths(scanEnd(scan)),

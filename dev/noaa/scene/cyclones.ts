@@ -1,0 +1,81 @@
+import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
+import type {Layer} from '@skyperch/dev/noaa/scene/layer';
+import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
+import {circling, coldFrontEastKm, frontAt} from '@skyperch/dev/noaa/scene/weather';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {DAY, HOUR} from '@skyperch/domain/time';
+
+const REACH_KM = 2200;
+const OCEAN_LOWS = [
+  {lat: 47, lon: -143},
+  {lat: 44, lon: 176},
+  {lat: 49, lon: -42},
+  {lat: -47, lon: -158},
+  {lat: -45, lon: -104},
+  {lat: -44, lon: -44},
+];
+
+/** Each low wears a comma of cloud: a head that winds into it, and a tail along its cold front. */
+export function cycloneLayers(time: number): Layer[] {
+  return lowsAt(time).flatMap((low, index) => commaLayers(low, time / HOUR + index * 7));
+}
+
+/** Bends the westerlies round the lows: gives the place whose air would have been here without them. */
+export function steered(time: number): (place: LatLon) => LatLon {
+  const lows = lowsAt(time);
+  return place =>
+    lows.reduce((bent, low) => {
+      const offset = offsetFrom(low, bent);
+      const twist = ramp(lengthOf(offset), REACH_KM, 0);
+      return twist ? movedBy(low, turned(offset, -Math.sign(low.lat) * 0.8 * twist)) : bent;
+    }, place);
+}
+
+function lowsAt(time: number): LatLon[] {
+  return [frontAt(time).low, ...OCEAN_LOWS.map((home, index) => circling(home, 250, (3 + index / 3) * DAY, time))];
+}
+
+function commaLayers(low: LatLon, hours: number): Layer[] {
+  const within = {center: low, radiusKm: REACH_KM};
+  const shapeAt = (place: LatLon): Comma => {
+    const {east, north} = offsetFrom(low, place);
+    return comma({east, north: north * Math.sign(low.lat)});
+  };
+
+  const deck: Layer['at'] = place => {
+    const {offset, head, tail, coldAir} = shapeAt(place);
+    const air = turned(offset, -0.05 * hours - 1.5 * bell(lengthOf(offset), 600));
+    return {air, cover: -2.6 + Math.max(4.7 * head, 4.5 * tail, 3 * coldAir), riseKm: 1.6 * Math.max(head, tail) - 0.8};
+  };
+  const shield: Layer['at'] = place => {
+    const {offset, head, tail} = shapeAt(place);
+    const wound = turned(offset, -0.8 - 2.2 * bell(lengthOf(offset), 900));
+    const lift = Math.max(head * ramp(lengthOf(offset), 0, 420), tail * ramp(offset.north, -1700, -300));
+    return {air: {east: (wound.east - 75 * hours) / 2, north: wound.north}, cover: -2.2 + 3.7 * lift, riseKm: 1.6 * lift - 1};
+  };
+  return [
+    {matter: 'water', altitudeKm: 2.6, within, smoothKm: 32, wisps: [0.55, 2.4], puffs: [0.35, 1.7], density: 6, reliefKm: 0.5, at: deck},
+    {matter: 'ice', altitudeKm: 8.5, within, smoothKm: 32, wisps: [0.5, 1.9], puffs: [0.07, 1.5], density: 2.6, reliefKm: 0.9, at: shield},
+  ];
+}
+
+/** How far a place lies within each part, from 0 to 1. */
+interface Comma {
+  offset: Offset;
+  head: number;
+  tail: number;
+  coldAir: number;
+}
+
+function comma(offset: Offset): Comma {
+  const {east, north} = offset;
+  const radius = lengthOf(offset);
+  const arm = 0.5 + 0.5 * Math.cos(Math.atan2(north, east) + 3.1 * Math.log((radius + 70) / 800));
+  const aheadOfFront = east - coldFrontEastKm(-north) - 90 - 330 * ramp(north, -600, 100);
+  return {
+    offset,
+    head: Math.sqrt(arm) * ramp(radius, 1150, 500) * ramp(north, -800, -200),
+    tail: bell(aheadOfFront, aheadOfFront < 0 ? 230 - north / 8 : 480 - north / 5) * ramp(north, 450, 0) * ramp(north, -1600, -850),
+    coldAir: bell(lengthOf({east: east + 150, north: north + 50}), 750),
+  };
+}

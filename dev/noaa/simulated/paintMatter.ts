@@ -1,0 +1,62 @@
+import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
+import type {Layer} from '@skyperch/dev/noaa/scene/layer';
+import {layersAt} from '@skyperch/dev/noaa/scene/layersAt';
+import {PUFFS, sample, WISPS} from '@skyperch/dev/noaa/scene/textures';
+import {sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {HOUR} from '@skyperch/domain/time';
+
+/** The puffs slide through the wisps, so that clouds change shape as they travel. */
+const CHURN_KMH = 5;
+/** Textures seldom pass this many deviations. */
+const TEXTURE_PEAK = 2.6;
+
+/** For each pixel, the optical depth of one kind of matter and the height of its top. */
+export interface Stratum {
+  depth: Float32Array;
+  topKm: Float32Array;
+}
+
+export function paintMatter(grid: AbiGrid, time: number, matter: Layer['matter']): Stratum {
+  const stratum = {depth: new Float32Array(grid.width * grid.height), topKm: new Float32Array(grid.width * grid.height)};
+  for (const layer of layersAt(time)) if (layer.matter === matter) paintLayer(grid, time, layer, stratum);
+  return stratum;
+}
+
+function paintLayer(grid: AbiGrid, time: number, layer: Layer, stratum: Stratum): void {
+  const {wisps, puffs, altitudeKm} = layer;
+  const churn = (CHURN_KMH * time) / HOUR;
+  const valuesAt = (place: LatLon): number[] => {
+    const {air, cover, riseKm = 0} = layer.at(place);
+    return [cover, altitudeKm + riseKm, air.east, air.north];
+  };
+  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(wisps[0], puffs[0])};
+  sweepMesh(grid, mesh, (start, length, values, slopes) => paintRun(layer, stratum, churn, start, length, values, slopes));
+}
+
+function paintRun(
+  {wisps, puffs, density, reliefKm}: Layer,
+  {depth, topKm}: Stratum,
+  churn: number,
+  start: number,
+  length: number,
+  values: Float64Array,
+  slopes: Float64Array,
+): void {
+  const wispsPerKm = 1 / wisps[1];
+  const puffsPerKm = 1 / puffs[1];
+  for (let step = 0; step < length; step++) {
+    const east = values[2] + slopes[2] * step;
+    const north = values[3] + slopes[3] * step;
+    const sheet = values[0] + slopes[0] * step + wisps[0] * sample(WISPS, east * wispsPerKm, north * wispsPerKm);
+    if (sheet < -TEXTURE_PEAK * puffs[0]) continue;
+    const cover = sheet + puffs[0] * sample(PUFFS, east * puffsPerKm, (north + churn) * puffsPerKm);
+    if (cover <= 0) continue;
+
+    const index = start + step;
+    const added = density * cover * (0.4 + 0.6 * cover);
+    const share = added / (added + Math.min(depth[index], 8));
+    topKm[index] += (values[1] + slopes[1] * step + reliefKm * cover - topKm[index]) * share;
+    depth[index] += added;
+  }
+}

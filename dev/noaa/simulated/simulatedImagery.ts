@@ -1,0 +1,56 @@
+import {abiNamer, publishedAt, type Scan} from '@skyperch/dev/noaa/abi/abiName';
+import {ALL_CHANNELS} from '@skyperch/dev/noaa/names';
+import {scanFolder, scanGrid, scansUnder} from '@skyperch/dev/noaa/simulated/schedule';
+import type {FileOrder} from '@skyperch/dev/noaa/simulated/worker';
+import type {Sky, SkyFile} from '@skyperch/dev/noaa/sky';
+import {SECTOR_CADENCE} from '@skyperch/domain/satellites';
+import {HOUR, type Clock} from '@skyperch/domain/time';
+import {LRUCache} from 'lru-cache';
+import {Piscina} from 'piscina';
+
+const THREADS = 2;
+const KEPT_BYTES = 400e6;
+const HEADER_BYTES = 65_536;
+
+export interface SimulatedImagery {
+  sky: Sky;
+  close: () => Promise<void>;
+}
+
+/** ABI L1b files of the simulated weather, each written when it is first read. `detail` scales the grids: tests save time with 0.2. */
+export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedImagery {
+  // A pool for each thread, so that all channels of a scan go to the thread that has painted its clouds.
+  const pools = Array.from(
+    {length: THREADS},
+    () => new Piscina<FileOrder, Uint8Array>({filename: new URL('workerEntry.js', import.meta.url).href, minThreads: 0, maxThreads: 1, idleTimeout: HOUR}),
+  );
+  const written = new LRUCache<string, Uint8Array, FileOrder>({
+    maxSize: KEPT_BYTES,
+    sizeCalculation: bytes => bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: (_address, _stale, {context: order}) => pools[Math.floor(order.scan.start / SECTOR_CADENCE[order.scan.sector]) % THREADS].run(order),
+  });
+
+  const filesOf = (scan: Scan): SkyFile[] => {
+    const folder = scanFolder(scan);
+    const nameOf = abiNamer(scan, 'L1b-Rad');
+    return ALL_CHANNELS.map(channel => {
+      const address = folder + nameOf(channel);
+      const order = {scan, channel, detail};
+      const size = paddedSize(order);
+      const read: SkyFile['read'] = async (start, end) => Buffer.concat([(await written.forceFetch(address, {context: order})).subarray(start, end)], end - start);
+      return {address, size, modified: publishedAt(scan), etag: `"${scan.start}-${channel}-${size}"`, read};
+    });
+  };
+
+  return {
+    sky: prefix => scansUnder(prefix, clock.now()).flatMap(filesOf),
+    close: async () => void (await Promise.all(pools.map(pool => pool.destroy()))),
+  };
+}
+
+/** A listing states a size before the file exists. So each file is padded with zeros, which HDF5 ignores, to its size without compression. */
+function paddedSize({scan, channel, detail}: FileOrder): number {
+  const {width, height} = scanGrid(scan, channel, detail);
+  return HEADER_BYTES + width * height * Int16Array.BYTES_PER_ELEMENT;
+}

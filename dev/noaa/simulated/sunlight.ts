@@ -1,0 +1,68 @@
+import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
+import {KM_PER_DEGREE, movedBy} from '@skyperch/dev/noaa/scene/plane';
+import {pixelOf, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
+import type {Stratum} from '@skyperch/dev/noaa/simulated/paintMatter';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {solarZenithCosine} from '@skyperch/domain/geo/sun';
+import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+
+/** The sun's zenith cosine where the highest cloud loses it. */
+const DUSK = -0.05;
+
+/** The sunlight that ice and water cloud send back, and what white ground would. Each solar channel weighs the three in its own way. */
+export type Sunlight = Record<'ice' | 'water' | 'ground', Float32Array>;
+
+export function paintSunlight(grid: AbiGrid, sun: LatLon, ice: Stratum, water: Stratum): Sunlight {
+  const blank = (): Float32Array => new Float32Array(grid.width * grid.height);
+  const light = {ice: blank(), water: blank(), ground: blank()};
+  sweepMesh(grid, {smoothKm: 100, floor: DUSK, valuesAt: place => sunbeamAt(grid, sun, place)}, (start, length, values, slopes) =>
+    lightRun(grid, ice, water, light, start, length, values, slopes),
+  );
+  return light;
+}
+
+/** The sun's zenith cosine, then the columns and rows that a ray to the sun crosses as it climbs a kilometer. */
+function sunbeamAt(grid: AbiGrid, sun: LatLon, place: LatLon): number[] {
+  const cosine = solarZenithCosine(sun, place);
+  const lean = (east: number, north: number): number =>
+    ((solarZenithCosine(sun, movedBy(place, {east, north})) - cosine) * KM_PER_DEGREE) / RADIANS_PER_DEGREE / Math.max(cosine, 0.15);
+  const [foot, head] = [pixelOf(grid, place), pixelOf(grid, movedBy(place, {east: lean(1, 0), north: lean(0, 1)}))];
+  return foot && head ? [cosine, head.column - foot.column, head.row - foot.row] : [cosine, 0, 0];
+}
+
+function lightRun({width, height}: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, start: number, length: number, values: Float64Array, slopes: Float64Array): void {
+  const row = Math.floor(start / width);
+  const column = start - row * width;
+  const kmPerPixel = 1 / (Math.sqrt(values[1] * values[1] + values[2] * values[2]) + 0.001);
+  /** From a pixel's index to that of the cloud which would shade it from this height. */
+  const sunward = (km: number): number =>
+    Math.min(Math.max(Math.round(values[2] * km), -row), height - 1 - row) * width + Math.min(Math.max(Math.round(values[1] * km), -column), width - length - column);
+  const [beside, belowWater, belowIce] = [sunward(kmPerPixel), sunward(2), sunward(8)];
+  const steepness = 0.25 + 0.3 / kmPerPixel;
+
+  for (let step = 0; step < length; step++) {
+    const index = start + step;
+    const cosine = values[0] + slopes[0] * step;
+    const iceCover = reflected(ice.depth[index]);
+    const waterCover = reflected(water.depth[index]);
+    const underIce = daylight(cosine) * (1 - iceCover) * (1 - 0.6 * reflected(ice.depth[index + belowIce]));
+    if (iceCover > 0) light.ice[index] = daylight(cosine + 0.012) * iceCover * relief(ice, index, beside, steepness);
+    if (waterCover > 0) light.water[index] = underIce * waterCover * relief(water, index, beside, steepness);
+    light.ground[index] = underIce * (1 - waterCover) * (1 - 0.8 * reflected(water.depth[index + belowWater]));
+  }
+}
+
+function reflected(depth: number): number {
+  return depth / (depth + 7);
+}
+
+/** Follows the sun's height, and fades through twilight instead of ending at sunset. */
+function daylight(cosine: number): number {
+  return cosine > -DUSK ? cosine : Math.max(cosine - DUSK, 0) ** 2 / (-4 * DUSK);
+}
+
+/** Brightens the slopes that face the sun and dims those that face away. */
+function relief({depth, topKm}: Stratum, index: number, beside: number, steepness: number): number {
+  const rise = depth[index + beside] > 0 ? (topKm[index] - topKm[index + beside]) * steepness : 0;
+  return 1 + rise / (1 + 2 * Math.abs(rise));
+}
