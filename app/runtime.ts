@@ -1,7 +1,11 @@
+import {openFileCache, type FileCache} from '@skyperch/app/cache/fileCache';
+import {storeQueries} from '@skyperch/app/cache/storedQueries';
 import {createApiClient, type ApiClient} from '@skyperch/app/network/apiClient';
 import {createQueryClient} from '@skyperch/app/network/queryClient';
+import {createTileLoader, type TileLoader} from '@skyperch/app/network/tiles/tileLoader';
 import type {AppServices} from '@skyperch/app/services';
 import {openSettingsStore, type Settings} from '@skyperch/app/stores/settingsStore';
+import {openViewer, type Viewer} from '@skyperch/app/viewer/openViewer';
 import type {QueryClient} from '@tanstack/react-query';
 import type {StoreApi} from 'zustand';
 
@@ -10,8 +14,15 @@ export interface Runtime extends AppServices {
   api: ApiClient;
   queryClient: QueryClient;
   settingsStore: StoreApi<Settings>;
+  fileCache: FileCache;
+  tiles: TileLoader;
+  viewer: Viewer;
 }
 
 export async function createRuntime(services: AppServices): Promise<Runtime> {
-  return {...services, api: createApiClient(services), queryClient: createQueryClient(), settingsStore: await openSettingsStore(services)};
+  const queryClient = createQueryClient();
+  const fileCache = openFileCache(services.device.cacheFolder, services.log);
+  storeQueries(queryClient, fileCache);
+  const [settingsStore, viewer] = await Promise.all([openSettingsStore(services), openViewer(services)]);
+  return {...services, api: createApiClient(services), queryClient, settingsStore, fileCache, tiles: createTileLoader(services, fileCache), viewer};
 }

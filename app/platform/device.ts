@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {listenForEscape, onHardwareBack, type OnBack} from '@skyperch/app/platform/backAction';
 import {watchConnectivity, type WatchConnectivity} from '@skyperch/app/platform/connectivity';
+import {browserCacheFolder} from '@skyperch/app/platform/fileCache/browserCacheFolder';
+import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {openPhoneCacheFolder} from '@skyperch/app/platform/fileCache/phoneCacheFolder';
+import {IframeHost} from '@skyperch/app/platform/mapHost/IframeHost';
+import type {MapHostProps} from '@skyperch/app/platform/mapHost/mapHost';
+import {WebViewHost} from '@skyperch/app/platform/mapHost/WebViewHost';
+import {ignoreShortcuts, listenForShortcuts, type AddShortcuts} from '@skyperch/app/platform/shortcuts';
+import type {ComponentType} from 'react';
 import {Platform} from 'react-native';
 
 export interface TextStorage {
@@ -14,9 +22,33 @@ export interface Device {
   storage: TextStorage;
   watchConnectivity: WatchConnectivity;
   onBack: OnBack;
+  addShortcuts: AddShortcuts;
+  cacheFolder: CacheFolder;
+  MapHost: ComponentType<MapHostProps>;
+}
+
+function createPhone(): Device {
+  return {
+    storage: AsyncStorage,
+    watchConnectivity,
+    onBack: onHardwareBack,
+    addShortcuts: ignoreShortcuts,
+    cacheFolder: openPhoneCacheFolder(),
+    MapHost: WebViewHost,
+  };
+}
+
+function createBrowser(): Device {
+  return {
+    storage: AsyncStorage,
+    watchConnectivity,
+    onBack: listenForEscape(),
+    addShortcuts: listenForShortcuts(),
+    cacheFolder: browserCacheFolder,
+    MapHost: IframeHost,
+  };
 }
 
 export function createDevice(): Device {
-  const common = {storage: AsyncStorage, watchConnectivity};
-  return Platform.OS === 'web' ? {...common, onBack: listenForEscape()} : {...common, onBack: onHardwareBack};
+  return Platform.OS === 'web' ? createBrowser() : createPhone();
 }

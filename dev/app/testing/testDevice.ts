@@ -1,5 +1,8 @@
 import {onHardwareBack} from '@skyperch/app/platform/backAction';
 import type {Device, TextStorage} from '@skyperch/app/platform/device';
+import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {ignoreShortcuts} from '@skyperch/app/platform/shortcuts';
+import {createTestMapPage} from '@skyperch/dev-app/testing/testMapPage';
 
 export function createMemoryStorage(): TextStorage {
   const items = new Map<string, string>();
@@ -7,6 +10,16 @@ export function createMemoryStorage(): TextStorage {
     getItem: key => Promise.resolve(items.get(key) ?? null),
     setItem: (key, value) => Promise.resolve(void items.set(key, value)),
     removeItem: key => Promise.resolve(void items.delete(key)),
+  };
+}
+
+export function createMemoryFolder(): CacheFolder {
+  const files = new Map<string, {text: string; savedAt: number}>();
+  return {
+    list: () => Promise.resolve([...files].map(([name, {text, savedAt}]) => ({name, bytes: text.length, savedAt}))),
+    read: name => Promise.resolve(files.get(name)?.text ?? null),
+    write: (name, text) => Promise.resolve(void files.set(name, {text, savedAt: Date.now()})),
+    remove: name => Promise.resolve(void files.delete(name)),
   };
 }
 
@@ -19,6 +32,9 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
       return () => {};
     },
     onBack: onHardwareBack,
+    addShortcuts: ignoreShortcuts,
+    cacheFolder: createMemoryFolder(),
+    MapHost: createTestMapPage().MapHost,
     ...overrides,
   };
 }

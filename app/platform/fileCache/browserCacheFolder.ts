@@ -1,0 +1,19 @@
+import type {CachedFile, CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+
+const PATH = '/saved-data/';
+
+async function withCache<Result>(work: (cache: Cache) => Promise<Result>): Promise<Result> {
+  return work(await caches.open('skyperch-saved-data'));
+}
+
+async function describeEntry(cache: Cache, request: Request): Promise<CachedFile> {
+  const headers = (await cache.match(request))?.headers;
+  return {name: new URL(request.url).pathname.slice(PATH.length), bytes: Number(headers?.get('content-length') ?? 0), savedAt: Number(headers?.get('saved-at') ?? 0)};
+}
+
+export const browserCacheFolder: CacheFolder = {
+  list: () => withCache(async cache => Promise.all((await cache.keys()).map(request => describeEntry(cache, request)))),
+  read: name => withCache(async cache => (await cache.match(PATH + name))?.text() ?? null),
+  write: (name, text) => withCache(cache => cache.put(PATH + name, new Response(text, {headers: {'content-length': String(text.length), 'saved-at': String(Date.now())}}))),
+  remove: name => withCache(async cache => void (await cache.delete(PATH + name))),
+};
