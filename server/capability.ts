@@ -20,7 +20,7 @@ export type SourceTimes = Record<string, number | null>;
 
 /** One folder's contribution to the running server. */
 export interface Capability {
-  addRoutes: (api: Api) => void;
+  addRoutes?: (api: Api) => void;
   jobs?: RecurringJob[];
   sourceTimes?: () => Promise<SourceTimes>;
   close?: () => Promise<void>;

@@ -3,7 +3,11 @@ import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
 import {migrate} from '@skyperch/server/db/migrate';
 import {createApi, type Api} from '@skyperch/server/http/api';
+import {createImagery} from '@skyperch/server/imagery/createImagery';
 import {startJobs} from '@skyperch/server/jobs/startJobs';
+import {createRenderer} from '@skyperch/server/render/createRenderer';
+import {createSources} from '@skyperch/server/sources/createSources';
+import {createTiles} from '@skyperch/server/tiles/createTiles';
 
 export type ServerServices = Omit<ServerContext, 'database'>;
 
@@ -14,13 +18,22 @@ export interface SkyperchServer {
   stop: () => Promise<void>;
 }
 
+/** In the order in which they depend on each other. They close in reverse. */
+async function createWeatherCapabilities(context: ServerContext): Promise<Capability[]> {
+  const sources = await createSources(context);
+  const renderer = createRenderer({...sources, threads: context.settings.RENDER_THREADS});
+  const tiles = await createTiles(context);
+  const imagery = createImagery(context, {sources, renderer, tiles});
+  return [sources, renderer, tiles, imagery];
+}
+
 export async function createServer(services: ServerServices): Promise<SkyperchServer> {
   const {settings, log} = services;
   const context: ServerContext = {...services, database: openDatabase(settings.DATABASE_URL, log)};
   await migrate(context.database);
 
   const accounts = createAccounts(context, postgresStores(context.database));
-  const capabilities: Capability[] = [accounts];
+  const capabilities = [accounts, ...(await createWeatherCapabilities(context))];
   const api = await createApi(context, capabilities, accounts.identifyCaller);
   const jobs = capabilities.flatMap(capability => capability.jobs ?? []);
   let stopJobs: (() => Promise<void>) | undefined;

@@ -24,6 +24,7 @@ const settingsSchema = z.object({
     .regex(/^https?:\/\/.*\{host\}/, 'expected an address with {host} in it')
     .default('https://{host}'),
   SOURCE_CONTACT: z.string().optional(),
+  RENDER_THREADS: countSetting.optional(),
   FFMPEG_PATH: z.string().default('ffmpeg'),
   ...imagerySettings,
   ...accountSettings,

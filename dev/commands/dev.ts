@@ -7,7 +7,16 @@ import {once} from 'node:events';
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
 
-const FLAGS = {app: {type: 'boolean'}, live: {type: 'boolean'}, lan: {type: 'boolean', default: false}, replay: {type: 'string'}, now: {type: 'string'}} as const;
+const FLAGS = {
+  app: {type: 'boolean'},
+  live: {type: 'boolean'},
+  lan: {type: 'boolean', default: false},
+  replay: {type: 'string'},
+  now: {type: 'string'},
+  coarse: {type: 'boolean'},
+} as const;
+
+const COARSE_DETAIL = 0.2;
 
 type Flags = ReturnType<typeof parseArgs<{options: typeof FLAGS}>>['values'];
 
@@ -24,12 +33,13 @@ function findLanAddress(): string {
   return address;
 }
 
-async function startServer({live, lan, replay, now}: Flags, appAddress: URL): Promise<DevServer> {
+async function startServer({live, lan, replay, now, coarse}: Flags, appAddress: URL): Promise<DevServer> {
   if (live && (replay ?? now)) throw new Error('Live data takes neither --replay nor --now.');
   return startDevServer({
     live,
     replay,
     now: now === undefined ? undefined : readStartTime(now),
+    detail: coarse ? COARSE_DETAIL : undefined,
     onSignInCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
     environment: {
       PORT: '8080',

@@ -9,6 +9,8 @@ export interface SourceChoice {
   live?: boolean;
   replay?: string;
   now?: number;
+  /** Scales the simulated grids: less is cheaper. */
+  detail?: number;
 }
 
 interface DevSources {

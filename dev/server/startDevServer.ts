@@ -8,12 +8,12 @@ import type {Clock} from '@skyperch/domain/time';
 import {createServer} from '@skyperch/server/createServer';
 import {createLog} from '@skyperch/server/log';
 import {readSettings, type Environment} from '@skyperch/server/settings';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 export interface DevServerOptions extends SourceChoice {
-  /** Without DATABASE_URL and CACHE_DIR it makes its own, and removes them when it stops. */
+  /** Without DATABASE_URL it makes a database of its own, and drops it when it stops. */
   environment?: Environment;
   onSignInCode?: (email: string, code: string) => void;
 }
@@ -27,12 +27,14 @@ export interface DevServer {
 
 type CleanUp = () => Promise<void>;
 
-async function provideStorage({DATABASE_URL, CACHE_DIR}: Environment, cleanUps: CleanUp[]): Promise<Environment> {
+async function provideStorage({DATABASE_URL, CACHE_DIR = tmpdir()}: Environment, cleanUps: CleanUp[]): Promise<Environment> {
   const scratch = DATABASE_URL ? undefined : await createScratchDatabase();
   if (scratch) cleanUps.push(scratch.drop);
-  const folder = CACHE_DIR ? undefined : await mkdtemp(join(tmpdir(), 'skyperch-'));
-  if (folder) cleanUps.push(() => rm(folder, {recursive: true, force: true, maxRetries: 3}));
-  return {DATABASE_URL: scratch?.url ?? DATABASE_URL, CACHE_DIR: folder ?? CACHE_DIR};
+  // Each run has a folder of its own, since two skies can hold different pictures for one scan time.
+  await mkdir(CACHE_DIR, {recursive: true});
+  const folder = await mkdtemp(join(CACHE_DIR, 'skyperch-'));
+  cleanUps.push(() => rm(folder, {recursive: true, force: true, maxRetries: 3}));
+  return {DATABASE_URL: scratch?.url ?? DATABASE_URL, CACHE_DIR: folder};
 }
 
 async function startParts({environment = {}, onSignInCode, ...choice}: DevServerOptions, cleanUps: CleanUp[]): Promise<Omit<DevServer, 'stop'>> {

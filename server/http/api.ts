@@ -41,7 +41,7 @@ export async function createApi({settings, clock, log}: Omit<ServerContext, 'dat
   await api.register(rateLimit, {max: settings.REQUESTS_PER_MINUTE, timeWindow: MINUTE});
   await api.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
 
-  for (const capability of capabilities) capability.addRoutes(api);
+  for (const capability of capabilities) capability.addRoutes?.(api);
   addHealthRoute(api, clock, capabilities);
   await addWebsite(api, settings.WEBSITE_DIR);
   return api;
