@@ -1,11 +1,12 @@
 import {ticksAt, type ColorStop, type ColorTable} from '@skyperch/domain/colors/colorTable';
+import {ZERO_CELSIUS_IN_KELVIN} from '@skyperch/domain/units';
 import {z} from 'zod';
 
 export const colorTableIdSchema = z.enum(['standard', 'gray', 'dvorak', 'color-blind']);
 export type ColorTableId = z.infer<typeof colorTableIdSchema>;
 export type ColorTableChoice = Record<ColorTableId, ColorTable>;
 
-const toKelvin = (celsius: number): number => celsius + 273.15;
+const toKelvin = (celsius: number): number => celsius + ZERO_CELSIUS_IN_KELVIN;
 
 /** Written and labeled in °C, sampled in kelvin. */
 function temperatureTable(ticks: number[], stops: ColorStop[]): ColorTable {
