@@ -37,7 +37,7 @@ export const FEED_LAYERS: ServedLayer[] = [
     refreshInterval: MINUTE,
     staleAfter: 15 * MINUTE,
   },
-  {...VECTOR, id: 'storm-reports', group: 'outlooks', name: 'Storm reports', summary: 'Tornadoes, hail and wind reported in the past six hours', defaultOrder: 530, credit: SPC},
+  {...VECTOR, id: 'storm-reports', group: 'outlooks', name: 'Storm reports', summary: 'Tornadoes, hail and wind reported in the past 24 hours', defaultOrder: 530, credit: SPC},
   {
     ...VECTOR,
     id: 'surface-analysis',
