@@ -1,0 +1,70 @@
+import {Centered, Column, Row} from '@skyperch/app/components/core';
+import {LegendPill} from '@skyperch/app/components/legend/LegendPill';
+import {HeavyCaptionText} from '@skyperch/app/components/text';
+import {LoopStatus} from '@skyperch/app/components/viewer/LoopStatus';
+import {ProductPill} from '@skyperch/app/components/viewer/Pills';
+import {RailButton} from '@skyperch/app/components/viewer/RailButton';
+import {useNow} from '@skyperch/app/hooks/useNow';
+import {formatAge, formatUtc} from '@skyperch/app/utils/formatTime';
+import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
+import type {PixelBox} from '@skyperch/domain/frames';
+import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
+import type {Padding} from '@skyperch/map/messages/state';
+import type {ReactNode} from 'react';
+import {useStore} from 'zustand';
+
+type Size = Pick<PixelBox, 'width' | 'height'>;
+
+const FITS_ART = 320;
+
+/** Dates a pane whose product has no scan for the loop's time, and shows an earlier one. */
+function LateScanLabel({pane}: {pane: number}): ReactNode {
+  const lateTime = useStore(useViewer().map.status, ({scanTime, paneTimes}) => (paneTimes.at(pane) === scanTime ? null : paneTimes.at(pane)));
+  const now = useNow();
+  if (!lateTime) return null;
+  return (
+    <HeavyCaptionText color="warning" alignSelf="flex-start" px={12} py={4} radius="pill" bg="page.floating">
+      {formatUtc(lateTime)} · {formatAge(lateTime, now)}
+    </HeavyCaptionText>
+  );
+}
+
+function PaneHeader({pane}: {pane: number}): ReactNode {
+  const {activatePane, openSheet} = useViewer();
+  const {productId, colorTable} = useAllowedChoices().panes[pane];
+  function openLayers(): void {
+    activatePane(pane);
+    openSheet('layers');
+  }
+  return (
+    <Column pointerEvents="box-none" gap={4}>
+      <Row pointerEvents="box-none" flexWrap="wrap" gap={4}>
+        <ProductPill pane={pane} />
+        <RailButton icon="layers-outline" label={`Layers of pane ${pane + 1}`} onPress={openLayers} />
+        <LegendPill productId={productId} colorTable={colorTable} width={260} flexGrow={1} />
+      </Row>
+      <LateScanLabel pane={pane} />
+    </Column>
+  );
+}
+
+/** Over the part of each pane that the controls leave free: its status and, where there are several, its own controls. */
+export function PaneOverlays({size, padding}: {size: Size; padding: Padding}): ReactNode {
+  const count = useAllowedChoices().panes.length;
+  return paneBoxes(count, size, padding).map((box, pane) => {
+    const edges = {
+      left: Math.max(box.left + 8, padding.left),
+      top: Math.max(box.top + 8, padding.top),
+      right: Math.max(size.width - box.left - box.width + 8, padding.right),
+      bottom: Math.max(size.height - box.top - box.height + 8, padding.bottom),
+    };
+    return (
+      <Column key={pane} pointerEvents="box-none" position="absolute" {...edges}>
+        {count > 1 && <PaneHeader pane={pane} />}
+        <Centered pointerEvents="box-none" flex={1}>
+          <LoopStatus pane={pane} hasRoomForArt={size.height - edges.top - edges.bottom >= FITS_ART} />
+        </Centered>
+      </Column>
+    );
+  });
+}
