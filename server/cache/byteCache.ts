@@ -68,7 +68,8 @@ export class ByteCache {
     this.fileSizes.delete(fileName(key));
   }
 
-  close(): Promise<void> {
+  /** Resolves once the disk has caught up. */
+  flush(): Promise<void> {
     return this.writes.onIdle();
   }
 

@@ -16,9 +16,15 @@ const LATE_ARRIVALS = 15 * MINUTE;
 const CONCURRENT_LISTINGS = 24;
 /** How long a request waits for a period's first listing, and for a fresher one. */
 const PATIENCE = {first: 8 * SECOND, again: SECOND};
-const PAUSE_AFTER_FAILURE = 5 * SECOND;
+const PAUSE_BETWEEN_ATTEMPTS = 5 * SECOND;
 
-export interface Survey {
+interface Attempt {
+  wait: Promise<void>;
+  endedAt?: number;
+  failed?: boolean;
+}
+
+interface Survey {
   files: IndexedFile[];
   /** Listed, but empty or found unreadable. */
   damaged: IndexedFile[];
@@ -40,8 +46,7 @@ function isDue(product: BucketProduct, {periodStart, listedAt, files}: Listing, 
 /** Knows which files the buckets hold. Jobs keep the present listed, and any other period is listed when it is asked for. */
 export class BucketIndex {
   private readonly requests = new PQueue({concurrency: CONCURRENT_LISTINGS});
-  private readonly waits = new Map<string, Promise<void>>();
-  private readonly failedAt = new LRUCache<string, number>({max: 10_000});
+  private readonly attempts = new LRUCache<string, Attempt>({max: 10_000});
 
   constructor(
     private readonly context: ServerContext,
@@ -101,21 +106,19 @@ export class BucketIndex {
   private listOnDemand(product: BucketProduct, periodStart: number, patience: number): Promise<void> {
     const {clock, log} = this.context;
     const key = `${product.name} ${periodStart}`;
-    const failedAt = this.failedAt.get(key);
-    const current = this.waits.get(key);
-    if (current) return current;
-    if (failedAt !== undefined && clock.now() - failedAt < PAUSE_AFTER_FAILURE) return Promise.resolve();
+    const last = this.attempts.get(key);
+    if (last && (last.endedAt === undefined || clock.now() - last.endedAt < PAUSE_BETWEEN_ATTEMPTS)) return last.wait;
 
-    const attempt = this.requests
+    const listing = this.requests
       .add(() => this.listPeriod(product, periodStart, this.shutdown), {priority: periodStart})
       .catch((error: unknown) => {
-        this.failedAt.set(key, clock.now());
-        if (failedAt === undefined && !this.shutdown.aborted) log.warn({err: error, product: product.name}, 'could not list a bucket');
+        attempt.failed = true;
+        if (!last?.failed && !this.shutdown.aborted) log.warn({err: error, product: product.name}, 'could not list a bucket');
       })
-      .finally(() => this.waits.delete(key));
-    const wait = waitAtMost(failedAt === undefined ? patience : PATIENCE.again, attempt);
-    this.waits.set(key, wait);
-    return wait;
+      .finally(() => (attempt.endedAt = clock.now()));
+    const attempt: Attempt = {wait: waitAtMost(last?.failed ? PATIENCE.again : patience, listing)};
+    this.attempts.set(key, attempt);
+    return attempt.wait;
   }
 
   private async listPeriod(product: BucketProduct, periodStart: number, signal: AbortSignal): Promise<void> {

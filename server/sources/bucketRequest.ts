@@ -13,7 +13,8 @@ export async function withRetries<Result>(attempt: () => Promise<Result>, signal
     try {
       return await attempt();
     } catch {
-      await sleep(delay * (0.5 + Math.random()), undefined, {signal});
+      signal.throwIfAborted();
+      await sleep(delay * (0.5 + Math.random()));
     }
   }
   return attempt();

@@ -60,7 +60,7 @@ export async function createSources(context: ServerContext): Promise<Sources> {
     jobs: [{name: 'prune-bucket-index', interval: HOUR, run: () => store.removeBefore(clock.now() - INDEX_RETENTION)}],
     close: () => {
       shutdown.abort();
-      return cache.close();
+      return cache.flush();
     },
   };
 }

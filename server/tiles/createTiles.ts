@@ -47,5 +47,5 @@ export async function createTiles(context: ServerContext): Promise<Tiles> {
     };
   };
 
-  return {addKind, queue, addRoutes: api => addTileRoute(api, context, store), close: () => cache.close()};
+  return {addKind, queue, addRoutes: api => addTileRoute(api, context, store), close: () => cache.flush()};
 }

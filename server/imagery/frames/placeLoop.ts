@@ -48,8 +48,8 @@ export async function placeMesoLoop(context: ImageryContext, scans: Scan[], pick
   const checked = movedAt === undefined ? picked : [...scans.slice(0, scans.indexOf(picked[0])), ...picked];
   const finest = checked.map(scan => scan.images[0]);
   const places = await footprintsInTime(context, finest, PATIENCE.need);
-  if (!places.some(Boolean)) places[places.length - 1] = await context.footprints.of(finest[finest.length - 1]);
-  const footprint = places.findLast(Boolean) as Footprint;
+  const footprint = places.findLast(Boolean);
+  if (!footprint) return context.footprints.of(finest[finest.length - 1]).then(() => placeMesoLoop(context, scans, pick, movedAt));
 
   const elsewhere = checked.findLast((_, index) => places[index] && !isSamePlace(places[index], footprint));
   if (!elsewhere) return {scans: picked.filter(scan => places[checked.indexOf(scan)]), footprint, movedAt};

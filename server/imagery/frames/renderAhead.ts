@@ -34,11 +34,11 @@ export class RenderAhead {
 
   private async run(): Promise<void> {
     for (;;) {
-      await sleep(PAUSE_BETWEEN_ROUNDS, undefined, {ref: false});
       for (const choice of [...this.watched.values(), FIRST_LAUNCH]) {
         if (this.stopped.signal.aborted) return;
         await this.renderNewest(choice).catch((error: unknown) => this.context.log.debug({err: error}, 'could not render ahead'));
       }
+      await sleep(PAUSE_BETWEEN_ROUNDS, undefined, {ref: false});
     }
   }
 
