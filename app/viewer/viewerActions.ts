@@ -18,7 +18,7 @@ interface ChoiceActions {
   choose: (change: Partial<Pick<ViewerChoices, 'loopFrames' | 'loopHours' | 'parallax' | 'rapid' | 'centerIsLocation'>>) => void;
   moveCamera: (camera: Pick<ViewerChoices, 'center'> & Partial<Pick<ViewerChoices, 'zoom' | 'centerIsLocation'>>) => void;
   /** Opens a favorite, live. */
-  restore: (state: ViewerState, centerIsLocation?: boolean) => void;
+  restore: (state: ViewerState & {fitted?: boolean}, centerIsLocation?: boolean) => void;
 }
 
 interface SessionActions {
@@ -63,7 +63,7 @@ function createChoiceActions(choices: StoreApi<ViewerChoices>, session: StoreApi
     moveCamera: camera => changeWithCamera({...camera, fitted: false}),
     restore: (state, centerIsLocation = false) => {
       const unset = {bbox: undefined, colorTable: undefined, otherPanes: undefined, parallax: undefined};
-      changeWithCamera({...unset, ...viewerStateSchema.parse(state), fitted: false, centerIsLocation, rapid: false});
+      changeWithCamera({...unset, ...viewerStateSchema.parse(state), fitted: state.fitted ?? false, centerIsLocation, rapid: false});
       session.setState({archivePage: null, playing: true});
     },
   };
