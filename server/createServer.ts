@@ -5,8 +5,10 @@ import {migrate} from '@skyperch/server/db/migrate';
 import {createApi, type Api} from '@skyperch/server/http/api';
 import {createImagery} from '@skyperch/server/imagery/createImagery';
 import {startJobs} from '@skyperch/server/jobs/startJobs';
+import {createOverlays} from '@skyperch/server/overlays/createOverlays';
 import {createRenderer} from '@skyperch/server/render/createRenderer';
 import {createSources} from '@skyperch/server/sources/createSources';
+import {createThumbnails} from '@skyperch/server/thumbnails/createThumbnails';
 import {createTiles} from '@skyperch/server/tiles/createTiles';
 
 export type ServerServices = Omit<ServerContext, 'database'>;
@@ -24,7 +26,8 @@ async function createWeatherCapabilities(context: ServerContext): Promise<Capabi
   const renderer = createRenderer({...sources, threads: context.settings.RENDER_THREADS});
   const tiles = await createTiles(context);
   const imagery = createImagery(context, {sources, renderer, tiles});
-  return [sources, renderer, tiles, imagery];
+  const overlays = createOverlays(context, sources);
+  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), overlays];
 }
 
 export async function createServer(services: ServerServices): Promise<SkyperchServer> {
