@@ -1,3 +1,5 @@
+import {clamp} from '@skyperch/domain/numbers';
+
 // The instrument's constants, as NOAA's files state them.
 
 export const LAST_SOLAR_CHANNEL = 6;
@@ -27,8 +29,10 @@ const BANDS: Band[] = [
 const NOT_APPLICABLE = -999;
 
 /** How a reflectance factor or a temperature becomes a count. */
-export interface Packing {
-  toStored: (value: number) => number;
+interface Packing {
+  /** Turns a temperature into radiance. */
+  planck?: BandConstants;
+  gain: number;
   units: string;
   scale: number;
   offset: number;
@@ -51,16 +55,25 @@ export function bandConstants(channel: number): BandConstants {
 /** Level 1b stores radiance. */
 export function radiancePacking(channel: number): Packing {
   const [, bits, scale, offset] = BANDS[channel - 1];
-  const {kappa0, planck_fk1, planck_fk2, planck_bc1, planck_bc2} = bandConstants(channel);
+  const constants = bandConstants(channel);
   const counts = {scale, offset, highestCount: 2 ** bits - 2, fill: 2 ** bits - 1};
-  return channel <= LAST_SOLAR_CHANNEL
-    ? {...counts, units: 'W m-2 sr-1 um-1', toStored: reflectance => reflectance / kappa0}
-    : {...counts, units: 'mW m-2 sr-1 (cm-1)-1', toStored: kelvin => planck_fk1 / (Math.exp(planck_fk2 / (planck_bc1 + planck_bc2 * kelvin)) - 1)};
+  return channel <= LAST_SOLAR_CHANNEL ? {...counts, units: 'W m-2 sr-1 um-1', gain: 1 / constants.kappa0} : {...counts, units: 'mW m-2 sr-1 (cm-1)-1', gain: 1, planck: constants};
 }
 
 /** Level 2 stores the reflectance factor or the temperature itself. */
 export function imageryPacking(channel: number): Packing {
-  const counts = {toStored: (value: number): number => value, highestCount: 4095, fill: -1};
+  const counts = {gain: 1, highestCount: 4095, fill: -1};
   if (channel <= LAST_SOLAR_CHANNEL) return {...counts, units: '1', scale: 0.00031746, offset: 0};
   return channel === 7 ? {...counts, units: 'K', scale: 0.01309618, offset: 197.31, highestCount: 16383} : {...counts, units: 'K', scale: 0.06145332, offset: 89.62};
+}
+
+export function pack(values: Float32Array, {planck, gain, scale, offset, highestCount, fill}: Packing): {counts: Int16Array; flags: Int8Array} {
+  const counts = new Int16Array(values.length).fill(fill);
+  const flags = new Int8Array(values.length);
+  for (let index = 0; index < values.length; index++) {
+    const stored = planck ? planck.planck_fk1 / (Math.exp(planck.planck_fk2 / (planck.planck_bc1 + planck.planck_bc2 * values[index])) - 1) : values[index] * gain;
+    if (Number.isNaN(stored)) flags[index] = -1;
+    else counts[index] = clamp(((stored - offset) / scale + 0.5) | 0, 0, highestCount);
+  }
+  return {counts, flags};
 }

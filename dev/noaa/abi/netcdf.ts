@@ -1,7 +1,7 @@
 import h5wasm, {type Dataset, type File, type Group} from 'h5wasm';
 
 const SCRATCH_PATH = '/writing.nc';
-const CHUNK_SIDE = 250;
+const LARGEST_CHUNK_SIDE = 250;
 
 /** The array's type is the stored type. */
 export type Numbers = Int8Array | Int16Array | Int32Array | Float32Array | Float64Array;
@@ -12,6 +12,7 @@ export interface Variable {
   /** None for a scalar. Each dimension needs an earlier variable of its own name, which gives its length. */
   dimensions?: string[];
   attributes?: Attributes;
+  deflateLevel?: number;
 }
 
 /** The bytes of a netCDF-4 file. Images are cut into deflated chunks, as NOAA's are. */
@@ -30,13 +31,17 @@ export async function writeNetcdf(attributes: Attributes, variables: Record<stri
 }
 
 function addVariable(file: File, name: string, variables: Record<string, Variable>): void {
-  const {values, dimensions = [], attributes = {}} = variables[name];
+  const {values, dimensions = [], attributes = {}, deflateLevel = 1} = variables[name];
   const shape = dimensions.map(dimension => variables[dimension].values.length);
-  const storage = shape.length > 1 && {chunks: shape.map(length => Math.min(length, CHUNK_SIDE)), compression: 'gzip' as const, compression_opts: 1};
+  const storage = shape.length > 1 && {chunks: shape.map(chunkSide), compression: 'gzip' as const, compression_opts: [deflateLevel]};
   const dataset = file.create_dataset({name, data: values, shape, track_order: true, ...storage});
   if (dimensions.includes(name)) dataset.make_scale(name);
   else dimensions.forEach((dimension, axis) => dataset.attach_scale(axis, dimension));
   addAttributes(dataset, attributes);
+}
+
+function chunkSide(length: number): number {
+  return Math.ceil(length / Math.ceil(length / LARGEST_CHUNK_SIDE));
 }
 
 function addAttributes(owner: Group | Dataset, attributes: Attributes): void {

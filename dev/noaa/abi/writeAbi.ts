@@ -1,9 +1,8 @@
 import {abiNamer, channelCode, publishedAt, scanEnd, SPACECRAFT, type Family, type Scan} from '@skyperch/dev/noaa/abi/abiName';
-import {bandConstants, imageryPacking, radiancePacking, type Packing} from '@skyperch/dev/noaa/abi/calibration';
+import {bandConstants, imageryPacking, pack, radiancePacking} from '@skyperch/dev/noaa/abi/calibration';
 import {pixelKm, type AbiGrid} from '@skyperch/dev/noaa/abi/grid';
 import {writeNetcdf, type Attributes, type Variable} from '@skyperch/dev/noaa/abi/netcdf';
 import {noaaAddress} from '@skyperch/dev/noaa/names';
-import {clamp} from '@skyperch/domain/numbers';
 import {SATELLITES} from '@skyperch/domain/satellites';
 import {SECOND, toIsoTime} from '@skyperch/domain/time';
 
@@ -20,10 +19,12 @@ interface AbiContent {
   /** By channel number. Only an MCMIP file holds more than one. */
   channels: Record<number, Pixels>;
   family?: Family;
+  deflateLevel?: number;
 }
 
 /** One ABI image file, with NOAA's name for it and its address in NOAA's bucket. */
-export async function writeAbi({grid, start, channels, family = 'L1b-Rad'}: AbiContent): Promise<{name: string; address: string; bytes: Uint8Array}> {
+export async function writeAbi(content: AbiContent): Promise<{name: string; address: string; bytes: Uint8Array}> {
+  const {grid, start, channels, family = 'L1b-Rad'} = content;
   const numbers = Object.keys(channels).map(Number);
   if (family !== 'L2-MCMIP' && numbers.length !== 1) throw new Error(`An ${family} file holds one channel, not ${numbers.length}.`);
 
@@ -32,7 +33,7 @@ export async function writeAbi({grid, start, channels, family = 'L1b-Rad'}: AbiC
   const variables = {...gridVariables(grid), ...timeVariables(scan)};
   for (const channel of numbers) {
     const suffix = family === 'L2-MCMIP' ? `_${channelCode(channel)}` : '';
-    for (const [key, variable] of Object.entries(channelVariables(grid, family, channel, channels[channel]))) variables[key + suffix] = variable;
+    for (const [key, variable] of Object.entries(channelVariables(content, family, channel))) variables[key + suffix] = variable;
   }
   return {name, address: noaaAddress(name), bytes: await writeNetcdf(fileAttributes(scan, name), variables)};
 }
@@ -87,13 +88,14 @@ function timeVariables(scan: Scan): Variables {
   };
 }
 
-function channelVariables(grid: AbiGrid, family: Family, channel: number, pixels: Pixels): Variables {
+function channelVariables({grid, channels, deflateLevel}: AbiContent, family: Family, channel: number): Variables {
   const packing = family === 'L1b-Rad' ? radiancePacking(channel) : imageryPacking(channel);
-  const {counts, flags} = pack(grid, pixels, packing);
+  const {counts, flags} = pack(toArray(grid, channels[channel]), packing);
   const shared = {_Unsigned: 'true', grid_mapping: 'goes_imager_projection'};
   return {
     [family === 'L1b-Rad' ? 'Rad' : 'CMI']: {
       values: counts,
+      deflateLevel,
       dimensions: ['y', 'x'],
       attributes: {
         ...shared,
@@ -110,15 +112,8 @@ function channelVariables(grid: AbiGrid, family: Family, channel: number, pixels
   };
 }
 
-function pack({width, height}: AbiGrid, pixels: Pixels, {toStored, scale, offset, highestCount, fill}: Packing): {counts: Int16Array; flags: Int8Array} {
-  const counts = new Int16Array(width * height).fill(fill);
-  const flags = new Int8Array(width * height);
-  for (let index = 0; index < counts.length; index++) {
-    const value = typeof pixels === 'function' ? pixels(index % width, Math.floor(index / width)) : pixels[index];
-    if (Number.isNaN(value)) flags[index] = -1;
-    else counts[index] = clamp(Math.floor((toStored(value) - offset) / scale + 0.5), 0, highestCount);
-  }
-  return {counts, flags};
+function toArray({width, height}: AbiGrid, pixels: Pixels): Float32Array {
+  return typeof pixels === 'function' ? new Float32Array(width * height).map((_, index) => pixels(index % width, Math.floor(index / width))) : pixels;
 }
 
 function scalars(values: Record<string, number>): Variables {

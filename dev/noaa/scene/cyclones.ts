@@ -1,6 +1,7 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
+import {WISPS} from '@skyperch/dev/noaa/scene/textures';
 import {circling, coldFrontEastKm, frontAt} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {DAY, HOUR} from '@skyperch/domain/time';
@@ -45,17 +46,17 @@ function commaLayers(low: LatLon, hours: number): Layer[] {
   const deck: Layer['at'] = place => {
     const {offset, head, tail, coldAir} = shapeAt(place);
     const air = turned(offset, -0.05 * hours - 1.5 * bell(lengthOf(offset), 600));
-    return {air, cover: -2.6 + Math.max(4.7 * head, 4.5 * tail, 3 * coldAir), riseKm: 1.6 * Math.max(head, tail) - 0.8};
+    return {air, cover: -1.7 + Math.max(3.2 * head, 3.1 * tail, 2.5 * coldAir), riseKm: 1.6 * Math.max(head, tail) - 0.8};
   };
   const shield: Layer['at'] = place => {
     const {offset, head, tail} = shapeAt(place);
     const wound = turned(offset, -0.8 - 2.2 * bell(lengthOf(offset), 900));
-    const lift = Math.max(head * ramp(lengthOf(offset), 0, 420), tail * ramp(offset.north, -1700, -300));
-    return {air: {east: (wound.east - 75 * hours) / 2, north: wound.north}, cover: -2.2 + 3.7 * lift, riseKm: 1.6 * lift - 1};
+    const lift = Math.max(head * ramp(lengthOf(offset), 0, 420), tail * ramp(offset.north, -1500, -300));
+    return {air: {east: (wound.east - 75 * hours) / 2, north: wound.north}, cover: -1.5 + 3.2 * lift, riseKm: 1.6 * lift - 1};
   };
   return [
-    {matter: 'water', altitudeKm: 2.6, within, smoothKm: 32, wisps: [0.55, 2.4], puffs: [0.35, 1.7], density: 6, reliefKm: 0.5, at: deck},
-    {matter: 'ice', altitudeKm: 8.5, within, smoothKm: 32, wisps: [0.5, 1.9], puffs: [0.07, 1.5], density: 2.6, reliefKm: 0.9, at: shield},
+    {matter: 'water', altitudeKm: 2.6, within, smoothKm: 32, broad: [WISPS, 0.5, 3.4], puffs: [0.25, 1.7], density: 4, reliefKm: 0.5, at: deck},
+    {matter: 'ice', altitudeKm: 8.5, within, smoothKm: 32, broad: [WISPS, 0.5, 2.3], puffs: [0.05, 1.5], density: 2.2, reliefKm: 0.9, at: shield},
   ];
 }
 
@@ -75,7 +76,7 @@ function comma(offset: Offset): Comma {
   return {
     offset,
     head: Math.sqrt(arm) * ramp(radius, 1150, 500) * ramp(north, -800, -200),
-    tail: bell(aheadOfFront, aheadOfFront < 0 ? 230 - north / 8 : 480 - north / 5) * ramp(north, 450, 0) * ramp(north, -1600, -850),
+    tail: bell(aheadOfFront, aheadOfFront < 0 ? 260 : 560) * ramp(north, 450, 0) * ramp(north, -1350, -600),
     coldAir: bell(lengthOf({east: east + 150, north: north + 50}), 750),
   };
 }

@@ -1,6 +1,7 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, movedBy, offsetFrom, turned} from '@skyperch/dev/noaa/scene/plane';
+import {WISPS} from '@skyperch/dev/noaa/scene/textures';
 import {FIRES} from '@skyperch/dev/noaa/scene/weather';
 import {DAY, HOUR} from '@skyperch/domain/time';
 
@@ -20,7 +21,7 @@ export function fogLayers(time: number): Layer[] {
       const {east, north} = turned(offsetFrom(center, place), -heading);
       return {air: {east: east - (4 * time) / HOUR, north}, cover: -1.4 + thickness * ramp(lengthOf({east: east / lengthKm, north: north / widthKm}), 1, 0.3)};
     };
-    return {matter: 'water', altitudeKm: 0.4, within: {center, radiusKm: lengthKm}, smoothKm: 16, wisps: [0.4, 1.4], puffs: [0.06, 1], density: 5, reliefKm: 0.1, at};
+    return {matter: 'water', altitudeKm: 0.4, within: {center, radiusKm: lengthKm}, smoothKm: 16, broad: [WISPS, 0.4, 1.4], puffs: [0.06, 1], density: 5, reliefKm: 0.1, at};
   });
 }
 
@@ -33,6 +34,6 @@ export function smokeLayers(time: number): Layer[] {
       return {air, cover: -0.7 + 2.2 * plume * ramp(downwind, -6, 3) * ramp(downwind, PLUME_KM, 0)};
     };
     const within = {center: movedBy(fire, turned({east: PLUME_KM / 2, north: 0}, PLUME_HEADING)), radiusKm: PLUME_KM / 2};
-    return {matter: 'smoke', altitudeKm: 2, within, smoothKm: 6, wisps: [0.2, 0.7], puffs: [0.06, 1], density: 0.5, reliefKm: 0, at};
+    return {matter: 'smoke', altitudeKm: 2, within, smoothKm: 6, broad: [WISPS, 0.2, 0.7], puffs: [0.06, 1], density: 0.5, reliefKm: 0, at};
   });
 }

@@ -18,8 +18,8 @@ export const LAND: GroundProperty = {land: () => 1, sea: 0};
 
 /** By solar channel. Snow is the only ground that is bright in blue, and it is dark in the infrared. */
 export const ALBEDO: Record<number, GroundProperty> = {
-  1: {land: (_red, _green, blue) => blue, sea: 0.052},
-  2: {land: red => red, sea: 0.011},
+  1: {land: (_red, _green, blue) => blue, sea: 0.056},
+  2: {land: red => red, sea: 0.013},
   3: {land: (red, green, blue) => Math.max(clamp(11 * green - 5 * (red + blue), 0.17, 0.42), red), sea: 0.006},
   4: {land: () => 0, sea: 0},
   5: {land: (red, _green, blue) => (0.13 + red) * ramp(blue, 0.45, 0.1), sea: 0.004},

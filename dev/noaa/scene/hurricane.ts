@@ -1,6 +1,7 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Cloud, Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
+import {LACE, WISPS} from '@skyperch/dev/noaa/scene/textures';
 import {hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
 import {HOUR} from '@skyperch/domain/time';
 
@@ -25,15 +26,15 @@ export function hurricaneLayers(time: number): Layer[] {
 
   const inflow = fromEye((offset, radius) => ({
     air: spiraling(offset, 0.2, 0.9),
-    cover: -3 + ramp(radius, 1.9 * radiusKm, 0.2 * radiusKm) * (3.8 + 1.1 * bands(offset) * ramp(radius, 30, 120)) - 0.7 * bell(radius, 50),
+    cover: -1.7 + ramp(radius, 1.9 * radiusKm, 0.4 * radiusKm) * (2.8 + 0.5 * bands(offset) * ramp(radius, 30, 120)),
   }));
   const rainbands = fromEye((offset, radius) => ({
-    air: spiraling(offset, 0.24, 1),
-    cover: -2.2 + ramp(radius, 45, 110) * (ramp(radius, 1.5 * radiusKm, 0.3 * radiusKm) * (2.5 + 1.6 * bands(offset)) + 2.4 * bell(radius, 210)),
+    air: spiraling(offset, 0.24, 0.7),
+    cover: -1.7 + ramp(radius, 45, 110) * (ramp(radius, 1.5 * radiusKm, 0.3 * radiusKm) * (2 + bands(offset)) + 1.8 * bell(radius, 290)),
   }));
   const outflow = fromEye((offset, radius) => ({
     air: spiraling(offset, -0.05, 2.2),
-    cover: -2 + ramp(radius, 45, 130) * ramp(radius, 1.7 * radiusKm, 0.25 * radiusKm) * (3 + 0.5 * bands(offset)),
+    cover: -2 + ramp(radius, 45, 130) * ramp(radius, 1.7 * radiusKm, 0.25 * radiusKm) * (3.4 + 0.3 * bands(offset)),
   }));
   const eyewall = fromEye((offset, radius) => ({
     air: spiraling(offset, 0.75, 1.7),
@@ -43,9 +44,9 @@ export function hurricaneLayers(time: number): Layer[] {
 
   const within = {center, radiusKm: 1.9 * radiusKm};
   return [
-    {matter: 'water', altitudeKm: 2, within, smoothKm: 24, wisps: [0.5, 1.9], puffs: [0.6, 1.6], density: 6, reliefKm: 0.7, at: inflow},
-    {matter: 'ice', altitudeKm: 10.5, within, smoothKm: 20, wisps: [0.5, 1.6], puffs: [0.22, 2.6], density: 5, reliefKm: 1.1, at: rainbands},
-    {matter: 'ice', altitudeKm: 13, within, smoothKm: 24, wisps: [0.55, 2.6], puffs: [0.1, 2], density: 0.8, reliefKm: 0.3, at: outflow},
-    {matter: 'ice', altitudeKm: 14, within: {center, radiusKm: 320}, smoothKm: 6, wisps: [0.25, 1.6], puffs: [0.12, 2], density: 9, reliefKm: 0.55, at: eyewall},
+    {matter: 'water', altitudeKm: 2, within, smoothKm: 24, broad: [LACE, 0.42, 3], puffs: [0.35, 1.6], density: 3, reliefKm: 0.7, at: inflow},
+    {matter: 'ice', altitudeKm: 10.5, within, smoothKm: 20, broad: [WISPS, 0.5, 1.9], puffs: [0.13, 2.2], density: 5, reliefKm: 1.1, at: rainbands},
+    {matter: 'ice', altitudeKm: 13, within, smoothKm: 24, broad: [WISPS, 0.55, 2.6], puffs: [0.1, 2], density: 0.8, reliefKm: 0.3, at: outflow},
+    {matter: 'ice', altitudeKm: 14, within: {center, radiusKm: 320}, smoothKm: 6, broad: [WISPS, 0.25, 1.6], puffs: [0.12, 2], density: 5, reliefKm: 0.55, at: eyewall},
   ];
 }

@@ -11,9 +11,6 @@ export interface Cloud {
   riseKm?: number;
 }
 
-/** How strongly a texture shows, and the kilometers across one of its pixels. */
-type Grain = [strength: number, km: number];
-
 export interface Layer {
   matter: 'water' | 'ice' | 'smoke' | 'vapor';
   altitudeKm: number;
@@ -21,8 +18,9 @@ export interface Layer {
   within?: {center: LatLon; radiusKm: number};
   /** How far apart `at` may be asked. */
   smoothKm: number;
-  wisps: Grain;
-  puffs: Grain;
+  /** How strongly each texture shows, and the kilometers across one of its pixels. */
+  broad: [texture: Float32Array, strength: number, km: number];
+  puffs: [strength: number, km: number];
   /** Optical depth, and height of the top, for each unit of cover. */
   density: number;
   reliefKm: number;

@@ -27,3 +27,7 @@ export function turned({east, north}: Offset, angle: number): Offset {
 export function lengthOf({east, north}: Offset): number {
   return Math.sqrt(east * east + north * north);
 }
+
+export function distanceKm(origin: LatLon, place: LatLon): number {
+  return lengthOf(offsetFrom(origin, place));
+}

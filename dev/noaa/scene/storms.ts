@@ -1,6 +1,7 @@
 import {bell, chance, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
+import {WISPS} from '@skyperch/dev/noaa/scene/textures';
 import {stormsAt, type Storm} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {HOUR} from '@skyperch/domain/time';
@@ -15,14 +16,14 @@ function flankingLine({id, center, strength}: Storm): Layer {
     const {east: along, north: across} = turned(offsetFrom(center, place), -0.9);
     return {air: ownAir(id, along, across), cover: -3 + 4.6 * Math.sqrt(strength) * bell(along + 25, 115) * bell(across, 38)};
   };
-  return {matter: 'water', altitudeKm: 2.5, within: {center, radiusKm: 230}, smoothKm: 12, wisps: [0.3, 1], puffs: [0.8, 1.1], density: 12, reliefKm: 1, at};
+  return {matter: 'water', altitudeKm: 2.5, within: {center, radiusKm: 230}, smoothKm: 12, broad: [WISPS, 0.3, 1], puffs: [0.8, 1.1], density: 12, reliefKm: 1, at};
 }
 
 /** Spreads downwind all through the storm's life, and thins away at its end. */
 function anvil({id, center, bornAt, endsAt, strength, topKm}: Storm, time: number): Layer {
   const hours = (time - bornAt) / HOUR;
   const heading = 0.15 + 0.35 * chance(id, 2);
-  const widthKm = 6 + (topKm - 2) * (topKm - 2) * 0.42 * Math.sqrt(hours);
+  const widthKm = 6 + (topKm - 2) * (topKm - 2) * 0.52 * Math.sqrt(hours);
   const presence = ramp(hours, 0.2, 0.8) * ramp(time, endsAt, endsAt - 2 * HOUR);
 
   const at: Layer['at'] = (place: LatLon) => {
@@ -36,7 +37,7 @@ function anvil({id, center, bornAt, endsAt, strength, topKm}: Storm, time: numbe
     };
   };
   const within = {center: movedBy(center, turned({east: 1.3 * widthKm, north: 0}, heading)), radiusKm: 2.4 * widthKm};
-  return {matter: 'ice', altitudeKm: topKm, within, smoothKm: 8, wisps: [0.26, 0.9], puffs: [0.1, 1.3], density: 8, reliefKm: 0.5, at};
+  return {matter: 'ice', altitudeKm: topKm, within, smoothKm: 8, broad: [WISPS, 0.3, 0.9], puffs: [0.07, 1.3], density: 5, reliefKm: 0.5, at};
 }
 
 /** The boiling tower, which overshoots the anvil while the storm is strong. */
@@ -47,7 +48,7 @@ function updraft({id, center, strength, coreRadiusKm, topKm, bornAt}: Storm, tim
     return {air: ownAir(id, offset.east - (30 * (time - bornAt)) / HOUR, offset.north), cover: -1.2 + 3.6 * Math.sqrt(strength * dome), riseKm: 2 * dome - 3.4};
   };
   const within = {center, radiusKm: 3 * coreRadiusKm};
-  return {matter: 'ice', altitudeKm: topKm + 2.2 * strength, within, smoothKm: 4, wisps: [0.1, 1], puffs: [0.3, 1], density: 14, reliefKm: 0.7, at};
+  return {matter: 'ice', altitudeKm: topKm + 2.2 * strength, within, smoothKm: 4, broad: [WISPS, 0.1, 1], puffs: [0.3, 1], density: 14, reliefKm: 0.7, at};
 }
 
 /** Gives each storm its own part of the textures. */

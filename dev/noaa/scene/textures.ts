@@ -1,13 +1,20 @@
 import {chance} from '@skyperch/dev/noaa/scene/curves';
 
-const SIDE = 1024;
+const SIDE = 512;
 const WRAP = SIDE - 1;
 
-/** Soft and fibrous, for sheets of cloud. Like the puffs, it tiles, and has a mean of 0 and a deviation of 1. */
-export const WISPS = standardized(sumOfScales([128, 64, 32, 16, 8, 4, 2], 0.68, (sum, height, weight) => sum + height * height * (weight - 0.5)));
+const blend: Merge = (sum, height, weight) => sum + height * height * (weight - 0.5);
+const heap: Merge = (highest, height, weight) => Math.max(highest, height * (0.4 + weight));
+const EDDIES = sumOfScales([48, 24, 12, 6], 0.5, blend);
+
+/** Soft and fibrous, for sheets of cloud. Each texture tiles, and has a mean of 0 and a deviation of 1. */
+export const WISPS = stirred(sumOfScales([64, 32, 16, 8, 4, 2], 0.6, blend), 5);
 
 /** Rounded heaps with creases between them, for cumulus. */
-export const PUFFS = standardized(stirred(sumOfScales([11, 6, 3], 0.75, (highest, height, weight) => Math.max(highest, height * (0.4 + weight)))));
+export const PUFFS = stirred(sumOfScales([13, 6, 3], 0.85, heap), 3);
+
+/** Arcs and rings, which fair-weather cumulus gathers along. */
+export const LACE = standardized(stirred(sumOfScales([28, 14, 7], 0.55, blend), 5).map((value, index) => 0.4 * WISPS[index] - Math.abs(value) ** 0.7));
 
 export function sample(texture: Float32Array, x: number, y: number): number {
   const left = Math.floor(x);
@@ -24,13 +31,8 @@ type Merge = (soFar: number, domeHeight: number, weight: number) => number;
 
 /** Each radius counts `falloff` times as much as the one before. */
 function sumOfScales(radii: number[], falloff: number, merge: Merge): Float32Array {
-  const sum = new Float32Array(SIDE * SIDE);
-  radii.forEach((radius, order) => {
-    const domes = scatterDomes(radius, merge);
-    const share = falloff ** order;
-    for (let index = 0; index < sum.length; index++) sum[index] += domes[index] * share;
-  });
-  return sum;
+  const scales = radii.map(radius => scatterDomes(radius, merge));
+  return standardized(scales.reduceRight((finer, domes) => domes.map((value, index) => value + falloff * finer[index])));
 }
 
 function scatterDomes(radius: number, merge: Merge): Float32Array {
@@ -51,9 +53,9 @@ function scatterDomes(radius: number, merge: Merge): Float32Array {
   return texture;
 }
 
-/** Pushes a texture about, so that no two heaps have the same shape. */
-function stirred(texture: Float32Array): Float32Array {
-  return texture.map((_, index) => sample(texture, (index % SIDE) + 3 * WISPS[index], Math.floor(index / SIDE) + 3 * WISPS[WISPS.length - 1 - index]));
+/** Pushes a texture about by some pixels, as turbulence would. */
+function stirred(texture: Float32Array, pixels: number): Float32Array {
+  return texture.map((_, index) => sample(texture, (index % SIDE) + pixels * EDDIES[index], Math.floor(index / SIDE) + pixels * EDDIES[EDDIES.length - 1 - index]));
 }
 
 function standardized(texture: Float32Array): Float32Array {

@@ -46,9 +46,9 @@ export const FIRES: LatLon[] = [
 const STORM_LIFE = 6 * HOUR;
 const STORM_NURSERIES = [
   {lat: 34.9, lon: -99.0, firstHour: 0, peak: 1},
-  {lat: 36.6, lon: -98.6, firstHour: 2, peak: 0.95},
+  {lat: 36.1, lon: -97.9, firstHour: 2, peak: 0.95},
   {lat: 33.1, lon: -100.3, firstHour: 4, peak: 1},
-  {lat: 38.2, lon: -97.4, firstHour: 5, peak: 0.8},
+  {lat: 37.3, lon: -95.6, firstHour: 5, peak: 0.8},
   {lat: 31.4, lon: -101.4, firstHour: 1, peak: 0.75},
   {lat: 32.2, lon: -97.9, firstHour: 3, peak: 0.55},
   {lat: 29.9, lon: -100.6, firstHour: 4.5, peak: 0.5},
@@ -72,7 +72,7 @@ export function hurricaneAt(time: number): Hurricane {
 }
 
 export function frontAt(time: number): Front {
-  const low = circling({lat: 46, lon: -88.5}, 130, 2 * DAY, time);
+  const low = circling({lat: 45, lon: -91.5}, 90, 2 * DAY, time);
   const steps = Array.from({length: 13}, (_, step) => step);
   return {
     low,
@@ -83,7 +83,7 @@ export function frontAt(time: number): Front {
 
 /** How far east of its low a cold front lies, at a distance toward the equator. */
 export function coldFrontEastKm(equatorwardKm: number): number {
-  return equatorwardKm * (1.05 - equatorwardKm / 520);
+  return equatorwardKm * (0.9 - equatorwardKm / 720);
 }
 
 /** A place that goes once round `center` in each period: counterclockwise, or clockwise if the period is negative. */

@@ -1,9 +1,10 @@
 import {ramp} from '@skyperch/dev/noaa/scene/curves';
 import {FIRES} from '@skyperch/dev/noaa/scene/weather';
 import type {Exposure} from '@skyperch/dev/noaa/simulated/exposure';
-import {pixelOf, smoothField} from '@skyperch/dev/noaa/simulated/mesh';
+import {pixelOf, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import {paintGround} from '@skyperch/dev/noaa/simulated/paintGround';
 import {paintMatter} from '@skyperch/dev/noaa/simulated/paintMatter';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {solarZenithCosine} from '@skyperch/domain/geo/sun';
 import {interpolate} from '@skyperch/domain/numbers';
 import {MINUTE} from '@skyperch/domain/time';
@@ -50,17 +51,26 @@ export function paintInfraredChannel(exposure: Exposure, channel: number): Float
 
 function paintWarmth({grid, sun, ice, water}: Exposure, {water: waterKelvin = 0, ice: iceOpacity = 1, gas = 0}: Response): Float32Array {
   const land = paintGround(grid, 'land');
-  const bareness = paintGround(grid, 6);
-  const heating = smoothField(grid, place => -6 + 19 * ramp(solarZenithCosine(sun, place), -0.3, 1));
-  const pixels = smoothField(grid, ({lat}) => 301 - 42 * ramp(Math.abs(lat), 10, 85));
-  for (let index = 0; index < pixels.length; index++) {
-    const air = pixels[index];
-    const ground = air + heating[index] * (0.5 * land[index] + 4 * bareness[index]);
-    const low = interpolate(ground, air - KELVIN_PER_KM * water.topKm[index] + waterKelvin, emissivity(water.depth[index]));
-    const high = interpolate(low, air - KELVIN_PER_KM * ice.topKm[index], emissivity(ice.depth[index] * iceOpacity));
-    pixels[index] = interpolate(high, STRATOSPHERE_KELVIN, gas);
-  }
+  const bareness = paintGround(grid, 2);
+  const pixels = new Float32Array(land.length);
+  sweepMesh(grid, {smoothKm: 150, valuesAt: place => [seaLevelKelvin(place), landHeating(sun, place)]}, (start, length, values, slopes) => {
+    for (let step = 0, index = start; step < length; step++, index++) {
+      const air = values[0] + slopes[0] * step;
+      let kelvin = air + (values[1] + slopes[1] * step) * (0.5 * land[index] + 4 * bareness[index]);
+      if (water.depth[index] > 0) kelvin = interpolate(kelvin, air - KELVIN_PER_KM * water.topKm[index] + waterKelvin, emissivity(water.depth[index]));
+      if (ice.depth[index] > 0) kelvin = interpolate(kelvin, air - KELVIN_PER_KM * ice.topKm[index], emissivity(ice.depth[index] * iceOpacity));
+      pixels[index] = interpolate(kelvin, STRATOSPHERE_KELVIN, gas);
+    }
+  });
   return pixels;
+}
+
+function seaLevelKelvin({lat}: LatLon): number {
+  return 301 - 42 * ramp(Math.abs(lat), 10, 85);
+}
+
+function landHeating(sun: LatLon, place: LatLon): number {
+  return -6 + 19 * ramp(solarZenithCosine(sun, place), -0.3, 1);
 }
 
 function emissivity(depth: number): number {

@@ -49,21 +49,13 @@ export function sweepMesh(grid: AbiGrid, mesh: Mesh, paintRun: RunPainter): void
   }
 }
 
-/** A picture of something that changes little in 100 km. */
-export function smoothField(grid: AbiGrid, valueAt: (place: LatLon) => number): Float32Array {
-  const field = new Float32Array(grid.width * grid.height);
-  sweepMesh(grid, {smoothKm: 100, valuesAt: place => [valueAt(place)]}, (start, length, values, slopes) => {
-    for (let step = 0; step < length; step++) field[start + step] = values[0] + slopes[0] * step;
-  });
-  return field;
-}
-
 /** Blanks the pixels that look past the Earth. */
 export function blankSpace(grid: AbiGrid, pixels: Float32Array): Float32Array {
   for (let row = 0; row < grid.height; row++) {
-    for (let column = 0; column < grid.width; column++) {
-      if (towardLimb(pixelAngles(grid, column, row)) > 1) pixels[row * grid.width + column] = NaN;
-    }
+    const halfChord = LIMB.x * Math.sqrt(Math.max(1 - (pixelAngles(grid, 0, row).y / LIMB.y) ** 2, 0));
+    const [west, east] = [-halfChord, halfChord].map(x => Math.max(Math.ceil((x - grid.x) / grid.step), 0));
+    const line = pixels.subarray(row * grid.width, (row + 1) * grid.width);
+    line.fill(NaN, 0, west).fill(NaN, east);
   }
   return pixels;
 }

@@ -1,12 +1,14 @@
 import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
+import {ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {layersAt} from '@skyperch/dev/noaa/scene/layersAt';
-import {PUFFS, sample, WISPS} from '@skyperch/dev/noaa/scene/textures';
+import {distanceKm} from '@skyperch/dev/noaa/scene/plane';
+import {PUFFS, sample} from '@skyperch/dev/noaa/scene/textures';
 import {sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {HOUR} from '@skyperch/domain/time';
 
-/** The puffs slide through the wisps, so that clouds change shape as they travel. */
+/** The puffs slide through the broad texture, so that clouds change shape as they travel. */
 const CHURN_KMH = 5;
 /** Textures seldom pass this many deviations. */
 const TEXTURE_PEAK = 2.6;
@@ -24,18 +26,19 @@ export function paintMatter(grid: AbiGrid, time: number, matter: Layer['matter']
 }
 
 function paintLayer(grid: AbiGrid, time: number, layer: Layer, stratum: Stratum): void {
-  const {wisps, puffs, altitudeKm} = layer;
+  const {broad, puffs, altitudeKm, within} = layer;
   const churn = (CHURN_KMH * time) / HOUR;
   const valuesAt = (place: LatLon): number[] => {
     const {air, cover, riseKm = 0} = layer.at(place);
-    return [cover, altitudeKm + riseKm, air.east, air.north];
+    const atRim = within ? ramp(distanceKm(within.center, place), 0.8 * within.radiusKm, within.radiusKm) : 0;
+    return [cover - atRim, altitudeKm + riseKm, air.east, air.north];
   };
-  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(wisps[0], puffs[0])};
+  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(broad[1], puffs[0])};
   sweepMesh(grid, mesh, (start, length, values, slopes) => paintRun(layer, stratum, churn, start, length, values, slopes));
 }
 
 function paintRun(
-  {wisps, puffs, density, reliefKm}: Layer,
+  {broad, puffs, density, reliefKm}: Layer,
   {depth, topKm}: Stratum,
   churn: number,
   start: number,
@@ -43,18 +46,18 @@ function paintRun(
   values: Float64Array,
   slopes: Float64Array,
 ): void {
-  const wispsPerKm = 1 / wisps[1];
+  const broadPerKm = 1 / broad[2];
   const puffsPerKm = 1 / puffs[1];
   for (let step = 0; step < length; step++) {
     const east = values[2] + slopes[2] * step;
     const north = values[3] + slopes[3] * step;
-    const sheet = values[0] + slopes[0] * step + wisps[0] * sample(WISPS, east * wispsPerKm, north * wispsPerKm);
+    const sheet = values[0] + slopes[0] * step + broad[1] * sample(broad[0], east * broadPerKm, north * broadPerKm);
     if (sheet < -TEXTURE_PEAK * puffs[0]) continue;
     const cover = sheet + puffs[0] * sample(PUFFS, east * puffsPerKm, (north + churn) * puffsPerKm);
     if (cover <= 0) continue;
 
     const index = start + step;
-    const added = density * cover * (0.4 + 0.6 * cover);
+    const added = density * cover * (0.2 + 0.8 * cover);
     const share = added / (added + Math.min(depth[index], 8));
     topKm[index] += (values[1] + slopes[1] * step + reliefKm * cover - topKm[index]) * share;
     depth[index] += added;

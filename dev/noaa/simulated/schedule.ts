@@ -10,8 +10,8 @@ const ARCHIVE_HOURS = 50;
 const SECTORS: Sector[] = ['F', 'C', 'M1', 'M2'];
 const MISHAP_PERIOD = 6 * HOUR;
 const START_SECOND: Record<Sector, number> = {F: 20, C: 77, M1: 25, M2: 55};
-/** Of every channel but 2, which has twice as many. */
-const COLUMNS: Record<Sector, number> = {F: 1000, C: 1250, M1: 500, M2: 500};
+/** In a mesoscale sector, channel 2 has twice as many. */
+const COLUMNS: Record<Sector, number> = {F: 1500, C: 1750, M1: 500, M2: 500};
 
 /** A sector with two aims changes between them at each move. */
 const MESO_AIMS: Record<Satellite, Partial<Record<Sector, LatLon[]>>> = {
@@ -58,7 +58,7 @@ export function scanGrid({satellite, sector, start}: Scan, channel: number, deta
   const aim = aims?.[Math.floor(lastMesoMove(start) / MISHAP_PERIOD) % aims.length];
   // A multiple of five keeps the rows of CONUS whole.
   const columns = 5 * Math.ceil((COLUMNS[sector] * detail) / 5);
-  return abiGrid(satellite, sector, channel === 2 ? 2 * columns : columns, aim);
+  return abiGrid(satellite, sector, aim && channel === 2 ? 2 * columns : columns, aim);
 }
 
 function lastMishap(firstOfDay: number, time: number): number {

@@ -11,6 +11,8 @@ import {Piscina} from 'piscina';
 const THREADS = 2;
 const KEPT_BYTES = 400e6;
 const HEADER_BYTES = 65_536;
+/** Two for the count, and a little for the deflated quality flag and the last chunks' overhang. */
+const BYTES_PER_PIXEL = 2.05;
 
 export interface SimulatedImagery {
   sky: Sky;
@@ -28,7 +30,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
     maxSize: KEPT_BYTES,
     sizeCalculation: bytes => bytes.length,
     ignoreFetchAbort: true,
-    fetchMethod: (_address, _stale, {context: order}) => pools[Math.floor(order.scan.start / SECTOR_CADENCE[order.scan.sector]) % THREADS].run(order),
+    fetchMethod: (_address, _stale, {context: order}) => pools[Math.floor(order.start / SECTOR_CADENCE[order.grid.sector]) % THREADS].run(order),
   });
 
   const filesOf = (scan: Scan): SkyFile[] => {
@@ -36,7 +38,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
     const nameOf = abiNamer(scan, 'L1b-Rad');
     return ALL_CHANNELS.map(channel => {
       const address = folder + nameOf(channel);
-      const order = {scan, channel, detail};
+      const order = {grid: scanGrid(scan, channel, detail), start: scan.start, channel};
       const size = paddedSize(order);
       const read: SkyFile['read'] = async (start, end) => Buffer.concat([(await written.forceFetch(address, {context: order})).subarray(start, end)], end - start);
       return {address, size, modified: publishedAt(scan), etag: `"${scan.start}-${channel}-${size}"`, read};
@@ -49,8 +51,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
   };
 }
 
-/** A listing states a size before the file exists. So each file is padded with zeros, which HDF5 ignores, to its size without compression. */
-function paddedSize({scan, channel, detail}: FileOrder): number {
-  const {width, height} = scanGrid(scan, channel, detail);
-  return HEADER_BYTES + width * height * Int16Array.BYTES_PER_ELEMENT;
+/** A listing states a size before the file exists. So each file is padded with zeros, which HDF5 ignores, to a size that its grid sets. */
+function paddedSize({grid}: FileOrder): number {
+  return HEADER_BYTES + Math.ceil(grid.width * grid.height * BYTES_PER_PIXEL);
 }

@@ -1,32 +1,31 @@
 import type {Exposure} from '@skyperch/dev/noaa/simulated/exposure';
-import {smoothField} from '@skyperch/dev/noaa/simulated/mesh';
+import {sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import {paintGround} from '@skyperch/dev/noaa/simulated/paintGround';
-import {paintMatter} from '@skyperch/dev/noaa/simulated/paintMatter';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {solarZenithCosine} from '@skyperch/domain/geo/sun';
 
 /** How well each kind of matter reflects. Water vapor hides all low things from channel 4, and ice absorbs in 5 and 6. */
-const BRIGHTNESS: Record<number, {ice: number; water: number; smoke: number; air?: number}> = {
+const BRIGHTNESS: Record<number, {ice: number; water: number; smoke: number; air: number}> = {
   1: {ice: 1, water: 1, smoke: 0.17, air: 0.185},
   2: {ice: 1, water: 1, smoke: 0.12, air: 0.053},
-  3: {ice: 1, water: 1, smoke: 0.06},
-  4: {ice: 0.55, water: 0.005, smoke: 0},
-  5: {ice: 0.32, water: 0.78, smoke: 0.01},
-  6: {ice: 0.34, water: 0.58, smoke: 0},
+  3: {ice: 1, water: 1, smoke: 0.06, air: 0.016},
+  4: {ice: 0.55, water: 0.005, smoke: 0, air: 0},
+  5: {ice: 0.32, water: 0.78, smoke: 0.01, air: 0},
+  6: {ice: 0.34, water: 0.58, smoke: 0, air: 0},
 };
 
 /** Reflectance factors of one of channels 1 to 6. */
 export function paintSolarChannel(exposure: Exposure, channel: number): Float32Array {
-  const {grid, light} = channel === 2 ? exposure.sharp : exposure;
-  const {ice, water, smoke, air = 0} = BRIGHTNESS[channel];
+  const {grid, light, smoke} = exposure;
+  const brightness = BRIGHTNESS[channel];
   const albedo = paintGround(grid, channel);
-  const plumes = paintMatter(grid, exposure.time, 'smoke').depth;
-  const pixels = smoothField(grid, place => hazeAt(exposure, place, air));
-
-  for (let index = 0; index < pixels.length; index++) {
-    const haze = pixels[index] + smoke * plumes[index];
-    pixels[index] = ice * light.ice[index] + water * light.water[index] + (albedo[index] + haze) * light.ground[index];
-  }
+  const pixels = new Float32Array(albedo.length);
+  sweepMesh(grid, {smoothKm: 150, valuesAt: place => [hazeAt(exposure, place, brightness.air)]}, (start, length, values, slopes) => {
+    for (let step = 0, index = start; step < length; step++, index++) {
+      const haze = values[0] + slopes[0] * step + brightness.smoke * smoke.depth[index];
+      pixels[index] = brightness.ice * light.ice[index] + brightness.water * light.water[index] + (albedo[index] + haze) * light.ground[index];
+    }
+  });
   return pixels;
 }
 

@@ -4,7 +4,7 @@ import {pixelOf, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import type {Stratum} from '@skyperch/dev/noaa/simulated/paintMatter';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {solarZenithCosine} from '@skyperch/domain/geo/sun';
-import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {clamp, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 
 /** The sun's zenith cosine where the highest cloud loses it. */
 const DUSK = -0.05;
@@ -30,15 +30,12 @@ function sunbeamAt(grid: AbiGrid, sun: LatLon, place: LatLon): number[] {
   return foot && head ? [cosine, head.column - foot.column, head.row - foot.row] : [cosine, 0, 0];
 }
 
-function lightRun({width, height}: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, start: number, length: number, values: Float64Array, slopes: Float64Array): void {
-  const row = Math.floor(start / width);
-  const column = start - row * width;
-  const kmPerPixel = 1 / (Math.sqrt(values[1] * values[1] + values[2] * values[2]) + 0.001);
-  /** From a pixel's index to that of the cloud which would shade it from this height. */
-  const sunward = (km: number): number =>
-    Math.min(Math.max(Math.round(values[2] * km), -row), height - 1 - row) * width + Math.min(Math.max(Math.round(values[1] * km), -column), width - length - column);
-  const [beside, belowWater, belowIce] = [sunward(kmPerPixel), sunward(2), sunward(8)];
-  const steepness = 0.25 + 0.3 / kmPerPixel;
+function lightRun(grid: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, start: number, length: number, values: Float64Array, slopes: Float64Array): void {
+  const pixelsPerKm = Math.sqrt(values[1] * values[1] + values[2] * values[2]) + 0.001;
+  const beside = sunward(grid, start, length, values, 1 / pixelsPerKm);
+  const belowWater = sunward(grid, start, length, values, 2);
+  const belowIce = sunward(grid, start, length, values, 8);
+  const steepness = 0.25 + 0.8 * pixelsPerKm;
 
   for (let step = 0; step < length; step++) {
     const index = start + step;
@@ -50,6 +47,13 @@ function lightRun({width, height}: AbiGrid, ice: Stratum, water: Stratum, light:
     if (waterCover > 0) light.water[index] = underIce * waterCover * relief(water, index, beside, steepness);
     light.ground[index] = underIce * (1 - waterCover) * (1 - 0.8 * reflected(water.depth[index + belowWater]));
   }
+}
+
+/** From the indexes of a run to those of the cloud that would shade it from this height, kept inside the picture. */
+function sunward({width, height}: AbiGrid, start: number, length: number, sunbeam: Float64Array, km: number): number {
+  const row = Math.floor(start / width);
+  const column = start - row * width;
+  return (clamp(Math.round(sunbeam[2] * km), -row, height - 1 - row) * width + clamp(Math.round(sunbeam[1] * km), -column, width - length - column)) | 0;
 }
 
 function reflected(depth: number): number {
