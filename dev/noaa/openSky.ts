@@ -1,4 +1,5 @@
 import {clockStartingAt} from '@skyperch/dev/clock';
+import {createSimulatedFeeds} from '@skyperch/dev/noaa/feeds/simulatedFeeds';
 import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
 import {surveyReplay, type Opening} from '@skyperch/dev/noaa/replay/surveyReplay';
 import {simulatedImagery} from '@skyperch/dev/noaa/simulated/simulatedImagery';
@@ -28,6 +29,6 @@ export async function openSky({replay, now, detail}: SkyChoice = {}): Promise<Op
   const {startTime, opening} = replay ? await surveyReplay(replay, now) : {startTime: now ?? Date.now()};
   const clock = clockStartingAt(startTime);
   const imagery = simulatedImagery(clock, detail);
-  const files = replay ? folderSky(replay) : combineSkies();
+  const files = replay ? folderSky(replay) : combineSkies(createSimulatedFeeds(clock));
   return {sky: opening ? files : combineSkies(files, imagery.sky), clock, simulated: !opening, opening, close: imagery.close};
 }

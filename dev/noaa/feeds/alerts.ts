@@ -1,5 +1,5 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {collection, padded, polygon, stamp, steps, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {createPolygon, createRange, formatTimestamp, padNumber, writeCollection, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
 import {stormsAt, type Storm} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
@@ -8,7 +8,7 @@ import {floorTime, HOUR, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {KILOMETERS_PER_NAUTICAL_MILE} from '@skyperch/domain/units';
 import type {Polygon} from 'geojson';
 
-const WARNING_LIFE = 45 * MINUTE;
+const WARNING_DURATION = 45 * MINUTE;
 const UPDATE_STEP = 15 * MINUTE;
 const ZONE_DEGREES = 0.4;
 
@@ -25,7 +25,7 @@ const ZONE_ALERTS = [
   {event: 'Wind Advisory', code: 'WI.Y', center: {lat: 45, lon: -94}, radii: {east: 230, north: 170}},
 ];
 
-export interface AlertFacts {
+export interface AlertOptions {
   id: string;
   event: string;
   /** The action, office, phenomenon, significance and number of its VTEC, as in "NEW.KOUN.TO.W.0012". */
@@ -41,7 +41,7 @@ export interface AlertFacts {
   fields?: object;
 }
 
-export function writeAlert({id, event, vtec, sent, ends, geometry, zones = [], references = [], parameters, fields}: AlertFacts): object {
+export function writeAlert({id, event, vtec, sent, ends, geometry, zones = [], references = [], parameters, fields}: AlertOptions): object {
   const properties = {
     id,
     event,
@@ -57,19 +57,19 @@ export function writeAlert({id, event, vtec, sent, ends, geometry, zones = [], r
     instruction: 'Stay weather aware, and be ready to move to a sturdy building.',
     affectedZones: zones.map(zone => `https://${FEED_ADDRESSES.zones}${zone}`),
     references: references.map(identifier => ({identifier})),
-    parameters: {VTEC: [`/O.${vtec}.000000T0000Z-${stamp(ends, 2, 8)}T${stamp(ends, 8, 12)}Z/`], ...parameters},
+    parameters: {VTEC: [`/O.${vtec}.000000T0000Z-${formatTimestamp(ends, 2, 8)}T${formatTimestamp(ends, 8, 12)}Z/`], ...parameters},
   };
   return {geometry: geometry ?? null, properties: {...properties, ...fields}};
 }
 
 /** The warning and its updates, each of which trims off what the storm has passed. */
-function warnOf(storm: Storm, issued: number): AlertFacts[] {
+function createWarningMessages(storm: Storm, issued: number): AlertOptions[] {
   const hour = Math.floor((issued - storm.bornAt) / HOUR);
   const number = 1 + ((storm.id * 6 + hour) % 999);
   const {event, code, parameters} = storm.strength > 0.9 ? [THUNDERSTORM, THUNDERSTORM, TORNADO, storm.id % 3 ? TORNADO : EMERGENCY, FLASH_FLOOD][hour] : THUNDERSTORM;
   const bearing = Math.atan2(storm.motion.north, storm.motion.east);
-  const motion = `${toIsoTime(issued)}...storm...${padded(270 - bearing / RADIANS_PER_DEGREE, 3)}DEG...${Math.round(lengthOf(storm.motion) / KILOMETERS_PER_NAUTICAL_MILE)}KT`;
-  const ids = steps(0, 2).map(update => `urn:simulated:${storm.id}.${hour}.${update}`);
+  const motion = `${toIsoTime(issued)}...storm...${padNumber(270 - bearing / RADIANS_PER_DEGREE, 3)}DEG...${Math.round(lengthOf(storm.motion) / KILOMETERS_PER_NAUTICAL_MILE)}KT`;
+  const ids = createRange(0, 2).map(update => `urn:simulated:${storm.id}.${hour}.${update}`);
   return ids.map((id, update) => {
     const [rear, halfWidth] = [-18 + 14 * update, 15 + 2 * update];
     const corners = [
@@ -82,10 +82,10 @@ function warnOf(storm: Storm, issued: number): AlertFacts[] {
     return {
       id,
       event,
-      vtec: `${update ? 'CON' : 'NEW'}.KOUN.${code}.${padded(number, 4)}`,
+      vtec: `${update ? 'CON' : 'NEW'}.KOUN.${code}.${padNumber(number, 4)}`,
       sent: issued + update * UPDATE_STEP,
-      ends: issued + WARNING_LIFE,
-      geometry: polygon(corners.map(([east, north]) => movedBy(storm.center, turned({east, north}, bearing)))),
+      ends: issued + WARNING_DURATION,
+      geometry: createPolygon(corners.map(([east, north]) => movedBy(storm.center, turned({east, north}, bearing)))),
       references: ids.slice(0, update),
       parameters: {...parameters, eventMotionDescription: [motion]},
     };
@@ -93,24 +93,24 @@ function warnOf(storm: Storm, issued: number): AlertFacts[] {
 }
 
 /** A severe storm is warned once an hour, each at its own minute. */
-function warningsSent(from: number, to: number): AlertFacts[] {
-  const warnings = steps(floorTime(from, HOUR) - HOUR, to, HOUR).flatMap(hour =>
+function listWarnings(from: number, to: number): AlertOptions[] {
+  const warnings = createRange(floorTime(from, HOUR) - HOUR, to, HOUR).flatMap(hour =>
     stormsAt(hour).flatMap((_, index) => {
       const issued = hour + ((index * 22) % 60) * MINUTE;
       const storm = stormsAt(issued)[index];
-      return storm.strength > 0.6 ? warnOf(storm, issued) : [];
+      return storm.strength > 0.6 ? createWarningMessages(storm, issued) : [];
     }),
   );
   return warnings.filter(({sent}) => sent >= from && sent <= to);
 }
 
 /** The made-up zones are the cells of a grid, and their ids give row and column. */
-function zonesWithin(center: LatLon, radii: Offset): string[] {
-  const around = (degrees: number): number[] => steps(-12, 12).map(step => Math.round(degrees / ZONE_DEGREES) + step);
-  return around(center.lat).flatMap(row =>
-    around(-center.lon).flatMap(column => {
+function listZonesWithin(center: LatLon, radii: Offset): string[] {
+  const listNearbyIndexes = (degrees: number): number[] => createRange(-12, 12).map(step => Math.round(degrees / ZONE_DEGREES) + step);
+  return listNearbyIndexes(center.lat).flatMap(row =>
+    listNearbyIndexes(-center.lon).flatMap(column => {
       const {east, north} = turned(offsetFrom(center, {lat: row * ZONE_DEGREES, lon: -column * ZONE_DEGREES}), 0.4);
-      return (east / radii.east) ** 4 + (north / radii.north) ** 4 < 1 ? `forecast/Z${padded(row, 3)}${padded(column, 3)}` : [];
+      return (east / radii.east) ** 4 + (north / radii.north) ** 4 < 1 ? `forecast/Z${padNumber(row, 3)}${padNumber(column, 3)}` : [];
     }),
   );
 }
@@ -123,24 +123,24 @@ export function writeZone(row: number, column: number): string {
     [0.5, 0.5],
     [-0.5, 0.5],
   ];
-  return JSON.stringify({type: 'Feature', geometry: polygon(corners.map(([up, left]) => ({lat: (row + up) * ZONE_DEGREES, lon: -(column + left) * ZONE_DEGREES})))});
+  return JSON.stringify({type: 'Feature', geometry: createPolygon(corners.map(([up, left]) => ({lat: (row + up) * ZONE_DEGREES, lon: -(column + left) * ZONE_DEGREES})))});
 }
 
-function activeAlerts(now: number): AlertFacts[] {
+function listActiveAlerts(now: number): AlertOptions[] {
   const sent = floorTime(now, 6 * HOUR) - 3 * HOUR;
   const zoneAlerts = ZONE_ALERTS.map(({event, code, center, radii}, index) => {
-    const vtec = `NEW.KOUN.${code}.${padded(1 + ((sent / HOUR + index) % 600), 4)}`;
-    return {id: `urn:simulated:${vtec}`, event, vtec, sent, ends: sent + 10 * HOUR, zones: zonesWithin(center, radii)};
+    const vtec = `NEW.KOUN.${code}.${padNumber(1 + ((sent / HOUR + index) % 600), 4)}`;
+    return {id: `urn:simulated:${vtec}`, event, vtec, sent, ends: sent + 10 * HOUR, zones: listZonesWithin(center, radii)};
   });
-  return [...warningsSent(now - UPDATE_STEP + 1, now), ...zoneAlerts];
+  return [...listWarnings(now - UPDATE_STEP + 1, now), ...zoneAlerts];
 }
 
-export function alertFiles(now: number, address: string, query: URLSearchParams): FeedFiles {
-  const list = (alerts: AlertFacts[]): string => collection(alerts.map(writeAlert), {updated: toIsoTime(floorTime(now, MINUTE))});
+export function createAlertFiles(now: number, address: string, query: URLSearchParams): FeedFiles {
+  const writeAlertList = (alerts: AlertOptions[]): string => writeCollection(alerts.map(writeAlert), {updated: toIsoTime(floorTime(now, MINUTE))});
   const zone = /\/zones\/forecast\/Z(\d{3})(\d{3})$/.exec(address);
   return {
-    [FEED_ADDRESSES.alerts]: () => list(activeAlerts(now)),
-    [FEED_ADDRESSES.pastAlerts]: () => list(warningsSent(Date.parse(query.get('start') ?? '') || now - HOUR, now)),
+    [FEED_ADDRESSES.alerts]: () => writeAlertList(listActiveAlerts(now)),
+    [FEED_ADDRESSES.pastAlerts]: () => writeAlertList(listWarnings(Date.parse(query.get('start') ?? '') || now - HOUR, now)),
     ...(zone && {[address]: () => writeZone(Number(zone[1]), Number(zone[2]))}),
   };
 }

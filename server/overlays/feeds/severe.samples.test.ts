@@ -1,5 +1,5 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {kmz} from '@skyperch/dev/noaa/feeds/writing';
+import {writeKmz} from '@skyperch/dev/noaa/feeds/writing';
 import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
 import {startOverlayRig} from '@skyperch/dev/testing/overlayRig';
 import {samplePath} from '@skyperch/dev/testing/samples';
@@ -37,7 +37,7 @@ test('the categories have the colors that the agency sends', () => {
 });
 
 async function discuss(number, name) {
-  rig.put(FEED_ADDRESSES.discussionIndex, kmz(`<name>MD ${number} Active Till 2145 UTC</name>`));
+  rig.put(FEED_ADDRESSES.discussionIndex, writeKmz(`<name>MD ${number} Active Till 2145 UTC</name>`));
   rig.put(FEED_ADDRESSES.discussion(number), sample(name));
   await rig.run('discussions');
   return (await rig.get('discussions')).features;

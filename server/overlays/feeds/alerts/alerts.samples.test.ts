@@ -1,6 +1,6 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
 import {writeAlert, writeZone} from '@skyperch/dev/noaa/feeds/alerts';
-import {collection} from '@skyperch/dev/noaa/feeds/writing';
+import {writeCollection} from '@skyperch/dev/noaa/feeds/writing';
 import {memoryFile} from '@skyperch/dev/noaa/sky';
 import {startOverlayRig} from '@skyperch/dev/testing/overlayRig';
 import {samplePath} from '@skyperch/dev/testing/samples';
@@ -61,7 +61,7 @@ test('13 September 2023: multipolygons and open-ended tropical watches are kept'
 
 test('a page of past messages never shows two versions of one warning at once', async () => {
   await rig.reset('2025-08-11T15:24Z');
-  rig.put(FEED_ADDRESSES.alerts, collection([]));
+  rig.put(FEED_ADDRESSES.alerts, writeCollection([]));
   rig.put(FEED_ADDRESSES.pastAlerts, JSON.stringify({...JSON.parse(sample('history-page-2025-08-11.json')), pagination: undefined}));
   await rig.run('poll-alerts', 'past-warnings');
   const seen = new Set();
@@ -94,7 +94,7 @@ test.each([
   const sent = Date.parse('2026-08-13T12:00Z');
   await rig.reset(sent);
   rig.put(FEED_ADDRESSES.zones + zone, `{"type": "Feature", "geometry": ${sample(`zone-geometry-${zone.replace('/', '-')}.json`)}}`);
-  rig.put(FEED_ADDRESSES.alerts, collection([writeAlert({id: 'a', event: 'Heat Advisory', vtec: 'NEW.KTBW.HT.Y.0001', sent, ends: sent + HOUR, zones: [zone]})]));
+  rig.put(FEED_ADDRESSES.alerts, writeCollection([writeAlert({id: 'a', event: 'Heat Advisory', vtec: 'NEW.KTBW.HT.Y.0001', sent, ends: sent + HOUR, zones: [zone]})]));
   await rig.run('poll-alerts');
   expect((await rig.get('advisories')).features[0].geometry).toMatchObject(shape);
 });
