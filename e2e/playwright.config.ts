@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: SCREEN_SIZES.phone,
     locale: 'en-US',
     timezoneId: 'America/Chicago',
+    // Requests that pass a service worker bypass page.route(). Offline tests opt in with test.use().
+    serviceWorkers: 'block',
     actionTimeout: 30 * SECOND,
     screenshot: 'only-on-failure',
   },

@@ -1,7 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 
-// Chromium's own line for any refused or dropped request, which the tests cause on purpose.
-const FAILED_REQUEST = /^Failed to load resource/;
+// Logged by Chromium for each failed request and by Playwright for `serviceWorkers: 'block'`. The tests cause both on purpose.
+const EXPECTED_MESSAGE = /^(Failed to load resource|Service Worker registration blocked)/;
 
 /** Fails any test during which the page throws, or writes an error or a warning to its console. */
 export const test = base.extend({
@@ -9,7 +9,7 @@ export const test = base.extend({
     const complaints: string[] = [];
     page.on('pageerror', error => complaints.push(error.stack ?? error.message));
     page.on('console', message => {
-      if (['error', 'warning'].includes(message.type()) && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
+      if (['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE.test(message.text())) complaints.push(message.text());
     });
     await use(page);
     expect(complaints).toEqual([]);
