@@ -8,6 +8,7 @@ import {useRefetchTriggers} from '@skyperch/app/hooks/useRefetchTriggers';
 import {RuntimeContext} from '@skyperch/app/hooks/useRuntime';
 import {LINKING} from '@skyperch/app/routes';
 import type {Runtime} from '@skyperch/app/runtime';
+import {SyncTriggers} from '@skyperch/app/sync/SyncTriggers';
 import {COLORS} from '@skyperch/app/theme/colors';
 import {QueryClientProvider} from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
@@ -26,6 +27,7 @@ function RunningApp({runtime}: {runtime: Runtime}): ReactNode {
       <QueryClientProvider client={runtime.queryClient}>
         <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING} documentTitle={DOCUMENT_TITLE} onReady={SplashScreen.hide}>
           <ScreenStack />
+          <SyncTriggers />
         </NavigationContainer>
         <Notices />
       </QueryClientProvider>

@@ -1,14 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
+import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import type {Tier} from '@skyperch/domain/tiers';
+import {useStore} from 'zustand';
 
-/** Without an account, everyone is on the free tier. */
 export function useTier(): Tier {
-  return 'free';
+  return useStore(useRuntime().account.statusStore, status => status.tier);
 }
 
-/** Runs a Pro action, or opens the Paywall in its place. */
-export function useProGate(): (action: () => void) => void {
+/** Runs `action` for a Pro user. For a free user it opens the Paywall with the sentence `reason`, and runs `action` after they subscribe. */
+export function useProGate(): (action: () => void, reason?: string) => void {
   const navigation = useNavigation();
-  const tier = useTier();
-  return action => (tier === 'pro' ? action() : navigation.navigate('paywall'));
+  const {statusStore, pendingActionStore} = useRuntime().account;
+  return (action, reason) => {
+    if (statusStore.getState().tier === 'pro') return action();
+    pendingActionStore.setState({action});
+    navigation.navigate('paywall', reason ? {reason} : undefined);
+  };
 }

@@ -1,5 +1,5 @@
 import type {AppServices} from '@skyperch/app/services';
-import {ApiError, errorReplySchema} from '@skyperch/domain/errors';
+import {ApiError, ERROR_STATUS, errorReplySchema} from '@skyperch/domain/errors';
 import {SECOND} from '@skyperch/domain/time';
 import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
 import type {z} from 'zod';
@@ -18,10 +18,19 @@ export interface ApiClient {
   request: <Reply>(schema: z.ZodType<Reply>, config: AxiosRequestConfig) => Promise<Reply>;
 }
 
+/** With `responseType: 'arraybuffer'`, the JSON error body also arrives as an ArrayBuffer. */
+function parseErrorBody(body: unknown): unknown {
+  try {
+    return body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
+  } catch {
+    return undefined;
+  }
+}
+
 function explainFailure(error: unknown): never {
   if (isCancel(error) || !isAxiosError(error)) throw error;
-  const refusal = errorReplySchema.safeParse(error.response?.data).data;
-  throw refusal ? new ApiError(refusal.code, refusal.message) : new UnreachableError();
+  const refusal = errorReplySchema.safeParse(parseErrorBody(error.response?.data)).data;
+  throw refusal && ERROR_STATUS[refusal.code] === error.response?.status ? new ApiError(refusal.code, refusal.message) : new UnreachableError();
 }
 
 export function createApiClient({apiUrl, transport, log}: AppServices): ApiClient {

@@ -7,7 +7,9 @@ import {openPhoneCacheFolder} from '@skyperch/app/platform/fileCache/phoneCacheF
 import {IframeHost} from '@skyperch/app/platform/mapHost/IframeHost';
 import type {MapHostProps} from '@skyperch/app/platform/mapHost/mapHost';
 import {WebViewHost} from '@skyperch/app/platform/mapHost/WebViewHost';
+import {secureStorage} from '@skyperch/app/platform/secureStorage';
 import {ignoreShortcuts, listenForShortcuts, type AddShortcuts} from '@skyperch/app/platform/shortcuts';
+import {watchStorageKey, type WatchStorageKey} from '@skyperch/app/platform/storageEvents';
 import type {ComponentType} from 'react';
 import {Platform} from 'react-native';
 
@@ -20,6 +22,9 @@ export interface TextStorage {
 /** Everything that the app needs from a phone or a browser. Only the entry points build one: other files import its types alone. */
 export interface Device {
   storage: TextStorage;
+  /** For tokens: expo-secure-store on a phone, localStorage in a browser. */
+  secureStorage: TextStorage;
+  watchStorageKey?: WatchStorageKey;
   watchConnectivity: WatchConnectivity;
   onBack: OnBack;
   addShortcuts: AddShortcuts;
@@ -31,6 +36,7 @@ function createPhone(): Device {
   return {
     storage: AsyncStorage,
     watchConnectivity,
+    secureStorage,
     onBack: onHardwareBack,
     addShortcuts: ignoreShortcuts,
     cacheFolder: openPhoneCacheFolder(),
@@ -42,6 +48,8 @@ function createBrowser(): Device {
   return {
     storage: AsyncStorage,
     watchConnectivity,
+    secureStorage: AsyncStorage,
+    watchStorageKey,
     onBack: listenForEscape(),
     addShortcuts: listenForShortcuts(),
     cacheFolder: browserCacheFolder,

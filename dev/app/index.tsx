@@ -1,7 +1,10 @@
 import {createApp} from '@skyperch/app/App';
+import {createApiClient} from '@skyperch/app/network/apiClient';
 import {createDevice} from '@skyperch/app/platform/device';
 import {createRuntime, type Runtime} from '@skyperch/app/runtime';
 import {createLog} from '@skyperch/app/utils/log';
+import {createMemoryBilling} from '@skyperch/dev-app/accounts/memoryBilling';
+import {signInToTestAccount, TestLogins} from '@skyperch/dev-app/accounts/TestLogins';
 import {findDevApiUrl, loadDevSetup} from '@skyperch/dev-app/devSetup';
 import {clockStartingAt} from '@skyperch/dev/clock';
 import {registerRootComponent} from 'expo';
@@ -12,7 +15,10 @@ async function openDevRuntime(): Promise<Runtime> {
   const apiUrl = findDevApiUrl();
   const device = createDevice();
   const setup = await loadDevSetup(apiUrl, device.storage);
-  return createRuntime({apiUrl, device, clock: clockStartingAt(Date.now() + setup.clockOffset), log: createLog('warn'), dataBadge: DATA_BADGES[setup.sky]});
+  const services = {apiUrl, device, clock: clockStartingAt(Date.now() + setup.clockOffset), log: createLog('warn'), dataBadge: DATA_BADGES[setup.sky]};
+  const runtime = await createRuntime({...services, createBilling: createMemoryBilling(createApiClient(services), services.clock), SignInFooter: TestLogins});
+  if (setup.isReplay) await signInToTestAccount(runtime, 'pro');
+  return runtime;
 }
 
 registerRootComponent(createApp(openDevRuntime));

@@ -25,3 +25,9 @@ export function editTime(edited: SyncedRecord, now: number): string {
 export function believableTime(updatedAt: string, now: number): string {
   return Date.parse(updatedAt) > now + CLOCK_TOLERANCE ? toIsoTime(now) : updatedAt;
 }
+
+/** Milliseconds to add to `deviceTime` to match `serverTime`. A difference within CLOCK_TOLERANCE may be network latency, and gives 0. */
+export function computeClockOffset(serverTime: string, deviceTime: number): number {
+  const difference = Date.parse(serverTime) - deviceTime;
+  return Math.abs(difference) > CLOCK_TOLERANCE ? difference : 0;
+}

@@ -56,5 +56,5 @@ export type RecordKind = keyof RecordTypes;
 export const RECORD_KINDS: RecordKind[] = ['favorites', 'regions'];
 export const RECORD_SCHEMAS: {[Kind in RecordKind]: z.ZodType<RecordTypes[Kind]>} = {favorites: favoriteSchema, regions: regionSchema};
 
-export const changesSchema = z.object({favorites: z.array(favoriteSchema), regions: z.array(regionSchema), syncedAt: isoTimeSchema});
+export const changesSchema = z.object({favorites: z.array(favoriteSchema), regions: z.array(regionSchema), syncedAt: isoTimeSchema, serverTime: isoTimeSchema});
 export type Changes = z.infer<typeof changesSchema>;

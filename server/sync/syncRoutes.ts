@@ -1,7 +1,7 @@
 import {tierAt} from '@skyperch/domain/accounts/entitlement';
 import {ApiError} from '@skyperch/domain/errors';
 import {believableTime, supersedes} from '@skyperch/domain/sync/lastWriteWins';
-import {checkLimits} from '@skyperch/domain/sync/limits';
+import {findLimitViolation} from '@skyperch/domain/sync/limits';
 import {inOrder} from '@skyperch/domain/sync/order';
 import {changesSchema, RECORD_KINDS, RECORD_SCHEMAS, recordIdSchema, type RecordKind, type RecordTypes} from '@skyperch/domain/sync/records';
 import {instantSchema, toIsoTime, type Clock} from '@skyperch/domain/time';
@@ -26,7 +26,8 @@ function ofKind<Kind extends RecordKind>(changes: StoredRecord[], kind: Kind): R
 function lastWriteWins<Kind extends RecordKind>(account: Account, kind: Kind, sent: RecordTypes[Kind], now: number): RecordWrite<Kind>['decide'] {
   return (stored, live) => {
     if (stored && !supersedes(sent, stored)) return stored;
-    checkLimits(kind, sent, live, tierAt(account.entitlement, now));
+    const violation = findLimitViolation(kind, sent, live, tierAt(account.entitlement, now));
+    if (violation) throw new ApiError('limit_reached', violation);
     return {...sent, userId: account.id, updatedAt: believableTime(sent.updatedAt, now)};
   };
 }
@@ -35,7 +36,7 @@ export function addSyncRoutes(api: Api, {records, sessions, clock}: SyncServices
   api.get('/sync', {schema: {summary: 'Favorites and regions stored since a time', querystring: sinceSchema, response: {200: changesSchema}}}, async ({headers, query}) => {
     const account = await sessions.authenticate(headers.authorization);
     const {changes, changedAt} = await records.changesSince(account.id, query.since ?? 0);
-    return {favorites: inOrder(ofKind(changes, 'favorites')), regions: ofKind(changes, 'regions'), syncedAt: toIsoTime(changedAt)};
+    return {favorites: inOrder(ofKind(changes, 'favorites')), regions: ofKind(changes, 'regions'), syncedAt: toIsoTime(changedAt), serverTime: toIsoTime(clock.now())};
   });
 
   for (const kind of RECORD_KINDS) {

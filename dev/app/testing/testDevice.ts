@@ -27,6 +27,7 @@ export function createMemoryFolder(): CacheFolder {
 export function createTestDevice(overrides: Partial<Device> = {}): Device {
   return {
     storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
     watchConnectivity: report => {
       report(true);
       return () => {};
