@@ -13,7 +13,7 @@ const TOLERATED_EXCEPTIONS = 20;
 let exceptions = 0;
 
 /** Each exception that escapes the WebAssembly code leaks some of its stack, and a trap leaves its heap in doubt. Only a new thread cures either. */
-export function isHdfWornOut(): boolean {
+export function isHdfUnstable(): boolean {
   return exceptions >= TOLERATED_EXCEPTIONS;
 }
 

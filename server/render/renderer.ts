@@ -1,6 +1,7 @@
 import type {Level} from '@skyperch/domain/frames';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import type {Footprint} from '@skyperch/server/abi/footprint';
+import type {WorkerPool} from '@skyperch/server/render/pool/workerPool';
 import type {ViewGrid} from '@skyperch/server/render/viewGrid';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
 
@@ -36,5 +37,7 @@ export interface Renderer {
   probe: (image: ChannelFile, place: LatLon) => Promise<number | null>;
   /** The lowest of the nearest pixel and those within the radius. Null where the place is outside the image or none has a value. */
   minimumWithin: (image: ChannelFile, place: LatLon, radiusKm: number) => Promise<number | null>;
+  /** Runs an entry of `TASKS` on the threads that paint pictures. */
+  runTask: WorkerPool['run'];
   close: () => Promise<void>;
 }

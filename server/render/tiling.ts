@@ -1,33 +1,25 @@
 import {tileBox, type Level, type PixelBox} from '@skyperch/domain/frames';
 
-/** Resolves to the box's RGBA bytes. */
-type PaintBlock = (box: PixelBox) => Promise<ArrayBuffer>;
+export const MAX_TILE_WIDTH = 1400;
+const MAX_FIRST_LEVEL_WIDTH = 700;
 
-const WIDEST_TILE = 1400;
-const WIDEST_FIRST_LEVEL = 700;
-
-function levelOf(width: number, height: number): Level {
-  return {width, height, columns: Math.ceil(width / WIDEST_TILE), rows: Math.ceil(height / WIDEST_TILE)};
+function createLevel(width: number, height: number): Level {
+  return {width, height, columns: Math.ceil(width / MAX_TILE_WIDTH), rows: Math.ceil(height / MAX_TILE_WIDTH)};
 }
 
-/** Smallest first, each twice the size of the one before. */
-export function levelsUpTo(width: number, height: number): Level[] {
-  return [...(width > WIDEST_FIRST_LEVEL ? levelsUpTo(Math.round(width / 2), Math.round(height / 2)) : []), levelOf(width, height)];
+/** The pyramid levels up to `width` by `height`, smallest first, each twice the size of the previous one. */
+export function listLevels(width: number, height: number): Level[] {
+  return [...(width > MAX_FIRST_LEVEL_WIDTH ? listLevels(Math.round(width / 2), Math.round(height / 2)) : []), createLevel(width, height)];
 }
 
-/** Row by row from the top left. */
-export function tileBoxes(level: Level): PixelBox[] {
+/** In row-major order. */
+export function listTileBoxes(level: Level): PixelBox[] {
   return Array.from({length: level.columns * level.rows}, (_, index) => tileBox(level, index % level.columns, Math.floor(index / level.columns)));
 }
 
-/** Paints one picture as at least four blocks, for as many threads. On the satellite's grids their edges fall between the files' chunks. */
-export async function paintWhole(width: number, height: number, paint: PaintBlock): Promise<ArrayBuffer> {
-  const {columns, rows} = levelOf(width, height);
-  const picture = new Int32Array(width * height);
-  const paintInPlace = async (box: PixelBox): Promise<void> => {
-    const pixels = new Int32Array(await paint(box));
-    for (let row = 0; row < box.height; row++) picture.set(pixels.subarray(row * box.width, (row + 1) * box.width), (box.top + row) * width + box.left);
-  };
-  await Promise.all(tileBoxes({width, height, columns: Math.max(columns, 2), rows: Math.max(rows, 2)}).map(paintInPlace));
-  return picture.buffer;
+/** Splits `tile` into worker tasks, so that a level has at least four blocks and none exceeds `MAX_TILE_WIDTH`. */
+export function splitIntoBlocks(level: Level, tile: PixelBox): PixelBox[] {
+  if (level.columns * level.rows > 1) return [tile];
+  const {columns, rows} = createLevel(level.width, level.height);
+  return listTileBoxes({...level, columns: Math.max(columns, 2), rows: Math.max(rows, 2)});
 }

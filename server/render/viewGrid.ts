@@ -5,7 +5,7 @@ import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {LOCAL_HEIGHT, LOCAL_WIDTH, localExtent, mercatorToGround} from '@skyperch/domain/views/localGrid';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import {fromPixel, type Layout} from '@skyperch/server/render/sampling/layout';
-import {levelsUpTo} from '@skyperch/server/render/tiling';
+import {listLevels} from '@skyperch/server/render/tiling';
 
 /** North up on a sphere. It is centered on its own meridian, so a box across 180° is like any other. */
 interface MercatorGrid extends Layout {
@@ -44,5 +44,5 @@ function projString(grid: ViewGrid): string {
 
 /** What a client needs to place a grid's tiles. */
 export function describeGrid(grid: ViewGrid): Omit<TiledPicture, 'tileUrlTemplate'> {
-  return {projection: projString(grid), extent: grid.extent, levels: levelsUpTo(grid.width, grid.height)};
+  return {projection: projString(grid), extent: grid.extent, levels: listLevels(grid.width, grid.height)};
 }

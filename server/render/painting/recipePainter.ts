@@ -1,25 +1,25 @@
 import type {Recipe} from '@skyperch/domain/products/recipe';
 import type {RowPainter} from '@skyperch/server/render/painting/painter';
-import {rgbPainter} from '@skyperch/server/render/painting/rgbPainter';
-import {sandwichPainter} from '@skyperch/server/render/painting/sandwichPainter';
+import {createRgbPainter} from '@skyperch/server/render/painting/rgbPainter';
+import {createSandwichPainter} from '@skyperch/server/render/painting/sandwichPainter';
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {readSignals} from '@skyperch/server/render/painting/signals';
-import {dayNightPainter} from '@skyperch/server/render/painting/sunlight';
-import {tablePainter} from '@skyperch/server/render/painting/tablePainter';
-import {dayPainter} from '@skyperch/server/render/trueColor/dayPainter';
-import {nightPainter} from '@skyperch/server/render/trueColor/nightPainter';
+import {createDayNightPainter} from '@skyperch/server/render/painting/sunlight';
+import {createTablePainter} from '@skyperch/server/render/painting/tablePainter';
+import {createDayPainter} from '@skyperch/server/render/trueColor/dayPainter';
+import {createNightPainter} from '@skyperch/server/render/trueColor/nightPainter';
 
-export function recipePainter(scene: Scene, recipe: Recipe): RowPainter {
+export function createRecipePainter(scene: Scene, recipe: Recipe): RowPainter {
   switch (recipe.kind) {
     case 'table':
-      return tablePainter(recipe.table, readSignals(scene, recipe, [recipe.signal])[0]);
+      return createTablePainter(recipe.table, readSignals(scene, recipe, [recipe.signal])[0]);
     case 'rgb':
-      return rgbPainter(scene, recipe);
+      return createRgbPainter(scene, recipe);
     case 'sandwich':
-      return sandwichPainter(scene, recipe.table, recipe.warmest);
+      return createSandwichPainter(scene, recipe.table, recipe.warmest);
     case 'day-night':
-      return dayNightPainter(scene, {day: () => rgbPainter(scene, recipe.day), night: () => rgbPainter(scene, recipe.night)});
+      return createDayNightPainter(scene, {day: () => createRgbPainter(scene, recipe.day), night: () => createRgbPainter(scene, recipe.night)});
     case 'true-color':
-      return dayNightPainter(scene, {day: () => dayPainter(scene), night: () => nightPainter(scene)});
+      return createDayNightPainter(scene, {day: () => createDayPainter(scene), night: () => createNightPainter(scene)});
   }
 }

@@ -2,34 +2,53 @@ import type {Gun, RgbRecipe} from '@skyperch/domain/products/recipe';
 import {NO_COLOR, packColor, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {readSignals} from '@skyperch/server/render/painting/signals';
+import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 
-const curves = new Map<number, Uint8Array>();
+/** A gamma above 1 has an unbounded slope at 0, so its lookup table needs many steps. */
+const CURVE_STEPS = 2 ** 17;
+const ALPHA_OFFSET = 3;
 
-function gammaCurve(gamma: number): Uint8Array {
-  // A gamma above 1 rises so steeply from black that it needs very fine steps.
-  const steps = gamma > 1 ? 2 ** 17 : 2 ** 12;
-  const curve = curves.get(gamma) ?? new Uint8Array(steps + 1).map((_, step) => Math.round(255 * (step / steps) ** (1 / gamma)));
-  curves.set(gamma, curve);
+const curvesByGamma = new Map<number, Uint8Array>();
+const [values] = createFloatRows(1);
+const [colors] = createIntegerRows(1);
+const colorBytes = new Uint8ClampedArray(colors.buffer);
+
+function getGammaCurve(gamma: number): Uint8Array {
+  const curve = curvesByGamma.get(gamma) ?? new Uint8Array(CURVE_STEPS + 1).map((_, step) => Math.round(255 * (step / CURVE_STEPS) ** (1 / gamma)));
+  curvesByGamma.set(gamma, curve);
   return curve;
 }
 
-/** Sets one byte of each pixel. A pixel that lacks any gun's value stays without color. */
-function fireGun({from, to, gamma}: Gun, values: Float32Array, shift: number, pixels: Int32Array): void {
-  const curve = gammaCurve(gamma);
-  const steps = curve.length - 1;
+/** Writes the component at `byteOffset` of each color, and sets alpha to 0 where `row` is NaN. Returns whether any value was NaN. */
+function writeComponent({from, to, gamma}: Gun, row: Float32Array, byteOffset: number): boolean {
+  const curve = gamma === 1 ? null : getGammaCurve(gamma);
   const scale = 1 / (to - from);
-  for (let index = 0; index < pixels.length; index++) {
-    const value = values[index];
-    const pixel = pixels[index];
-    pixels[index] = Number.isNaN(value) || pixel === NO_COLOR ? NO_COLOR : pixel | (curve[(saturate((value - from) * scale) * steps + 0.5) | 0] << shift);
+  const offset = -from * scale;
+  let hasMissingValues = false;
+  values.set(row);
+  for (let index = 0, width = row.length; index < width; index++) {
+    const fraction = values[index] * scale + offset;
+    colorBytes[(index << 2) | byteOffset] = curve === null ? fraction * 255 : curve[(saturate(fraction) * CURVE_STEPS + 0.5) | 0];
+    if (Number.isNaN(fraction)) {
+      colorBytes[(index << 2) | ALPHA_OFFSET] = 0;
+      hasMissingValues = true;
+    }
   }
+  return hasMissingValues;
 }
 
-export function rgbPainter(scene: Scene, recipe: RgbRecipe): RowPainter {
+/** A pixel with one missing channel would otherwise have a false color. */
+function clearMissingPixels(width: number): void {
+  for (let index = 0; index < width; index++) if (colors[index] >>> 24 === 0) colors[index] = NO_COLOR;
+}
+
+export function createRgbPainter(scene: Scene, recipe: RgbRecipe): RowPainter {
   const signals = recipe.guns.map(gun => gun.signal);
   const readers = readSignals(scene, recipe, signals);
-  return (row, pixels) => {
-    pixels.fill(packColor(0, 0, 0));
-    recipe.guns.forEach((gun, index) => fireGun(gun, readers[index](row), 8 * index, pixels));
+  return row => {
+    colors.fill(packColor(0, 0, 0));
+    const missingFlags = recipe.guns.map((gun, byteOffset) => writeComponent(gun, readers[byteOffset](row), byteOffset));
+    if (missingFlags.includes(true)) clearMissingPixels(scene.block.width);
+    return colors;
   };
 }

@@ -1,32 +1,41 @@
 import type {ColorTable} from '@skyperch/domain/colors/colorTable';
 import {mixColors, NO_COLOR, packColor, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {Scene} from '@skyperch/server/render/painting/scene';
-import {sunGain, sunMesh} from '@skyperch/server/render/painting/sunlight';
-import {tablePainter} from '@skyperch/server/render/painting/tablePainter';
+import {createSunMesh, getSunGain} from '@skyperch/server/render/painting/sunlight';
+import {createTablePainter} from '@skyperch/server/render/painting/tablePainter';
+import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 
 const BLACK = packColor(0, 0, 0);
 const WHITE = packColor(255, 255, 255);
-/** In percent. Sunlit sides of towers reflect well over 100. */
+/** In percent. The sunlit sides of convective towers exceed 100. */
 const WHITE_REFLECTANCE = 130;
-/** The tint sets in over this many kelvin, so that it has no hard edge. */
-const TINT_ONSET = 4;
+/** The temperature range over which the tint’s opacity rises from 0 to 1. */
+const TINT_RAMP_KELVIN = 4;
 
-/** Shades the infrared colors already in `pixels`. Tinted tops take reflectance as it is, which shows their relief better than the gray's square root. */
-function shadeRow(reflectances: Float32Array, gains: Float32Array, temperatures: Float32Array, warmest: number, pixels: Int32Array): void {
-  for (let index = 0; index < pixels.length; index++) {
-    const reflectance = reflectances[index] * gains[index];
-    const gray = mixColors(BLACK, WHITE, Math.sqrt(saturate(reflectance / WHITE_REFLECTANCE)));
-    const tinted = mixColors(BLACK, pixels[index], saturate(0.2 + reflectance / WHITE_REFLECTANCE));
-    pixels[index] = Number.isNaN(reflectance + temperatures[index]) ? NO_COLOR : mixColors(gray, tinted, saturate((warmest - temperatures[index]) / TINT_ONSET));
+const [reflectances, gains, temperatures] = createFloatRows(3);
+const [tints, colors] = createIntegerRows(2);
+
+/** Tinted pixels use linear reflectance, which has more contrast on bright tops than the square root used for gray. */
+function shadeRow(width: number, maxTintTemperature: number): Int32Array {
+  for (let index = 0; index < width; index++) {
+    const brightness = (reflectances[index] * gains[index]) / WHITE_REFLECTANCE;
+    const tint = (maxTintTemperature - temperatures[index]) / TINT_RAMP_KELVIN;
+    const gray = mixColors(BLACK, WHITE, Math.sqrt(saturate(brightness)));
+    if (Number.isNaN(brightness + tint)) colors[index] = NO_COLOR;
+    else colors[index] = tint > 0 ? mixColors(gray, mixColors(BLACK, tints[index], saturate(0.2 + brightness)), saturate(tint)) : gray;
   }
+  return colors;
 }
 
-export function sandwichPainter(scene: Scene, table: ColorTable, warmest: number): RowPainter {
-  const {2: reflectances, 13: temperatures} = scene.sample([2, 13]);
-  const paintInfrared = tablePainter(table, temperatures);
-  const gains = sunMesh(scene, sunGain).reader(0);
-  return (row, pixels) => {
-    paintInfrared(row, pixels);
-    shadeRow(reflectances(row), gains(row), temperatures(row), warmest, pixels);
+export function createSandwichPainter(scene: Scene, table: ColorTable, maxTintTemperature: number): RowPainter {
+  const {2: readReflectances, 13: readTemperatures} = scene.sample([2, 13]);
+  const paintTints = createTablePainter(table, readTemperatures);
+  const readGains = createSunMesh(scene, getSunGain).createReader(0);
+  return row => {
+    reflectances.set(readReflectances(row));
+    gains.set(readGains(row));
+    temperatures.set(readTemperatures(row));
+    tints.set(paintTints(row));
+    return shadeRow(scene.block.width, maxTintTemperature);
   };
 }

@@ -10,42 +10,42 @@ import {Mesh} from '@skyperch/server/render/sampling/mesh';
 import {Sampler} from '@skyperch/server/render/sampling/sampler';
 import {pixelToGround} from '@skyperch/server/render/viewGrid';
 
-/** A view that takes in more of an image than this fetches its whole file. */
-const MOST_OF_AN_IMAGE = 0.6;
+/** A view that covers more than this fraction of an image prefetches the whole file. */
+const FULL_PREFETCH_COVERAGE = 0.6;
 
-function fixedGridSampler(block: Block, viewpoint: Viewpoint): Sampler {
+function createFixedGridSampler(block: Block, viewpoint: Viewpoint): Sampler {
   const {grid} = block;
   if ('viewpoint' in grid && grid.viewpoint.longitude === viewpoint.longitude) return new Sampler(block, (column, row) => fromPixel(grid, column, row));
   return new Sampler(block, (column, row) => {
-    const place = pixelToGround(grid, column, row);
-    const angles = place && groundToAngles(viewpoint, place);
+    const location = pixelToGround(grid, column, row);
+    const angles = location && groundToAngles(viewpoint, location);
     return angles && {x: angles.x * viewpoint.height, y: angles.y * viewpoint.height};
   });
 }
 
-/** One scan as a block sees it. A channel is read only when a painter asks for it. */
+/** One scan, sampled onto one block. Channels are read on demand. */
 export class Scene {
   readonly block: Block;
   readonly subsolar: LatLon;
-  private readonly fileOf: (channel: Channel) => HdfFile;
+  private readonly openChannelFile: (channel: Channel) => HdfFile;
   private sampler: Sampler | undefined;
   private readonly readers: Record<number, RowReader> = {};
 
-  constructor(block: Block, scanTime: number, fileOf: (channel: Channel) => HdfFile) {
+  constructor(block: Block, scanTime: number, openChannelFile: (channel: Channel) => HdfFile) {
     this.block = block;
     this.subsolar = subsolarPoint(scanTime);
-    this.fileOf = fileOf;
+    this.openChannelFile = openChannelFile;
   }
 
-  /** Opens the channels together, so that their files download side by side. */
+  /** Opens all files before it parses any, so that their metadata downloads concurrently. */
   open(channels: Channel[]): {images: AbiImage[]; sampler: Sampler} {
-    const images = channels.map(this.fileOf).map((file, index) => openAbiImage(file, channels[index]));
-    const sampler = (this.sampler ??= fixedGridSampler(this.block, images[0].layout.viewpoint));
-    for (const image of images) if (sampler.coverage(image.layout) > MOST_OF_AN_IMAGE) image.prefetch();
+    const images = channels.map(this.openChannelFile).map((file, index) => openAbiImage(file, channels[index]));
+    const sampler = (this.sampler ??= createFixedGridSampler(this.block, images[0].layout.viewpoint));
+    for (const image of images) if (sampler.getCoverage(image.layout) > FULL_PREFETCH_COVERAGE) image.prefetch();
     return {images, sampler};
   }
 
-  /** The block's values in percent or kelvin, by channel. */
+  /** Returns readers of the block’s values in percent or kelvin, by channel. */
   sample(channels: Channel[]): Record<number, RowReader> {
     const unread = channels.filter(channel => !(channel in this.readers));
     if (unread.length > 0) {
@@ -55,10 +55,10 @@ export class Scene {
     return this.readers;
   }
 
-  groundMesh(evaluate: (place: LatLon) => number[]): Mesh {
+  createGroundMesh(evaluate: (location: LatLon) => number[]): Mesh {
     return new Mesh(this.block, (column, row) => {
-      const place = pixelToGround(this.block.grid, column, row);
-      return place && evaluate(place);
+      const location = pixelToGround(this.block.grid, column, row);
+      return location && evaluate(location);
     });
   }
 }

@@ -1,45 +1,54 @@
 import {isSolarChannel} from '@skyperch/domain/products/channels';
 import {recipeChannels, type Recipe, type Signal} from '@skyperch/domain/products/recipe';
 import type {Scene} from '@skyperch/server/render/painting/scene';
-import {sunGain, sunMesh} from '@skyperch/server/render/painting/sunlight';
-import {computedRows, type RowReader} from '@skyperch/server/render/sampling/block';
+import {createSunMesh, getSunGain} from '@skyperch/server/render/painting/sunlight';
+import {createFloatRows, memoizeRow, type RowReader} from '@skyperch/server/render/sampling/block';
 
-// Planck's law at 3.9 µm, and the radiance of white ground under an overhead sun, in mW / (m² sr cm⁻¹).
-const shortwaveRadiance = (kelvin: number): number => 202_263 * Math.exp(-3698.19 / kelvin);
-const SHORTWAVE_SUNLIGHT = 14.7 / Math.PI;
-/** At low sun, warm ground gives off as much as it could reflect. This keeps the quotient finite. */
-const LEAST_CONTRAST = 0.05;
+// Planck’s law at 3.9 µm, and the radiance of a white surface under an overhead sun, in mW / (m² sr cm⁻¹).
+const getShortwaveRadiance = (kelvin: number): number => 202_263 * Math.exp(-3698.19 / kelvin);
+const SOLAR_RADIANCE = 14.7 / Math.PI;
+/** At low sun the emitted radiance can equal the solar radiance. This bound keeps the quotient finite. */
+const MIN_DENOMINATOR = 0.05;
 
-function shortwaveReflectanceRow(shortwave: Float32Array, window: Float32Array, sunCosines: Float32Array, values: Float32Array): void {
-  for (let index = 0; index < values.length; index++) {
-    const emitted = shortwaveRadiance(window[index]);
-    const contrast = Math.max(SHORTWAVE_SUNLIGHT * sunCosines[index] - emitted, LEAST_CONTRAST);
-    values[index] = sunCosines[index] <= 0 ? 0 : (100 * (shortwaveRadiance(shortwave[index]) - emitted)) / contrast;
+const [leftOperands, rightOperands, results] = createFloatRows(3);
+
+function computeShortwaveReflectance(shortwave: Float32Array, longwave: Float32Array, sunCosines: Float32Array): Float32Array {
+  for (let index = 0; index < longwave.length; index++) {
+    const emitted = getShortwaveRadiance(longwave[index]);
+    const denominator = Math.max(SOLAR_RADIANCE * sunCosines[index] - emitted, MIN_DENOMINATOR);
+    results[index] = sunCosines[index] <= 0 ? 0 : (100 * (getShortwaveRadiance(shortwave[index]) - emitted)) / denominator;
   }
+  return results;
 }
 
-function subtractRow(first: Float32Array, second: Float32Array, values: Float32Array): void {
-  for (let index = 0; index < values.length; index++) values[index] = first[index] - second[index];
+function subtractRow(left: Float32Array, right: Float32Array): Float32Array {
+  leftOperands.set(left);
+  rightOperands.set(right);
+  for (let index = 0, width = left.length; index < width; index++) results[index] = leftOperands[index] - rightOperands[index];
+  return results;
 }
 
-function multiplyRow(first: Float32Array, second: Float32Array, values: Float32Array): void {
-  for (let index = 0; index < values.length; index++) values[index] = first[index] * second[index];
+function multiplyRow(left: Float32Array, right: Float32Array): Float32Array {
+  leftOperands.set(left);
+  rightOperands.set(right);
+  for (let index = 0, width = left.length; index < width; index++) results[index] = leftOperands[index] * rightOperands[index];
+  return results;
 }
 
-function signalReader(scene: Scene, channels: Record<number, RowReader>, signal: Signal): RowReader {
+function createSignalReader(scene: Scene, channels: Record<number, RowReader>, signal: Signal): RowReader {
   if (signal.kind === 'channel') return channels[signal.channel];
-  if (signal.kind === 'difference') return computedRows(scene.block, (row, values) => subtractRow(channels[signal.channel](row), channels[signal.minus](row), values));
-  const sunCosines = sunMesh(scene, sunCosine => sunCosine).reader(0);
-  return computedRows(scene.block, (row, values) => shortwaveReflectanceRow(channels[7](row), channels[13](row), sunCosines(row), values));
+  if (signal.kind === 'difference') return memoizeRow(scene.block, row => subtractRow(channels[signal.channel](row), channels[signal.minus](row)));
+  const sunCosines = createSunMesh(scene, sunCosine => sunCosine).createReader(0);
+  return memoizeRow(scene.block, row => computeShortwaveReflectance(channels[7](row), channels[13](row), sunCosines(row)));
 }
 
-/** Reads the recipe's channels, and derives the given signals from them. */
+/** Reads the channels of `recipe` and returns one reader for each of `signals`. */
 export function readSignals(scene: Scene, recipe: Recipe, signals: Signal[]): RowReader[] {
   const channels = scene.sample(recipeChannels(recipe));
-  const gains = recipe.kind === 'rgb' && recipe.sunNormalized ? sunMesh(scene, sunGain).reader(0) : undefined;
+  const gains = recipe.kind === 'rgb' && recipe.sunNormalized ? createSunMesh(scene, getSunGain).createReader(0) : undefined;
   return signals.map(signal => {
-    const reader = signalReader(scene, channels, signal);
+    const reader = createSignalReader(scene, channels, signal);
     const isSolar = 'channel' in signal && isSolarChannel(signal.channel);
-    return gains && isSolar ? computedRows(scene.block, (row, values) => multiplyRow(reader(row), gains(row), values)) : reader;
+    return gains && isSolar ? memoizeRow(scene.block, row => multiplyRow(reader(row), gains(row))) : reader;
   });
 }

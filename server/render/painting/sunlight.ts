@@ -2,39 +2,44 @@ import {solarZenithCosine} from '@skyperch/domain/geo/sun';
 import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {mixColors, NO_COLOR, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {Scene} from '@skyperch/server/render/painting/scene';
+import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 import type {Mesh} from '@skyperch/server/render/sampling/mesh';
 
-// Cosines of the sun's zenith angle.
-const [FULL_DAY, LAST_LIGHT, DARK] = [80, 88, 95].map(degrees => Math.cos(degrees * RADIANS_PER_DEGREE));
+// Cosines of the solar zenith angle.
+const [DAY_COSINE, TERMINATOR_COSINE, NIGHT_COSINE] = [80, 88, 95].map(degrees => Math.cos(degrees * RADIANS_PER_DEGREE));
 
-/** Scales reflectance to an overhead sun, by Li and Shibata's path length. It stops growing near sunset, then fades out. */
-export function sunGain(sunCosine: number): number {
-  const held = Math.max(sunCosine, LAST_LIGHT);
-  return (24.35 / (2 * held + Math.sqrt(498.5225 * held * held + 1))) * saturate((sunCosine - DARK) / (LAST_LIGHT - DARK));
+const [dayWeights] = createFloatRows(1);
+const [dayColors, nightColors, colors] = createIntegerRows(3);
+
+/** The factor that normalizes reflectance to an overhead sun (Li and Shibata path length). It peaks at 88° and falls to 0 at 95°. */
+export function getSunGain(sunCosine: number): number {
+  const cosine = Math.max(sunCosine, TERMINATOR_COSINE);
+  return (24.35 / (2 * cosine + Math.sqrt(498.5225 * cosine * cosine + 1))) * saturate((sunCosine - NIGHT_COSINE) / (TERMINATOR_COSINE - NIGHT_COSINE));
 }
 
-/** A mesh of one quantity that depends on the cosine of the sun's zenith angle. */
-export function sunMesh(scene: Scene, quantity: (sunCosine: number) => number): Mesh {
-  return scene.groundMesh(place => [quantity(solarZenithCosine(scene.subsolar, place))]);
+/** A mesh of one quantity, which `evaluate` computes from the cosine of the solar zenith angle. */
+export function createSunMesh(scene: Scene, evaluate: (sunCosine: number) => number): Mesh {
+  return scene.createGroundMesh(place => [evaluate(solarZenithCosine(scene.subsolar, place))]);
 }
 
-function blendRow(pixels: Int32Array, dayPixels: Int32Array, dayWeights: Float32Array): void {
-  for (let index = 0; index < pixels.length; index++) pixels[index] = mixColors(pixels[index], dayPixels[index], saturate(dayWeights[index]));
+function blendRow(width: number): Int32Array {
+  for (let index = 0; index < width; index++) colors[index] = mixColors(nightColors[index], dayColors[index], saturate(dayWeights[index]));
+  return colors;
 }
 
-/** Blends two pictures across the terminator. A block on one side of it never starts the other painter, so that one's channels stay unread. */
-export function dayNightPainter(scene: Scene, start: Record<'day' | 'night', () => RowPainter>): RowPainter {
-  const daylight = sunMesh(scene, sunCosine => (sunCosine - LAST_LIGHT) / (FULL_DAY - LAST_LIGHT));
-  const [darkest, brightest] = daylight.range(0);
-  if (darkest > brightest) return (_row, pixels) => pixels.fill(NO_COLOR);
-  if (darkest >= 1) return start.day();
-  if (brightest <= 0) return start.night();
+/** Blends two painters across the terminator. A block entirely on one side creates only that painter, so the other’s channels are not read. */
+export function createDayNightPainter(scene: Scene, factories: Record<'day' | 'night', () => RowPainter>): RowPainter {
+  const dayWeightMesh = createSunMesh(scene, sunCosine => (sunCosine - TERMINATOR_COSINE) / (DAY_COSINE - TERMINATOR_COSINE));
+  const [minDayWeight, maxDayWeight] = dayWeightMesh.getRange(0);
+  if (minDayWeight > maxDayWeight) return () => colors.fill(NO_COLOR);
+  if (minDayWeight >= 1) return factories.day();
+  if (maxDayWeight <= 0) return factories.night();
 
-  const [paintDay, paintNight, dayWeights] = [start.day(), start.night(), daylight.reader(0)];
-  const dayPixels = new Int32Array(scene.block.width);
-  return (row, pixels) => {
-    paintNight(row, pixels);
-    paintDay(row, dayPixels);
-    blendRow(pixels, dayPixels, dayWeights(row));
+  const [paintDay, paintNight, readDayWeights] = [factories.day(), factories.night(), dayWeightMesh.createReader(0)];
+  return row => {
+    dayColors.set(paintDay(row));
+    nightColors.set(paintNight(row));
+    dayWeights.set(readDayWeights(row));
+    return blendRow(scene.block.width);
   };
 }

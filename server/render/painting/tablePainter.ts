@@ -2,32 +2,41 @@ import {sampleColor, type ColorTable} from '@skyperch/domain/colors/colorTable';
 import {interpolate} from '@skyperch/domain/numbers';
 import {NO_COLOR, packColor, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {RowReader} from '@skyperch/server/render/sampling/block';
+import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 
-const STEPS = 8191;
+const MAX_PALETTE_INDEX = 8191;
 
 interface Palette {
-  lowest: number;
-  highest: number;
-  colors: Int32Array;
+  minValue: number;
+  maxValue: number;
+  entries: Int32Array;
 }
 
 const palettes = new WeakMap<ColorTable, Palette>();
+const [values] = createFloatRows(1);
+const [colors] = createIntegerRows(1);
 
 function createPalette(table: ColorTable): Palette {
-  const [lowest, highest] = [table.stops[0][0], table.stops[table.stops.length - 1][0]];
-  return {lowest, highest, colors: Int32Array.from({length: STEPS + 1}, (_, step) => packColor(...sampleColor(table, interpolate(lowest, highest, step / STEPS))))};
+  const [minValue, maxValue] = [table.stops[0][0], table.stops[table.stops.length - 1][0]];
+  return {
+    minValue,
+    maxValue,
+    entries: Int32Array.from({length: MAX_PALETTE_INDEX + 1}, (_, index) => packColor(...sampleColor(table, interpolate(minValue, maxValue, index / MAX_PALETTE_INDEX)))),
+  };
 }
 
-function colorRow({lowest, highest, colors}: Palette, values: Float32Array, pixels: Int32Array): void {
-  const scale = 1 / (highest - lowest);
-  for (let index = 0; index < pixels.length; index++) {
+function paintRow({minValue, maxValue, entries}: Palette, row: Float32Array): Int32Array {
+  const scale = 1 / (maxValue - minValue);
+  values.set(row);
+  for (let index = 0, width = row.length; index < width; index++) {
     const value = values[index];
-    pixels[index] = Number.isNaN(value) ? NO_COLOR : colors[(saturate((value - lowest) * scale) * STEPS + 0.5) | 0];
+    colors[index] = Number.isNaN(value) ? NO_COLOR : entries[(saturate((value - minValue) * scale) * MAX_PALETTE_INDEX + 0.5) | 0];
   }
+  return colors;
 }
 
-export function tablePainter(table: ColorTable, values: RowReader): RowPainter {
+export function createTablePainter(table: ColorTable, readValues: RowReader): RowPainter {
   const palette = palettes.get(table) ?? createPalette(table);
   palettes.set(table, palette);
-  return (row, pixels) => colorRow(palette, values(row), pixels);
+  return row => paintRow(palette, readValues(row));
 }

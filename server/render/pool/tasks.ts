@@ -7,8 +7,8 @@ import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
-import {paintRows} from '@skyperch/server/render/painting/painter';
-import {recipePainter} from '@skyperch/server/render/painting/recipePainter';
+import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
+import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
 import type {ChannelFile, FrameJob} from '@skyperch/server/render/renderer';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
@@ -20,7 +20,7 @@ function openImage({file, channel}: ChannelFile, open: OpenFile): AbiImage {
   return openAbiImage(open(file), channel as Channel);
 }
 
-function paintImagery({job, box}: {job: FrameJob; box: PixelBox}, open: OpenFile): ArrayBuffer {
+function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: PixelBox}, open: OpenFile): void {
   const product = findProduct(job.productId);
   if (!product) throw new Error(`There is no product ${job.productId}`);
   const scene = new Scene({...box, grid: job.grid}, job.scanTime, channel => {
@@ -28,10 +28,10 @@ function paintImagery({job, box}: {job: FrameJob; box: PixelBox}, open: OpenFile
     if (!image) throw new Error(`${product.name} needs a file for channel ${channel}`);
     return open(image.file);
   });
-  return paintRows(box.width, box.height, recipePainter(scene, productRecipe(product, job.colorTable)));
+  paintOnCanvas(canvas, box, createRecipePainter(scene, productRecipe(product, job.colorTable)));
 }
 
-/** What a worker thread can do. Inputs and results cross between threads, so they are plain data. */
+/** The functions that a worker thread runs. Inputs and results must be structured-cloneable. */
 export const TASKS = {
   paintImagery,
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,

@@ -1,12 +1,41 @@
 import {clamp} from '@skyperch/domain/numbers';
+import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 import type {Raster} from '@skyperch/server/render/sampling/field';
 import {pixelSize} from '@skyperch/server/render/sampling/layout';
+import {SCRATCH} from '@skyperch/server/render/sampling/scratch';
 
-/** Beside an edge or a missing pixel, the neighbors that have values share the weight. */
-function sampleWithGaps({values, width, height}: Raster, column: number, row: number): number {
+/** Positions are 16.16 fixed-point pixel coordinates, which step twice as fast as floats. */
+const FIXED_ONE = 2 ** 16;
+const MAX_POSITION = 2 ** 14 - 1;
+
+const [samples] = createFloatRows(1);
+const [columns, rows, interiorFlags] = createIntegerRows(3);
+// V8 constant-folds a module’s own constants, but not its imports.
+const scratch = SCRATCH;
+
+const lerp = (from: number, to: number, fraction: number): number => from + (to - from) * fraction;
+
+/** Clamps `position` to the range of a 32-bit fixed-point number. NaN maps to the minimum. */
+const toFixedPoint = (position: number): number => (position > -MAX_POSITION ? (position < MAX_POSITION ? position : MAX_POSITION) : -MAX_POSITION) * FIXED_ONE;
+
+/** Computes each knot’s column and row relative to the first pixel center, and whether its four neighbors are inside `raster`. */
+function locateKnots(raster: Raster, count: number, xs: Float32Array, ys: Float32Array): void {
+  const {width, height, extent} = raster;
+  const size = pixelSize(raster);
+  for (let knot = 0; knot < count; knot++) {
+    const column = (xs[knot] - extent[0]) / size.x - 0.5;
+    const row = (extent[3] - ys[knot]) / size.y - 0.5;
+    columns[knot] = toFixedPoint(column);
+    rows[knot] = toFixedPoint(row);
+    interiorFlags[knot] = column >= 0 && row >= 0 && column < width - 1 && row < height - 1 ? 1 : 0;
+  }
+}
+
+/** Bilinear interpolation at an edge or next to NaN: the weights are renormalized over the valid neighbors. */
+function sampleValidNeighbors({values, width, height}: Raster, column: number, row: number): number {
   if (!(column >= -0.5 && row >= -0.5 && column < width - 0.5 && row < height - 0.5)) return NaN;
   let sum = 0;
-  let weights = 0;
+  let weightSum = 0;
   for (let corner = 0; corner < 4; corner++) {
     const cornerColumn = Math.floor(column) + (corner & 1);
     const cornerRow = Math.floor(row) + (corner >> 1);
@@ -14,31 +43,36 @@ function sampleWithGaps({values, width, height}: Raster, column: number, row: nu
     if (Number.isNaN(value)) continue;
     const weight = (1 - Math.abs(column - cornerColumn)) * (1 - Math.abs(row - cornerRow));
     sum += value * weight;
-    weights += weight;
+    weightSum += weight;
   }
-  return sum / weights;
+  return sum / weightSum;
 }
 
-/** Interpolates the raster at each of the projected positions. */
-export function sampleBilinear(raster: Raster, xs: Float32Array, ys: Float32Array, samples: Float32Array): void {
-  const {values, width, height, extent} = raster;
-  const size = pixelSize(raster);
-  const firstX = extent[0] + size.x / 2;
-  const firstY = extent[3] - size.y / 2;
-  const columnsPerUnit = 1 / size.x;
-  const rowsPerUnit = 1 / size.y;
-  for (let index = 0; index < samples.length; index++) {
-    const column = (xs[index] - firstX) * columnsPerUnit;
-    const row = (firstY - ys[index]) * rowsPerUnit;
-    if (column >= 0 && row >= 0 && column < width - 1 && row < height - 1) {
-      const corner = (row | 0) * width + (column | 0);
-      const across = column - (column | 0);
-      const upper = values[corner] + (values[corner + 1] - values[corner]) * across;
-      const lower = values[corner + width] + (values[corner + width + 1] - values[corner + width]) * across;
-      const sample = upper + (lower - upper) * (row - (row | 0));
-      samples[index] = sample;
-      if (!Number.isNaN(sample)) continue;
+/** Samples `raster` along one view row. `xs` and `ys` are the projected positions of the columns in `knots`, with linear interpolation between them. */
+export function sampleBilinear(raster: Raster, knots: Int32Array, xs: Float32Array, ys: Float32Array): Float32Array {
+  const width = raster.width | 0;
+  const start = raster.values.byteOffset >> 2;
+  locateKnots(raster, knots.length, xs, ys);
+  for (let knot = 0; knot < knots.length; knot++) {
+    const next = Math.min(knot + 1, knots.length - 1);
+    const count = knots[next] - knots[knot] || 1;
+    const isInterior = interiorFlags[knot] === 1 && interiorFlags[next] === 1;
+    const columnStep = ((columns[next] - columns[knot]) / count) | 0;
+    const rowStep = ((rows[next] - rows[knot]) / count) | 0;
+    let column = columns[knot];
+    let row = rows[knot];
+    for (let index = knots[knot], end = index + count; index < end; index++) {
+      let sample = NaN;
+      if (isInterior) {
+        const offset = (start + Math.imul(row >> 16, width) + (column >> 16)) | 0;
+        const columnFraction = (column & (FIXED_ONE - 1)) / FIXED_ONE;
+        const upper = lerp(scratch[offset], scratch[offset + 1], columnFraction);
+        sample = lerp(upper, lerp(scratch[offset + width], scratch[offset + width + 1], columnFraction), (row & (FIXED_ONE - 1)) / FIXED_ONE);
+      }
+      samples[index] = Number.isNaN(sample) ? sampleValidNeighbors(raster, column / FIXED_ONE, row / FIXED_ONE) : sample;
+      column = (column + columnStep) | 0;
+      row = (row + rowStep) | 0;
     }
-    samples[index] = sampleWithGaps(raster, column, row);
   }
+  return samples;
 }

@@ -1,65 +1,80 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import {shrunkLayout, type Layout, type Point} from '@skyperch/server/render/sampling/layout';
-import {borrowFloats} from '@skyperch/server/render/sampling/scratch';
+import {allocateFloats} from '@skyperch/server/render/sampling/scratch';
 
 export interface Packing {
   /** The count that marks a pixel with no value. */
   fill: number;
-  /** NaN for the fill. */
+  /** Maps a count to its physical value, and `fill` to NaN. */
   valueOfCount: Float32Array;
 }
 
-/** Gridded data, stored as counts, of which any window can be read. */
+/** Gridded data stored as 16-bit counts, readable by window. */
 export interface Field extends Packing {
   layout: Layout;
-  /** Lends the window's rows one by one from the top. */
-  readRows: (window: PixelBox, takeRow: (counts: Uint16Array) => void) => void;
+  /** Calls `onRow` for each row of `window` from the top. `counts` is valid only during the call. */
+  readRows: (window: PixelBox, onRow: (counts: Uint16Array) => void) => void;
 }
 
-/** Values in memory, NaN where there is none. */
+/** Values in the scratch arena. NaN marks a missing value. */
 export interface Raster extends Layout {
   values: Float32Array;
 }
 
-function unpackRow(counts: Uint16Array, valueOfCount: Float32Array, values: Float32Array): void {
-  for (let index = 0; index < counts.length; index++) values[index] = valueOfCount[counts[index]];
+/** Exceeds the width of the largest field, the full disk at 0.5 km. */
+const MAX_WINDOW_WIDTH = 2 ** 15;
+
+// Module constants, for the reason given at `createFloatRows`.
+const valueOfCount = new Float32Array(2 ** 16);
+const counts = new Uint16Array(MAX_WINDOW_WIDTH);
+const columnSums = new Int32Array(MAX_WINDOW_WIDTH);
+const columnFillCounts = new Int32Array(MAX_WINDOW_WIDTH);
+const values = new Float32Array(MAX_WINDOW_WIDTH);
+
+function unpackCounts(width: number): Float32Array {
+  for (let index = 0; index < width; index++) values[index] = valueOfCount[counts[index]];
+  return values.subarray(0, width);
 }
 
-function addToCells(counts: Uint16Array, fill: number, cellWidth: number, sums: Int32Array, tallies: Int32Array): void {
-  for (let cell = 0, index = 0; cell < sums.length; cell++) {
-    const end = Math.min(index + cellWidth, counts.length);
-    let sum = 0;
-    let tally = end - index;
-    for (; index < end; index++) {
-      const count = counts[index];
-      if (count === fill) tally -= 1;
-      else sum += count;
-    }
-    sums[cell] += sum;
-    tallies[cell] += tally;
+function addCountsToColumns(width: number, fill: number): void {
+  for (let index = 0; index < width; index++) {
+    const count = counts[index];
+    if (count === fill) columnFillCounts[index] += 1;
+    else columnSums[index] += count;
   }
 }
 
-function takeMeans(sums: Int32Array, tallies: Int32Array, valueOfCount: Float32Array, values: Float32Array): void {
-  for (let cell = 0; cell < sums.length; cell++) values[cell] = tallies[cell] > 0 ? valueOfCount[(sums[cell] / tallies[cell] + 0.5) | 0] : NaN;
-  sums.fill(0);
-  tallies.fill(0);
+function averageColumns(width: number, cellWidth: number, rowCount: number): Float32Array {
+  let cell = 0;
+  for (let index = 0; index < width; cell++) {
+    const end = index + cellWidth < width ? index + cellWidth : width;
+    let validCount = (end - index) * rowCount;
+    let sum = 0;
+    for (; index < end; index++) {
+      sum += columnSums[index];
+      validCount -= columnFillCounts[index];
+    }
+    values[cell] = validCount > 0 ? valueOfCount[(sum / validCount + 0.5) | 0] : NaN;
+  }
+  return values.subarray(0, cell);
 }
 
-/** Reads a window, averaging each `shrink.x` by `shrink.y` pixels into one as they arrive. */
-export function readRaster({layout, fill, valueOfCount, readRows}: Field, window: PixelBox, shrink: Point): Raster {
-  const {extent, width, height} = shrunkLayout(layout, window, shrink);
-  const raster = {extent, width, height, values: borrowFloats(width * height)};
+/** Reads `window`, averaging each `shrink.x` by `shrink.y` pixels into one. */
+export function readRaster(field: Field, window: PixelBox, shrink: Point): Raster {
+  const {extent, width, height} = shrunkLayout(field.layout, window, shrink);
+  const raster = {extent, width, height, values: allocateFloats(width * height)};
   if (raster.values.length === 0) return raster;
 
-  const [sums, tallies] = [new Int32Array(width), new Int32Array(width)];
+  valueOfCount.set(field.valueOfCount);
   let rowsRead = 0;
-  readRows(window, counts => {
-    const values = raster.values.subarray(Math.floor(rowsRead / shrink.y) * width);
-    rowsRead += 1;
-    if (shrink.x === 1 && shrink.y === 1) return unpackRow(counts, valueOfCount, values);
-    addToCells(counts, fill, shrink.x, sums, tallies);
-    if (rowsRead % shrink.y === 0 || rowsRead === window.height) takeMeans(sums, tallies, valueOfCount, values);
+  field.readRows(window, row => {
+    const start = Math.floor(rowsRead / shrink.y) * width;
+    const rowsInCell = (rowsRead++ % shrink.y) + 1;
+    counts.set(row);
+    if (shrink.x === 1 && shrink.y === 1) return raster.values.set(unpackCounts(row.length), start);
+    if (rowsInCell === 1) for (const totals of [columnSums, columnFillCounts]) totals.fill(0, 0, row.length);
+    addCountsToColumns(row.length, field.fill);
+    if (rowsInCell === shrink.y || rowsRead === window.height) raster.values.set(averageColumns(row.length, shrink.x | 0, rowsInCell | 0), start);
   });
   return raster;
 }

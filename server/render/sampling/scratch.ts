@@ -1,13 +1,15 @@
-// A thread reuses its large arrays from task to task. Fresh ones cost page faults, and pile up until the next collection.
-const arrays: Float32Array[] = [];
-let borrowed = 0;
+/** The arena for all rasters of one task. Untouched pages use no memory, and reuse avoids growth between garbage collections. */
+export const SCRATCH = new Float32Array(2 ** 27);
 
-/** Holds stale values, and is the caller's until the task ends. */
-export function borrowFloats(length: number): Float32Array {
-  if (borrowed === arrays.length || arrays[borrowed].length < length) arrays[borrowed] = new Float32Array(length);
-  return arrays[borrowed++].subarray(0, length);
+let allocatedBytes = 0;
+
+/** Returns uninitialized arena memory that is valid until the task ends. */
+export function allocateFloats(length: number): Float32Array {
+  const floats = new Float32Array(SCRATCH.buffer, allocatedBytes, length);
+  allocatedBytes += floats.byteLength;
+  return floats;
 }
 
-export function returnBorrowedFloats(): void {
-  borrowed = 0;
+export function releaseFloats(): void {
+  allocatedBytes = 0;
 }

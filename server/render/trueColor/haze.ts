@@ -2,7 +2,7 @@ import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import type {Viewpoint} from '@skyperch/domain/geo/fixedGrid';
 import {solarZenithCosine} from '@skyperch/domain/geo/sun';
 import {saturate} from '@skyperch/server/render/painting/painter';
-import {sunGain} from '@skyperch/server/render/painting/sunlight';
+import {getSunGain} from '@skyperch/server/render/painting/sunlight';
 
 // Rayleigh optical depths of the whole atmosphere.
 const BLUE_DEPTH = 0.185;
@@ -13,7 +13,7 @@ const MULTIPLE_SCATTERING = 1.1;
 const GRAZING = 0.34;
 
 /** For each place: the gain to an overhead sun, and the percent of red and of blue that the air itself then reflects. */
-export function illumination({longitude, height, equatorialRadius}: Viewpoint, subsolar: LatLon): (place: LatLon) => [gain: number, redHaze: number, blueHaze: number] {
+export function createIlluminationModel({longitude, height, equatorialRadius}: Viewpoint, subsolar: LatLon): (place: LatLon) => [gain: number, redHaze: number, blueHaze: number] {
   const nadir = {lat: 0, lon: longitude};
   const orbit = 1 + height / equatorialRadius;
   const sunAtNadir = solarZenithCosine(subsolar, nadir);
@@ -28,6 +28,6 @@ export function illumination({longitude, height, equatorialRadius}: Viewpoint, s
     const easing = Math.sqrt(saturate(Math.min(sun, view) / GRAZING));
     const deepAir = (100 * MULTIPLE_SCATTERING * easing * 0.75 * (1 + scatteringCosine * scatteringCosine)) / (4 * (sun + view));
     const airMass = 1 / sun + 1 / view;
-    return [sunGain(sunCosine), deepAir * (1 - Math.exp(-RED_DEPTH * airMass)), deepAir * (1 - Math.exp(-BLUE_DEPTH * airMass))];
+    return [getSunGain(sunCosine), deepAir * (1 - Math.exp(-RED_DEPTH * airMass)), deepAir * (1 - Math.exp(-BLUE_DEPTH * airMass))];
   };
 }

@@ -1,15 +1,13 @@
-import {computedRows, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
+import {type RowReader} from '@skyperch/server/render/sampling/block';
 import type {Field, Raster} from '@skyperch/server/render/sampling/field';
-import {pixelSize, shrunkLayout, type Point} from '@skyperch/server/render/sampling/layout';
+import {pixelSize, shrunkLayout, type Layout, type Point} from '@skyperch/server/render/sampling/layout';
 import type {Sampler} from '@skyperch/server/render/sampling/sampler';
-import {borrowFloats} from '@skyperch/server/render/sampling/scratch';
+import {allocateFloats} from '@skyperch/server/render/sampling/scratch';
 
-const STRONGEST_DETAIL = 1.5;
-
-/** Averages pairs of pixels along each axis whose factor is 2. */
-function coarsen(raster: Raster, factor: Point): Raster {
+/** Averages pairs of pixels along each axis whose `factor` is 2. */
+function downsampleRaster(raster: Raster, factor: Point): Raster {
   const {extent, width, height} = shrunkLayout(raster, {left: 0, top: 0, width: raster.width, height: raster.height}, factor);
-  const values = borrowFloats(width * height);
+  const values = allocateFloats(width * height);
   const fine = raster.values;
   for (let row = 0; row < height; row++) {
     const upper = row * factor.y * raster.width;
@@ -23,23 +21,16 @@ function coarsen(raster: Raster, factor: Point): Raster {
   return {extent, width, height, values};
 }
 
-function sharpenRow(soft: Float32Array, reds: Float32Array, softReds: Float32Array, values: Float32Array): void {
-  for (let index = 0; index < values.length; index++) {
-    const detail = reds[index] / softReds[index];
-    values[index] = soft[index] * (detail > STRONGEST_DETAIL ? STRONGEST_DETAIL : detail > 0 ? detail : 1);
+/** Samples `field` at its own resolution and at that of `coarseLayout`. The readers are identical if the view is coarser than both. */
+export function sampleSharpAndSoft(sampler: Sampler, field: Field, coarseLayout: Layout): [sharp: RowReader, soft: RowReader] {
+  const getSampledSize = (layout: Layout, axis: keyof Point): number => pixelSize(layout)[axis] * sampler.getShrinkFactor(layout)[axis];
+  const getFactor = (axis: keyof Point): number => (getSampledSize(coarseLayout, axis) > 1.5 * getSampledSize(field.layout, axis) ? 2 : 1);
+  const factor = {x: getFactor('x'), y: getFactor('y')};
+  if (factor.x === 1 && factor.y === 1) {
+    const reader = sampler.sample(field);
+    return [reader, reader];
   }
-}
-
-/** Samples red and then the coarser channels. Where the view resolves it, those take on red's detail: its ratio to itself at their resolution. */
-export function readSharpenedColors(block: Block, sampler: Sampler, [redField, ...coarseFields]: Field[]): RowReader[] {
-  const coarse = coarseFields.map(field => sampler.sample(field));
-  const [redSize, coarseSize] = [redField, coarseFields[0]].map(({layout}) => ({pixel: pixelSize(layout), shrink: sampler.shrinkFor(layout)}));
-  const factorAlong = (axis: keyof Point): number => (coarseSize.pixel[axis] * coarseSize.shrink[axis] > 1.5 * redSize.pixel[axis] * redSize.shrink[axis] ? 2 : 1);
-  const factor = {x: factorAlong('x'), y: factorAlong('y')};
-  if (factor.x === 1 && factor.y === 1) return [sampler.sample(redField), ...coarse];
-
-  // The margin pairs red's pixels as the coarser channels pair them, in every block alike.
-  const red = sampler.read(redField, 2);
-  const [reds, softReds] = [sampler.resample(red), sampler.resample(coarsen(red, factor))];
-  return [reds, ...coarse.map(soft => computedRows(block, (row, values) => sharpenRow(soft(row), reds(row), softReds(row), values)))];
+  // A margin of 2 aligns the pixel pairs with the coarse channel’s pixels in every block.
+  const raster = sampler.read(field, 2);
+  return [sampler.resample(raster), sampler.resample(downsampleRaster(raster, factor))];
 }
