@@ -1,0 +1,2 @@
+/** The input is malformed, or uses a template that the reader does not support. */
+export class GribError extends Error {}
