@@ -1,4 +1,5 @@
 import {aviationHazardSchema, pilotReportSchema} from '@skyperch/domain/overlays/aviationProperties';
+import {contourSchema, flashBatchSchema, flashSchema, pictureSchema, windBarbSchema, windBatchSchema} from '@skyperch/domain/overlays/gridProperties';
 import {alertSchema, discussionSchema, outlookSchema, probSevereSchema, stormReportSchema} from '@skyperch/domain/overlays/severeProperties';
 import {fireSchema, frontSchema, pressureCenterSchema, stationSchema} from '@skyperch/domain/overlays/surfaceProperties';
 import {cycloneCoastSchema, cyclonePathSchema, cyclonePositionSchema, disturbanceSchema} from '@skyperch/domain/overlays/tropicalProperties';
@@ -34,6 +35,12 @@ const propertiesSchema = z.discriminatedUnion('kind', [
   cyclonePathSchema,
   cycloneCoastSchema,
   disturbanceSchema,
+  flashSchema,
+  contourSchema,
+  windBarbSchema,
+  pictureSchema,
+  flashBatchSchema,
+  windBatchSchema,
 ]);
 export type OverlayProperties = z.infer<typeof propertiesSchema>;
 export type PropertiesOf<Kind extends OverlayProperties['kind']> = Extract<OverlayProperties, {kind: Kind}>;
@@ -62,6 +69,8 @@ export const overlayReplySchema = z.object({
   skipped: z.int(),
   /** There were too many features for one reply, so the least important are left out. */
   thinned: z.boolean(),
+  /** The server is still reading source files. Repeating the request returns more features. */
+  incomplete: z.boolean().optional(),
   features: z.array(overlayFeatureSchema),
 });
 export type OverlayReply = z.infer<typeof overlayReplySchema>;

@@ -54,7 +54,7 @@ async function readScanlines({compressed, height}: PngImage, scanlineLength: num
   let filledLength = 0;
   let rowCount = 0;
   for await (const chunk of inflateChunks(compressed)) {
-    for (let offset = 0; offset < chunk.length; ) {
+    for (let offset = 0; offset < chunk.length;) {
       if (rowCount === height) throw new GribError(`the PNG data exceeds its ${height} rows`);
       const copiedLength = chunk.copy(scanline, filledLength, offset);
       offset += copiedLength;
