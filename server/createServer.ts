@@ -2,6 +2,7 @@ import {createAccounts, postgresStores} from '@skyperch/server/accounts/createAc
 import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
 import {migrate} from '@skyperch/server/db/migrate';
+import {createExport} from '@skyperch/server/export/createExport';
 import {createApi, type Api} from '@skyperch/server/http/api';
 import {createImagery} from '@skyperch/server/imagery/createImagery';
 import {startJobs} from '@skyperch/server/jobs/startJobs';
@@ -27,7 +28,7 @@ async function createWeatherCapabilities(context: ServerContext): Promise<Capabi
   const tiles = await createTiles(context);
   const imagery = createImagery(context, {sources, renderer, tiles});
   const overlays = createOverlays(context, sources);
-  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), overlays];
+  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), overlays, createExport(context, tiles.store)];
 }
 
 export async function createServer(services: ServerServices): Promise<SkyperchServer> {

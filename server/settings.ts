@@ -1,5 +1,6 @@
 import {commaListSchema} from '@skyperch/domain/numbers';
 import {accountSettings} from '@skyperch/server/accounts/settings';
+import {exportSettings} from '@skyperch/server/export/settings';
 import {imagerySettings} from '@skyperch/server/imagery/settings';
 import {countSetting, secretSetting} from '@skyperch/server/settingTypes';
 import {resolve} from 'node:path';
@@ -25,7 +26,7 @@ const settingsSchema = z.object({
     .default('https://{host}'),
   SOURCE_CONTACT: z.string().optional(),
   RENDER_THREADS: countSetting.optional(),
-  FFMPEG_PATH: z.string().default('ffmpeg'),
+  ...exportSettings,
   ...imagerySettings,
   ...accountSettings,
 });

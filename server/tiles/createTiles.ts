@@ -28,6 +28,7 @@ export interface Tiles extends Capability {
   addKind: <Subject>(name: string, drawLevel: DrawLevel<Subject>) => PictureKind<Subject>;
   /** For renders that are not tiles, so that they wait their turn too. */
   queue: RenderQueue<EncodedPicture[]>;
+  store: Pick<TileStore, 'get'>;
 }
 
 export async function createTiles(context: ServerContext): Promise<Tiles> {
@@ -47,5 +48,5 @@ export async function createTiles(context: ServerContext): Promise<Tiles> {
     };
   };
 
-  return {addKind, queue, addRoutes: api => addTileRoute(api, context, store), close: () => cache.flush()};
+  return {addKind, queue, store, addRoutes: api => addTileRoute(api, context, store), close: () => cache.flush()};
 }
