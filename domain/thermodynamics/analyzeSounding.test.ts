@@ -30,7 +30,7 @@ test('0 to 6 km shear matches the reference', () => {
 
 test('a shallow buoyant layer below the cap does not lower the LFC', () => {
   const [ground, ...aloft] = SUPERCELL_PROFILE;
-  const {surface} = analyzeSounding([{...ground, temperature: 27, dewpoint: 22}, ...aloft]).parcels;
+  const {surface} = analyzeSounding([{...ground, temperature: 28, dewpoint: 23}, ...aloft]).parcels;
   const belowCap = surface.path.find(point => point.pressure === 875);
   expect(belowCap.parcel).toBeGreaterThan(belowCap.environment);
   expect(surface.lfcPressure).toBeLessThan(850);
