@@ -26,6 +26,7 @@ function parseReport(fields: string[], hazard: Report['hazard'], date: string): 
   const isCoordinate = (index: number): boolean => /^-?\d{1,3}(\.\d+)?$/.test(rest[index]);
   const anchor = rest.findIndex((field, index) => index >= 2 && /^[A-Z]{2}$/i.test(field) && isCoordinate(index + 1) && isCoordinate(index + 2));
   if (anchor < 0 || !/^\d{4}$/.test(clockTime)) throw new Error('a report lacks its time or its position');
+  if (rest.length <= anchor + 3) throw new Error('the row has no Comments field, so its longitude may be truncated');
 
   const [county, state, lat, lon] = rest.slice(anchor - 1);
   const time = stampTime(date + clockTime) + (clockTime < '1200' ? DAY : 0);
@@ -43,7 +44,10 @@ function parseReport(fields: string[], hazard: Report['hazard'], date: string): 
       place: rest.slice(0, anchor - 1).join(', '),
       county,
       state,
-      remarks: rest.slice(anchor + 3).join(', '),
+      remarks: rest
+        .slice(anchor + 3)
+        .filter(Boolean)
+        .join(', '),
     },
   };
 }

@@ -1,6 +1,7 @@
 import type {FeedRecord, Parsed} from '@skyperch/server/overlays/polling/feed';
 import {tidyShape} from '@skyperch/server/overlays/shapes/shapes';
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import {z} from 'zod';
 
 const TURN_MILLISECONDS = 10;
 const [EARLIEST, LATEST] = [Date.UTC(2000), Date.UTC(2200)];
@@ -18,6 +19,10 @@ export async function mapInTurns<Item, Result>(items: Item[], convert: (item: It
   return results;
 }
 
+function formatError(error: Error): string {
+  return error instanceof z.ZodError ? z.prettifyError(error) : error.message;
+}
+
 /** An item that throws is skipped and counted. If all of them do, the reply is garbled and not empty, so this throws. */
 export async function parseEach<Item, Result>(items: Item[], parse: (item: Item, index: number) => Result[]): Promise<Parsed<Result>> {
   const errors: Error[] = [];
@@ -29,7 +34,7 @@ export async function parseEach<Item, Result>(items: Item[], parse: (item: Item,
       return [];
     }
   });
-  if (errors.length > 0 && errors.length === items.length) throw new Error(`None of ${items.length} records could be read: ${errors[0].message}`);
+  if (errors.length > 0 && errors.length === items.length) throw new Error(`None of ${items.length} records could be read: ${formatError(errors[0])}`);
   return {records: results.flat(), skipped: errors.length};
 }
 

@@ -47,20 +47,21 @@ function layerOf(event: string): string {
 }
 
 /** Reads "1.50", "Up to .75" and "60 MPH". Zero stands for none. */
-function amountIn(text = ''): number | undefined {
-  return Number(/[\d.]+/.exec(text)?.[0]) || undefined;
+function parseAmount(text = ''): number | undefined {
+  const amount = Number(/[\d.]+/.exec(text)?.[0]);
+  return Number.isFinite(amount) && amount > 0 ? amount : undefined;
 }
 
 function describeThreat({parameters = {}}: Fields): Pick<Message['properties'], 'emergency' | 'damageThreat' | 'tornado' | 'hailInches' | 'gustKt' | 'motion'> {
   const tag = (name: string): string | undefined => parameters[name]?.[0]?.trim().toLowerCase();
   const damageThreat = tag('tornadoDamageThreat') ?? tag('flashFloodDamageThreat') ?? tag('thunderstormDamageThreat');
-  const gust = amountIn(tag('maxWindGust'));
+  const gust = parseAmount(tag('maxWindGust'));
   const motion = /(\d{3})deg\.\.\.(\d{1,3})kt/.exec(tag('eventMotionDescription') ?? '');
   return {
     emergency: damageThreat === 'catastrophic',
     damageThreat,
     tornado: tag('tornadoDetection'),
-    hailInches: amountIn(tag('maxHailSize')),
+    hailInches: parseAmount(tag('maxHailSize')),
     gustKt: gust && tag('maxWindGust')?.includes('mph') ? knotsFromMph(gust) : gust,
     motion: motion ? {heading: (Number(motion[1]) + 180) % 360, speedKt: Number(motion[2])} : undefined,
   };

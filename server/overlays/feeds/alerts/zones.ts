@@ -33,7 +33,7 @@ export async function loadZones({database, now}: Poll, paths: string[]): Promise
   return new Map(rows.map(({path, polygons}) => [path, polygons]));
 }
 
-function parseZone(body: Buffer): Position[][][] {
+export function parseZone(body: Buffer): Position[][][] {
   try {
     return polygonsOf(tidyShape({type: 'MultiPolygon', coordinates: readJson(body, zoneSchema).geometry.flatMap(polygonsOf)}));
   } catch {

@@ -1,3 +1,4 @@
+import {COMPASS_POINTS} from '@skyperch/domain/geo/compass';
 import type {Motion} from '@skyperch/domain/overlays/severeProperties';
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {hazardShape, nameHazard, pathsSchema} from '@skyperch/server/overlays/feeds/aviation/hazards';
@@ -6,8 +7,6 @@ import {epochField, numberField, optional, textField} from '@skyperch/server/ove
 import {parseRecords} from '@skyperch/server/overlays/parsing/records';
 import type {Feed, FeedRecord} from '@skyperch/server/overlays/polling/feed';
 import {z} from 'zod';
-
-const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const [text, reading] = [optional(textField), optional(numberField)];
 const commonSchema = z.object({seriesId: textField, hazard: textField, validTimeFrom: epochField, validTimeTo: epochField, coords: pathsSchema, geom: text, qualifier: text});
