@@ -23,3 +23,14 @@ export function listenToApp(receive: (message: ToPage) => void): void {
   // Android's WebView dispatches on the document, without bubbling, so only a capturing listener hears every host.
   window.addEventListener('message', handleMessage, {capture: true});
 }
+
+/** Leaves out a message that is the same as the last of its type. */
+export function deduplicateMessages(send: Send): Send {
+  const lastSent = new Map<string, string>();
+  return message => {
+    const text = JSON.stringify(message);
+    if (lastSent.get(message.type) === text) return;
+    lastSent.set(message.type, text);
+    send(message);
+  };
+}

@@ -1,3 +1,13 @@
-import {sendToApp} from '@skyperch/map/bridge';
+import {listenToApp, sendToApp} from '@skyperch/map/bridge';
+import {MapPage} from '@skyperch/map/MapPage';
+import {getFont} from '@skyperch/map/theme';
 
-sendToApp({type: 'ready'});
+window.addEventListener('error', ({message}) => sendToApp({type: 'error', message}));
+window.addEventListener('unhandledrejection', ({reason}) => sendToApp({type: 'error', message: String(reason)}));
+
+// A canvas does not wait for a font.
+void document.fonts.load(getFont(12)).finally(() => {
+  const page = new MapPage(sendToApp);
+  listenToApp(message => page.receive(message));
+  sendToApp({type: 'ready'});
+});

@@ -1,4 +1,5 @@
 import type {MapLink, PageEvent} from '@skyperch/app/map/mapLink';
+import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import type {FromPage} from '@skyperch/map/messages/fromPage';
 import type {Marker} from '@skyperch/map/messages/markers';
 import type {MapState} from '@skyperch/map/messages/state';
@@ -20,4 +21,14 @@ export function useMapMarkers(map: MapLink, markers: Marker[]): void {
   const owner = useId();
   useEffect(() => map.setMarkers(owner, markers), [map, owner, markers]);
   useEffect(() => () => map.setMarkers(owner, []), [map, owner]);
+}
+
+/** Stores `features` in the page under `key` while the caller is mounted. They are sent again when the array's identity changes or the page restarts. */
+export function useMapOverlay(map: MapLink, key: string, features: OverlayFeature[] | undefined): void {
+  useEffect(() => {
+    const sendFeatures = (): void => map.send({type: 'setOverlay', key, features: features ?? null});
+    sendFeatures();
+    return map.on('ready', sendFeatures);
+  }, [map, key, features]);
+  useEffect(() => () => map.send({type: 'setOverlay', key, features: null}), [map, key]);
 }

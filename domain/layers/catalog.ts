@@ -1,9 +1,10 @@
+import {BOUNDARY_LAYERS} from '@skyperch/domain/layers/boundaries';
 import {FEED_LAYERS} from '@skyperch/domain/layers/feedLayers';
 import {GRID_LAYERS} from '@skyperch/domain/layers/gridLayers';
 import type {Layer} from '@skyperch/domain/layers/layer';
 import type {LayerState} from '@skyperch/domain/viewerState';
 
-export const LAYERS: Layer[] = [...GRID_LAYERS, ...FEED_LAYERS];
+export const LAYERS: Layer[] = [...GRID_LAYERS, ...FEED_LAYERS, ...BOUNDARY_LAYERS];
 
 export function findLayer(id: string): Layer | undefined {
   return LAYERS.find(layer => layer.id === id);

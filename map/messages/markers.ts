@@ -1,7 +1,8 @@
 import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {z} from 'zod';
 
-const baseSchema = z.object({id: z.string(), color: z.string().optional()});
+/** A marker with a `scanTime` is drawn only on the frame with that scan time. */
+const baseSchema = z.object({id: z.string(), color: z.string().optional(), scanTime: z.string().optional()});
 
 /** What tools put on the map. Every pane shows every marker. */
 export const markerSchema = z.discriminatedUnion('kind', [

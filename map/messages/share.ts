@@ -25,8 +25,8 @@ export const shareResultSchema = z.discriminatedUnion('format', [
     panes: z.array(z.object({box: sizeSchema.extend({left: z.int(), top: z.int()}), extent: tiledPictureSchema.shape.extent})),
     /** Transparent PNGs of all but the imagery. Frames that look alike share one. */
     overlays: z.array(z.string()),
-    /** `overlay` is an index into `overlays`, and `caption` a PNG. */
-    frames: z.array(z.object({scanTime: z.string(), overlay: z.int(), caption: z.string().nullable()})),
+    /** `duration` is in milliseconds, `overlay` is an index into `overlays`, and `caption` a PNG. */
+    frames: z.array(z.object({scanTime: z.string(), duration: z.number(), overlay: z.int(), caption: z.string().nullable()})),
   }),
 ]);
 export type ShareResult = z.infer<typeof shareResultSchema>;

@@ -1,6 +1,8 @@
 import {drawingSchema} from '@skyperch/domain/drawing';
-import {frameSchema} from '@skyperch/domain/frames';
+import {frameSchema, tiledPictureSchema} from '@skyperch/domain/frames';
+import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {satelliteSchema} from '@skyperch/domain/satellites';
+import {unitSystemSchema} from '@skyperch/domain/units';
 import {viewerStateSchema} from '@skyperch/domain/viewerState';
 import {markerSchema} from '@skyperch/map/messages/markers';
 import {z} from 'zod';
@@ -13,6 +15,16 @@ export const mapStateSchema = z.object({
   loops: z.array(z.array(frameSchema)).min(1).max(4),
   /** Each pane's layers. */
   layers: z.array(viewerStateSchema.shape.layers),
+  /** Each pane's picture layers, such as radar: by layer id, then by the first loop's scan time. They share the frames' projection. */
+  pictures: z.array(z.record(z.string(), z.record(z.string(), tiledPictureSchema))),
+  /** Each pane's vector layers: by layer id, the `key` of the `setOverlay` message that holds the layer's features. */
+  overlayKeys: z.array(z.record(z.string(), z.string())),
+  selectedFeature: z.object({layerId: z.string(), id: z.string()}).nullable(),
+  /** The current time in milliseconds for a live loop, or null for an archive loop. */
+  liveNow: z.number().nullable(),
+  units: unitSystemSchema,
+  /** Positions by the first loop's scan time. The camera centers on the position of each frame that has one. */
+  cameraTrack: z.record(z.string(), latLonSchema).nullable(),
   playing: z.boolean(),
   fps: z.number().min(1).max(10),
   /** The sharpest level to ask for, as an index into a picture's levels. Null sets no cap. */

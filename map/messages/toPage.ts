@@ -1,4 +1,5 @@
 import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
+import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import {shareOptionsSchema} from '@skyperch/map/messages/share';
 import {mapStateSchema} from '@skyperch/map/messages/state';
 import {z} from 'zod';
@@ -6,6 +7,8 @@ import {z} from 'zod';
 /** What the app sends to the page, as JSON text. */
 export const toPageSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('state'), state: mapStateSchema.partial()}),
+  /** Stores one layer's features for the whole loop under `key`; null deletes them. The app has validated them, so the page skips that cost. */
+  z.object({type: z.literal('setOverlay'), key: z.string(), features: z.array(z.custom<OverlayFeature>()).nullable()}),
 
   /** Zoom is a ground scale at the center, the same in every projection: 156,543 m to the point at 0, halved by each step. Without one, the scale stays. */
   z.object({type: z.literal('moveCamera'), center: latLonSchema, zoom: z.number().optional(), animate: z.boolean().optional()}),

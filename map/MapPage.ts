@@ -1,0 +1,109 @@
+import type {Send} from '@skyperch/map/bridge';
+import {Camera} from '@skyperch/map/camera/Camera';
+import type {CameraPosition} from '@skyperch/map/camera/viewState';
+import {Loop} from '@skyperch/map/loop/Loop';
+import type {MapState} from '@skyperch/map/messages/state';
+import type {ToPage} from '@skyperch/map/messages/toPage';
+import {addGestures} from '@skyperch/map/panes/gestures';
+import {PaneGrid, type Layout} from '@skyperch/map/panes/PaneGrid';
+import {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
+import {TileStore} from '@skyperch/map/pictures/TileStore';
+import {createProjection, type MapProjection} from '@skyperch/map/projection/projection';
+import {ShareJobs} from '@skyperch/map/share/ShareJobs';
+
+const MAX_DECODED_BYTES = 96 * 2 ** 20;
+
+const INITIAL_STATE: MapState = {
+  satellite: 'east',
+  loops: [[]],
+  layers: [],
+  pictures: [],
+  overlayKeys: [],
+  selectedFeature: null,
+  liveNow: null,
+  units: 'imperial',
+  cameraTrack: null,
+  playing: false,
+  fps: 1,
+  levelCap: null,
+  wholeView: false,
+  padding: {top: 0, right: 0, bottom: 0, left: 0},
+  drawings: [],
+  markers: [],
+};
+
+/** Joins the page's parts, and hands each of the app's messages to the one that it concerns. */
+export class MapPage {
+  private state = INITIAL_STATE;
+  private readonly tiles: TileStore;
+  private readonly paneGrid: PaneGrid;
+  private readonly camera: Camera;
+  private readonly loop: Loop;
+  private readonly shares: ShareJobs;
+
+  constructor(private readonly send: Send) {
+    this.tiles = new TileStore(send);
+    const bitmaps = new BitmapCache(this.tiles, MAX_DECODED_BYTES);
+    const layout = this.getLayout(createProjection(this.state.satellite));
+    this.paneGrid = new PaneGrid(document.body, layout, bitmaps, {onNewPane: pane => addGestures(pane, send), onMove: () => this.camera.handleMove()});
+    this.loop = new Loop(this.tiles, bitmaps, {getViewports: () => this.paneGrid.getViewports(), show: step => this.paneGrid.show(step, this.state)}, send);
+    this.camera = new Camera(this.paneGrid, {onIdle: () => this.loop.updateTilePlan(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
+    this.shares = new ShareJobs(send);
+    // Until the app speaks, the map might be the wrong satellite's.
+    document.body.hidden = true;
+    window.addEventListener('resize', () => this.arrange(this.paneGrid.projection));
+  }
+
+  receive(message: ToPage): void {
+    switch (message.type) {
+      case 'state':
+        return this.update({...this.state, ...message.state});
+      case 'moveCamera':
+        return this.camera.moveTo(message.center, message.zoom, message.animate);
+      case 'fit':
+        return this.camera.fit(message.bbox);
+      case 'seek':
+        return this.loop.seek(message.scanTime);
+      case 'tile':
+        return this.tiles.receive(message.url, message.data);
+      case 'retryTiles':
+        return this.tiles.retry();
+      case 'unproject':
+        return this.send({type: 'unprojected', requestId: message.requestId, positions: this.paneGrid.toPositions(message.points)});
+      case 'share':
+        return void this.shares.start(message.requestId, message.options, {paneGrid: this.paneGrid, loop: this.loop, tiles: this.tiles, state: this.state});
+      case 'cancelShare':
+        return this.shares.cancel(message.requestId);
+    }
+  }
+
+  private update(state: MapState): void {
+    const newest = state.loops[0].at(-1);
+    const keepsProjection = !newest && state.satellite === this.state.satellite;
+    const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest);
+    document.body.hidden = false;
+    this.state = state;
+    // The frame on screen may wait for its successor, but not on another projection's map.
+    if (projection.key !== this.paneGrid.projection.key) this.loop.update({...state, loops: [[]]});
+    this.arrange(projection);
+    if (newest) this.camera.follow(newest);
+    this.loop.update(state);
+    this.paneGrid.show(this.loop.shown, state);
+  }
+
+  private getLayout(projection: MapProjection): Layout {
+    return {projection, paneCount: this.state.loops.length, width: innerWidth, height: innerHeight, padding: this.state.padding, pixelRatio: devicePixelRatio};
+  }
+
+  private arrange(projection: MapProjection): void {
+    const layout = this.getLayout(projection);
+    // Behind another screen the page has no size. It keeps its last, so that the camera stays put.
+    const {width, height} = layout.width * layout.height > 0 ? layout : this.paneGrid.layout;
+    if (this.paneGrid.arrange({...layout, width, height})) this.camera.applyTarget();
+  }
+
+  private reportCamera(position: CameraPosition, byUser: boolean): void {
+    const visibleMarkers = this.state.markers.filter(marker => 'position' in marker && this.paneGrid.isOnScreen(marker.position)).map(({id}) => id);
+    this.send({type: 'cameraMoved', ...position, byUser, visibleMarkers});
+  }
+}

@@ -1,0 +1,40 @@
+import Feature from 'ol/Feature.js';
+import type {Geometry} from 'ol/geom.js';
+import VectorLayer from 'ol/layer/Vector.js';
+import VectorSource from 'ol/source/Vector.js';
+import type {StyleLike} from 'ol/style/Style.js';
+
+const ABOVE_EVERY_LAYER = 1000;
+
+export function createStyledFeature(geometry: Geometry, style: StyleLike): Feature {
+  const feature = new Feature(geometry);
+  feature.setStyle(style);
+  return feature;
+}
+
+/** Draws a list that the app replaces whole: its drawings, or its markers. */
+export class AnnotationLayer<Item> {
+  items: Item[] = [];
+  private readonly source = new VectorSource({wrapX: false, useSpatialIndex: false});
+  readonly layer = new VectorLayer({source: this.source, zIndex: ABOVE_EVERY_LAYER, renderBuffer: 400, updateWhileAnimating: true, updateWhileInteracting: true});
+  private override?: (item: Item) => Item;
+
+  constructor(private readonly toFeatures: (item: Item) => Feature[]) {}
+
+  show(items: Item[]): void {
+    if (items === this.items) return;
+    this.items = items;
+    this.draw();
+  }
+
+  /** Overrides what the app last sent, so that a dragged marker keeps up with the finger. */
+  setOverride(override: ((item: Item) => Item) | undefined): void {
+    this.override = override;
+    if (override) this.draw();
+  }
+
+  private draw(): void {
+    this.source.clear(true);
+    this.source.addFeatures(this.items.flatMap(item => this.toFeatures(this.override?.(item) ?? item)));
+  }
+}

@@ -1,0 +1,92 @@
+import type {Frame} from '@skyperch/domain/frames';
+import type {Bbox, LatLon} from '@skyperch/domain/geo/coordinates';
+import {findView} from '@skyperch/domain/views/catalog';
+import {fitExtent, toCameraPosition, toViewState, type CameraPosition, type ViewState} from '@skyperch/map/camera/viewState';
+import type {PaneGrid} from '@skyperch/map/panes/PaneGrid';
+import {projectBox} from '@skyperch/map/projection/geometry';
+import {boundingExtent} from 'ol/extent.js';
+
+const IDLE_DELAY = 150;
+const ANIMATION_DURATION = 400;
+const SECTOR_MOVE_METERS = 5000;
+
+/** What the camera was last told to show. It is worked out afresh for each projection and page size. */
+type CameraTarget = {bbox: Bbox | null} | CameraPosition;
+
+interface CameraListener {
+  /** The map holds still, though a finger may be down. */
+  onIdle: () => void;
+  onMoveEnd: (position: CameraPosition, byUser: boolean) => void;
+}
+
+export class Camera {
+  private target: CameraTarget = {bbox: null};
+  private newest?: Frame;
+  private movedBy: 'nobody' | 'app' | 'user' = 'nobody';
+  private animationCount = 0;
+  private idleTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly paneGrid: PaneGrid,
+    private readonly listener: CameraListener,
+  ) {}
+
+  fit(bbox: Bbox | null): void {
+    this.target = {bbox};
+    this.movedBy = 'app';
+    this.applyTarget();
+  }
+
+  moveTo(center: LatLon, zoom: number = this.getPosition().zoom, isAnimated: boolean = false): void {
+    this.target = {center, zoom};
+    this.movedBy = 'app';
+    if (!isAnimated || matchMedia('(prefers-reduced-motion: reduce)').matches) return this.applyTarget();
+    this.animationCount++;
+    this.paneGrid.panes[0].view.animate({...this.getViewState(), duration: ANIMATION_DURATION}, () => this.animationCount--);
+  }
+
+  /** Keeps a fit on the picture, and goes after a mesoscale sector that has moved. */
+  follow(newest: Frame): void {
+    const last = this.newest;
+    this.newest = newest;
+    const hasMoved = !last || newest.extent.some((edge, index) => Math.abs(edge - last.extent[index]) > SECTOR_MOVE_METERS);
+    if (!hasMoved) return;
+    const isSameSector = newest.satellite === last?.satellite && newest.viewId === last.viewId && findView(newest.viewId)?.grid.kind === 'meso';
+    if (isSameSector) this.fit(null);
+    else this.applyTarget();
+  }
+
+  applyTarget(): void {
+    this.paneGrid.setViewState(this.getViewState());
+    this.restartIdleTimer();
+  }
+
+  /** To be called whenever a gesture or a glide has moved the panes. */
+  handleMove(): void {
+    if (this.animationCount === 0) {
+      this.target = this.getPosition();
+      this.movedBy = 'user';
+    }
+    this.restartIdleTimer();
+  }
+
+  private getPosition(): CameraPosition {
+    return toCameraPosition(this.paneGrid.panes[0].viewState, this.paneGrid.projection);
+  }
+
+  private getViewState(): ViewState {
+    const {projection, panes} = this.paneGrid;
+    const wholePicture = fitExtent(this.newest?.extent ?? boundingExtent(projection.horizon), panes[0].contentSize);
+    if ('center' in this.target) return toViewState(this.target, projection) ?? wholePicture;
+    return this.target.bbox ? fitExtent(boundingExtent(projectBox(this.target.bbox, projection)), panes[0].contentSize) : wholePicture;
+  }
+
+  private restartIdleTimer(): void {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => {
+      this.listener.onIdle();
+      if (this.paneGrid.panes.some(({view}) => view.getInteracting() || view.getAnimating())) this.restartIdleTimer();
+      else if (this.movedBy !== 'nobody') this.listener.onMoveEnd(this.getPosition(), this.movedBy === 'user');
+    }, IDLE_DELAY);
+  }
+}

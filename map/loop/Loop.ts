@@ -1,0 +1,111 @@
+import type {TiledPicture} from '@skyperch/domain/frames';
+import {deduplicateMessages, type Send} from '@skyperch/map/bridge';
+import {Player, type StepSource} from '@skyperch/map/loop/Player';
+import {buildSteps, type Step} from '@skyperch/map/loop/steps';
+import {getVisiblePictures, planTiles} from '@skyperch/map/loop/tilePlan';
+import type {LoadState} from '@skyperch/map/messages/fromPage';
+import type {MapState} from '@skyperch/map/messages/state';
+import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
+import {getTileUrls, type Viewport} from '@skyperch/map/pictures/tileRegions';
+import type {TileStore} from '@skyperch/map/pictures/TileStore';
+
+interface Screen {
+  getViewports: () => Viewport[];
+  show: (step: Step | undefined) => void;
+}
+
+/** Keeps the player supplied with tiles and bitmaps, and tells the app how the loop stands. */
+export class Loop implements StepSource {
+  steps: Step[] = [];
+  private state?: MapState;
+  private readonly player = new Player(this, () => this.present());
+  private readonly baseTileUrls = new WeakMap<TiledPicture, string[]>();
+  private readonly report: Send;
+
+  constructor(
+    private readonly tiles: TileStore,
+    private readonly bitmaps: BitmapCache,
+    private readonly screen: Screen,
+    send: Send,
+  ) {
+    this.report = deduplicateMessages(send);
+    tiles.addEventListener('change', () => {
+      this.report({type: 'loadStates', states: Object.fromEntries(this.steps.map(step => [step.scanTime, this.getLoadState(step)]))});
+      this.player.refresh();
+    });
+  }
+
+  get shown(): Step | undefined {
+    return this.player.shown;
+  }
+
+  update(state: MapState): void {
+    const previous = this.state;
+    this.state = state;
+    const hasNewSteps = state.loops !== previous?.loops || state.pictures !== previous.pictures;
+    if (hasNewSteps) {
+      this.steps = buildSteps(state);
+      this.player.setSteps(this.steps);
+    }
+    this.player.setPlayback(state.playing, state.fps);
+    if (hasNewSteps || state.levelCap !== previous.levelCap || state.wholeView !== previous.wholeView) this.updateTilePlan();
+  }
+
+  seek(scanTime: string | null): void {
+    this.player.seek(scanTime === null ? null : Date.parse(scanTime));
+    this.updateTilePlan();
+  }
+
+  updateTilePlan(): void {
+    if (!this.state) return;
+    const viewports = this.screen.getViewports();
+    const {urgent, rest} = planTiles(this.steps, this.player.target, viewports, this.state);
+    this.bitmaps.retainOnly(getVisiblePictures(this.steps.concat(this.shown ?? []), viewports).map(({picture}) => picture));
+    this.tiles.setRequired(urgent, rest);
+  }
+
+  getLoadState = ({panes}: Step): LoadState => {
+    if (panes.some(({frame}) => frame && this.isPending(frame))) return 'loading';
+    return panes[0].frame && this.isLoaded(panes[0].frame) ? 'loaded' : 'failed';
+  };
+
+  /** Whether the smallest level of each of the step's pictures has either arrived or failed. */
+  isSettled(step: Step): boolean {
+    return !getVisiblePictures([step], this.screen.getViewports()).some(({picture}) => this.isPending(picture));
+  }
+
+  isDecoded(step: Step): boolean {
+    return getVisiblePictures([step], this.screen.getViewports()).every(({picture}) => this.bitmaps.get(picture) || !this.isLoaded(picture));
+  }
+
+  decode(required: Step[], ahead: Step[]): void {
+    const viewports = this.screen.getViewports();
+    for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports))) {
+      void decoding.then(() => {
+        this.player.refresh();
+        this.present();
+      });
+    }
+  }
+
+  private present(): void {
+    const step = this.shown;
+    this.screen.show(step);
+    if (step) this.report({type: 'frameShown', scanTime: step.scanTime, paneTimes: step.panes.map(({frame}) => (frame && this.bitmaps.get(frame) ? frame.scanTime : null))});
+  }
+
+  private isLoaded(picture: TiledPicture): boolean {
+    return this.getBaseTileUrls(picture).every(this.tiles.isLoaded);
+  }
+
+  private isPending(picture: TiledPicture): boolean {
+    return this.getBaseTileUrls(picture).some(this.tiles.isPending);
+  }
+
+  // Remembered, since every frame's state is read several times for each frame shown.
+  private getBaseTileUrls(picture: TiledPicture): string[] {
+    const urls = this.baseTileUrls.get(picture) ?? getTileUrls(picture, 0);
+    this.baseTileUrls.set(picture, urls);
+    return urls;
+  }
+}

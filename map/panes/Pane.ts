@@ -1,0 +1,134 @@
+import type {Drawing} from '@skyperch/domain/drawing';
+import type {PixelBox} from '@skyperch/domain/frames';
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {AnnotationLayer} from '@skyperch/map/annotations/AnnotationLayer';
+import {createDrawingFeatures} from '@skyperch/map/annotations/drawings';
+import {createMarkerFeatures} from '@skyperch/map/annotations/markers';
+import {createBaseLayer} from '@skyperch/map/boundaries/baseLayer';
+import type {ViewState} from '@skyperch/map/camera/viewState';
+import type {Step} from '@skyperch/map/loop/steps';
+import type {Marker} from '@skyperch/map/messages/markers';
+import type {MapState, Padding} from '@skyperch/map/messages/state';
+import {createPaneLayer, type PaneContext, type PaneLayer} from '@skyperch/map/panes/paneLayer';
+import {MAX_PICTURE_PIXEL_RATIO, PictureLayer} from '@skyperch/map/pictures/PictureLayer';
+import type {Viewport} from '@skyperch/map/pictures/tileRegions';
+import {COLORS, DIVIDER_WIDTH} from '@skyperch/map/theme';
+import {boundingExtent} from 'ol/extent.js';
+import OpenLayersMap from 'ol/Map.js';
+import type {Pixel} from 'ol/pixel.js';
+import Projection from 'ol/proj/Projection.js';
+import type {Size} from 'ol/size.js';
+import View from 'ol/View.js';
+
+// Everything is projected before OpenLayers sees it, so its own projection is only a plane.
+const PLANE = new Projection({code: 'plane', units: 'm'});
+const RESOLUTION_LIMITS = {minResolution: 30, maxResolution: 80_000};
+const MIN_CONTENT_SIZE = 64;
+
+/** One map: the base, the imagery, the user's layers, then drawings and markers. */
+export class Pane {
+  readonly element = Object.assign(document.createElement('div'), {className: 'pane'});
+  readonly view: View;
+  readonly map: OpenLayersMap;
+  readonly imagery: PictureLayer;
+  readonly markers: AnnotationLayer<Marker>;
+  box: PixelBox = {left: 0, top: 0, width: 0, height: 0};
+  private padding: Padding = {top: 0, right: 0, bottom: 0, left: 0};
+  private readonly drawings: AnnotationLayer<Drawing>;
+  private readonly layers = new Map<string, PaneLayer>();
+
+  constructor(readonly context: PaneContext) {
+    const {projection, bitmaps} = context;
+    this.imagery = new PictureLayer(bitmaps, projection);
+    this.drawings = new AnnotationLayer(drawing => createDrawingFeatures(drawing, projection));
+    this.markers = new AnnotationLayer(marker => createMarkerFeatures(marker, projection));
+    const limits = {extent: boundingExtent(projection.outline), constrainOnlyCenter: true, enableRotation: false, ...RESOLUTION_LIMITS};
+    this.view = new View({projection: PLANE, center: [0, 0], resolution: RESOLUTION_LIMITS.maxResolution, ...limits});
+    const layers = [createBaseLayer(projection), this.imagery.layer, this.drawings.layer, this.markers.layer];
+    this.element.style.outline = `${DIVIDER_WIDTH}px solid ${COLORS.page}`;
+    this.map = new OpenLayersMap({target: this.element, view: this.view, layers, controls: [], interactions: [], moveTolerance: 4});
+  }
+
+  /** Its center is that of the space inside the padding. */
+  get viewState(): ViewState {
+    return {center: this.view.getCenter(), resolution: this.view.getResolution()} as ViewState;
+  }
+
+  set viewState({center, resolution}: ViewState) {
+    this.view.setResolution(resolution);
+    this.view.setCenter(center);
+  }
+
+  get contentSize(): Size {
+    const {top, right, bottom, left} = this.padding;
+    return [this.box.width - left - right, this.box.height - top - bottom].map(points => Math.max(points, MIN_CONTENT_SIZE));
+  }
+
+  get viewport(): Viewport {
+    const {center, resolution} = this.viewState;
+    const {box, padding} = this;
+    const west = center[0] - ((box.width + padding.left - padding.right) / 2) * resolution;
+    const north = center[1] + ((box.height + padding.top - padding.bottom) / 2) * resolution;
+    const extent = [west, north - box.height * resolution, west + box.width * resolution, north];
+    return {extent, resolution: resolution / Math.min(this.map.getPixelRatio(), MAX_PICTURE_PIXEL_RATIO)};
+  }
+
+  setBox(box: PixelBox, padding: Padding): void {
+    this.box = box;
+    this.padding = padding;
+    Object.assign(this.element.style, {left: `${box.left}px`, top: `${box.top}px`, width: `${box.width}px`, height: `${box.height}px`});
+    this.view.padding = [padding.top, padding.right, padding.bottom, padding.left];
+    this.map.updateSize();
+  }
+
+  toPosition([x, y]: Pixel): LatLon | null {
+    const [west, , , north] = this.viewport.extent;
+    const {resolution} = this.viewState;
+    return this.context.projection.unproject([west + x * resolution, north - y * resolution]);
+  }
+
+  /** Null beyond the limb. */
+  toPixel(position: LatLon): Pixel | null {
+    const [west, , , north] = this.viewport.extent;
+    const {resolution} = this.viewState;
+    const coordinate = this.context.projection.project(position);
+    return coordinate && [(coordinate[0] - west) / resolution, (north - coordinate[1]) / resolution];
+  }
+
+  containsPixel([x, y]: Pixel): boolean {
+    return x >= 0 && y >= 0 && x <= this.box.width && y <= this.box.height;
+  }
+
+  show(step: Step | undefined, state: MapState): void {
+    this.imagery.show(step?.panes.at(this.context.index)?.frame ?? null);
+    this.showLayers(step, state);
+    this.drawings.show(state.drawings);
+    this.markers.show(state.markers);
+  }
+
+  dispose(): void {
+    // Sources outlive a pane, and would keep its layers alive through their listeners.
+    for (const layer of this.map.getAllLayers()) layer.dispose();
+    this.map.dispose();
+    this.element.remove();
+  }
+
+  /** A layer is made when it is first switched on, and only hidden afterwards. */
+  private showLayers(step: Step | undefined, state: MapState): void {
+    const choices = (state.layers.at(this.context.index) ?? []).filter(choice => choice.visible).sort((one, other) => one.order - other.order);
+    for (const [layerId, {layer}] of this.layers) layer.setVisible(choices.some(choice => choice.layerId === layerId));
+    for (const [rank, choice] of choices.entries()) {
+      const paneLayer = this.layers.get(choice.layerId) ?? this.addLayer(choice.layerId);
+      paneLayer?.layer.setProperties({layerId: choice.layerId, opacity: choice.opacity, zIndex: rank + 1});
+      paneLayer?.show?.(step, state, choice);
+    }
+  }
+
+  private addLayer(layerId: string): PaneLayer | undefined {
+    const paneLayer = createPaneLayer(layerId, this.context);
+    if (!paneLayer) return undefined;
+    this.layers.set(layerId, paneLayer);
+    this.map.addLayer(paneLayer.layer);
+    return paneLayer;
+  }
+}

@@ -1,0 +1,119 @@
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import type {ViewState} from '@skyperch/map/camera/viewState';
+import type {Step} from '@skyperch/map/loop/steps';
+import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
+import type {MapState, Padding} from '@skyperch/map/messages/state';
+import {Pane} from '@skyperch/map/panes/Pane';
+import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
+import type {Viewport} from '@skyperch/map/pictures/tileRegions';
+import type {MapProjection} from '@skyperch/map/projection/projection';
+import type {Pixel} from 'ol/pixel.js';
+
+export interface Layout {
+  projection: MapProjection;
+  paneCount: number;
+  width: number;
+  height: number;
+  padding: Padding;
+  pixelRatio: number;
+}
+
+interface PaneGridListener {
+  onNewPane: (pane: Pane) => void;
+  onMove: () => void;
+}
+
+function getLayoutKey(layout: Layout): string {
+  return JSON.stringify({...layout, projection: layout.projection.key});
+}
+
+/** Panes side by side, which move as one. */
+export class PaneGrid {
+  readonly panes: Pane[] = [];
+  private isArranging = false;
+
+  constructor(
+    private readonly container: HTMLElement,
+    public layout: Layout,
+    private readonly bitmaps: BitmapCache,
+    private readonly listener?: PaneGridListener,
+  ) {
+    this.build();
+  }
+
+  get projection(): MapProjection {
+    return this.layout.projection;
+  }
+
+  getViewports(): Viewport[] {
+    return this.panes.map(pane => pane.viewport);
+  }
+
+  /** Tells whether anything changed, in which case the panes need viewState again. */
+  arrange(layout: Layout): boolean {
+    if (getLayoutKey(layout) === getLayoutKey(this.layout)) return false;
+    const keepsProjection = layout.projection.key === this.projection.key;
+    if (!keepsProjection) this.clear();
+    this.layout = keepsProjection ? {...layout, projection: this.projection} : layout;
+    this.build();
+    return true;
+  }
+
+  setViewState(viewState: ViewState, except?: Pane): void {
+    this.isArranging = true;
+    for (const pane of this.panes) if (pane !== except) pane.viewState = viewState;
+    this.isArranging = false;
+  }
+
+  show(step: Step | undefined, state: MapState): void {
+    for (const pane of this.panes) pane.show(step, state);
+  }
+
+  /** Reads points of the page in the pane that holds the first, so that a stroke across a divider stays whole. */
+  toPositions(points: Pixel[]): (LatLon | null)[] {
+    const within = ({box}: Pane, [x, y]: Pixel): Pixel => [x - box.left, y - box.top];
+    const pane = this.panes.find(candidate => points.length > 0 && candidate.containsPixel(within(candidate, points[0]))) ?? this.panes[0];
+    return points.map(point => pane.toPosition(within(pane, point)));
+  }
+
+  isOnScreen(position: LatLon): boolean {
+    return this.panes.some(pane => {
+      const pixel = pane.toPixel(position);
+      return pixel && pane.containsPixel(pixel);
+    });
+  }
+
+  clear(from: number = 0): void {
+    for (const pane of this.panes.splice(from)) pane.dispose();
+  }
+
+  private build(): void {
+    const {paneCount, width, height, padding, pixelRatio} = this.layout;
+    this.isArranging = true;
+    this.clear(paneCount);
+    for (const [index, box] of paneBoxes(paneCount, {width, height}, padding).entries()) {
+      const pane = this.panes.at(index) ?? this.addPane(index);
+      pane.map.setPixelRatio(pixelRatio);
+      pane.setBox(box, {
+        top: box.top === 0 ? padding.top : 0,
+        right: box.left + box.width === width ? padding.right : 0,
+        bottom: box.top + box.height === height ? padding.bottom : 0,
+        left: box.left === 0 ? padding.left : 0,
+      });
+    }
+    this.isArranging = false;
+  }
+
+  private addPane(index: number): Pane {
+    const pane = new Pane({index, projection: this.projection, bitmaps: this.bitmaps});
+    this.panes.push(pane);
+    this.container.append(pane.element);
+    pane.view.on(['change:center', 'change:resolution'], () => {
+      if (this.isArranging) return;
+      this.setViewState(pane.viewState, pane);
+      this.listener?.onMove();
+    });
+    this.listener?.onNewPane(pane);
+    return pane;
+  }
+}

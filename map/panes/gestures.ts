@@ -1,0 +1,54 @@
+import {createMarkerDrag} from '@skyperch/map/annotations/markerDrag';
+import type {Send} from '@skyperch/map/bridge';
+import type {FromPage} from '@skyperch/map/messages/fromPage';
+import type {Pane} from '@skyperch/map/panes/Pane';
+import DragPan from 'ol/interaction/DragPan.js';
+import MouseWheelZoom from 'ol/interaction/MouseWheelZoom.js';
+import PinchZoom from 'ol/interaction/PinchZoom.js';
+import Kinetic from 'ol/Kinetic.js';
+import type {Pixel} from 'ol/pixel.js';
+
+const DOUBLE_TAP = {delay: 250, points: 20};
+const ZOOM_DURATION = 250;
+const HIT_TOLERANCE = 10;
+
+type Tap = Extract<FromPage, {type: 'tap'}>;
+
+function readTap(pane: Pane, pixel: Pixel): Tap {
+  const features: Tap['features'] = [];
+  pane.map.forEachFeatureAtPixel(
+    pixel,
+    (feature, layer) => {
+      const id = feature.getId();
+      if (id !== undefined) features.push({layerId: layer.get('layerId') as string, id: `${id}`});
+    },
+    {hitTolerance: HIT_TOLERANCE, layerFilter: layer => layer.get('layerId') !== undefined},
+  );
+  return {type: 'tap', position: pane.toPosition(pixel), pane: pane.context.index, features};
+}
+
+/** OpenLayers takes any two quick taps for a double tap, however far apart, which would swallow a quick measurement. */
+function listenForTaps(pane: Pane, send: Send): void {
+  let last: {pixel: Pixel; time: number; timer: ReturnType<typeof setTimeout>} | undefined;
+  pane.map.on('click', ({pixel, coordinate}) => {
+    const time = performance.now();
+    if (last && time - last.time < DOUBLE_TAP.delay && Math.hypot(pixel[0] - last.pixel[0], pixel[1] - last.pixel[1]) < DOUBLE_TAP.points) {
+      clearTimeout(last.timer);
+      last = undefined;
+      pane.view.animate({resolution: pane.viewState.resolution / 2, anchor: coordinate, duration: ZOOM_DURATION});
+    } else {
+      // Read now, since the loop will have moved on by the time that it is sent.
+      const tap = readTap(pane, pixel);
+      last = {pixel, time, timer: setTimeout(() => send(tap), DOUBLE_TAP.delay)};
+    }
+  });
+}
+
+export function addGestures(pane: Pane, send: Send): void {
+  pane.map.getInteractions().extend([new DragPan({kinetic: new Kinetic(-0.005, 0.05, 100)}), new PinchZoom(), new MouseWheelZoom(), createMarkerDrag(pane, send)]);
+  listenForTaps(pane, send);
+  // The keyboard's focus stays with the app, whose shortcuts would otherwise die at the first click on the map.
+  pane.element.addEventListener('mousedown', event => event.preventDefault());
+  // A drag goes on under the app's floating controls.
+  pane.element.addEventListener('pointerdown', event => pane.map.getViewport()?.setPointerCapture(event.pointerId));
+}

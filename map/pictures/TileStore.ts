@@ -1,0 +1,101 @@
+import {SECOND} from '@skyperch/domain/time';
+import type {Send} from '@skyperch/map/bridge';
+import {toByteArray} from 'base64-js';
+
+const MAX_CONCURRENT_REQUESTS = 4;
+const PRIORITY_TIMEOUT = 2 * SECOND;
+const MAX_UNUSED_BYTES = 32 * 2 ** 20;
+
+/** Asks the app for tiles, a few at a time, and holds them undecoded. It fires `change` when one arrives or fails, and when other tiles are required. */
+export class TileStore extends EventTarget {
+  private readonly blobs = new Map<string, Blob>();
+  private readonly inFlight = new Set<string>();
+  private readonly failed = new Set<string>();
+  private urgent: string[] = [];
+  private required = new Set<string>();
+  private priorityTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly send: Send) {
+    super();
+  }
+
+  /** Replaces the list of required tiles. The urgent ones get a weak connection to themselves for a moment; the rest follow in order. */
+  setRequired(urgent: string[], rest: string[]): void {
+    this.urgent = urgent;
+    this.required = new Set([...urgent, ...rest]);
+    for (const url of this.inFlight) {
+      if (this.required.has(url)) continue;
+      this.inFlight.delete(url);
+      this.send({type: 'cancelTile', url});
+    }
+    this.evictUnused();
+    this.processQueue();
+  }
+
+  receive(url: string, base64: string | null): void {
+    const wasOpen = this.inFlight.delete(url);
+    if (base64 !== null) this.blobs.set(url, new Blob([toByteArray(base64) as Uint8Array<ArrayBuffer>]));
+    else if (wasOpen) this.failed.add(url);
+    this.processQueue();
+  }
+
+  markCorrupt(url: string): void {
+    if (!this.blobs.delete(url)) return;
+    this.failed.add(url);
+    this.send({type: 'tileCorrupt', url});
+    this.processQueue();
+  }
+
+  retry(): void {
+    this.failed.clear();
+    this.processQueue();
+  }
+
+  get(url: string): Blob | undefined {
+    return this.blobs.get(url);
+  }
+
+  isLoaded = (url: string): boolean => this.blobs.has(url);
+
+  isPending = (url: string): boolean => this.required.has(url) && !this.blobs.has(url) && !this.failed.has(url);
+
+  private processQueue(): void {
+    this.requestUrgent();
+    if (this.priorityTimer === undefined || !this.urgent.some(this.isPending)) this.requestRest();
+    this.dispatchEvent(new Event('change'));
+  }
+
+  private requestUrgent(): void {
+    const openBefore = this.inFlight.size;
+    for (const url of this.urgent) this.request(url);
+    if (this.inFlight.size === openBefore) return;
+    clearTimeout(this.priorityTimer);
+    this.priorityTimer = setTimeout(() => {
+      this.priorityTimer = undefined;
+      this.requestRest();
+    }, PRIORITY_TIMEOUT);
+  }
+
+  private requestRest(): void {
+    for (const url of this.required) {
+      if (this.inFlight.size >= MAX_CONCURRENT_REQUESTS) return;
+      this.request(url);
+    }
+  }
+
+  private request(url: string): void {
+    if (!this.isPending(url) || this.inFlight.has(url)) return;
+    this.inFlight.add(url);
+    this.send({type: 'requestTile', url});
+  }
+
+  /** The latest tiles that are no longer required stay, for a pan back or a switch back. */
+  private evictUnused(): void {
+    let bytes = 0;
+    for (const [url, blob] of [...this.blobs].reverse()) {
+      if (this.required.has(url)) continue;
+      bytes += blob.size;
+      if (bytes > MAX_UNUSED_BYTES) this.blobs.delete(url);
+    }
+  }
+}
