@@ -2,9 +2,9 @@ import {ticksAt, type ColorTable} from '@skyperch/domain/colors/colorTable';
 import {createBandedTable, createEvenStops, createRange, hideBelowMinimum} from '@skyperch/domain/grids/bandedTable';
 import type {GridUnit} from '@skyperch/domain/grids/gridValue';
 
-const THERMAL_COLORS = ['#5e2b97', '#2c5fd6', '#35b7e8', '#5fd38d', '#f5e653', '#f5912b', '#d92b2b', '#8f1152'];
-const MOISTURE_COLORS = ['#7a4a1d', '#bf9552', '#ece2b6', '#8fd17f', '#1f9e4a', '#127c8c', '#2b3fa8', '#8a3fc9'];
-const WIND_COLORS = ['#7cc7f0', '#4a6fe0', '#a04ad9', '#e8449a', '#f0542e', '#ffd23f'];
+export const THERMAL_COLORS = ['#5e2b97', '#2c5fd6', '#35b7e8', '#5fd38d', '#f5e653', '#f5912b', '#d92b2b', '#8f1152'];
+export const MOISTURE_COLORS = ['#7a4a1d', '#bf9552', '#ece2b6', '#8fd17f', '#1f9e4a', '#127c8c', '#2b3fa8', '#8a3fc9'];
+export const WIND_COLORS = ['#7cc7f0', '#4a6fe0', '#a04ad9', '#e8449a', '#f0542e', '#ffd23f'];
 const SEVERITY_COLORS = ['#7fb8e6', '#4fc96b', '#f5e653', '#f5912b', '#d92b2b', '#e04fd9'];
 const VORTICITY_COLORS = ['#f7f08a', '#f5b02b', '#e8502b', '#b3165c', '#7a2bc2'];
 const ASCENT_TO_DESCENT_COLORS = ['#e04fd9', '#d92b2b', '#f5912b', '#f5e653b0', '#ffffff00', '#7cc7f0b0', '#2c5fd6'];
@@ -22,7 +22,7 @@ interface ModelVariable {
   getColorTable: (level: number) => ColorTable;
 }
 
-function createTable(unit: GridUnit, colors: string[], minimum: number, maximum: number, step: number): ColorTable {
+export function createTable(unit: string, colors: string[], minimum: number, maximum: number, step: number): ColorTable {
   const edges = createRange(minimum, maximum, step);
   const tickStep = step * Math.ceil((edges.length - 1) / MAX_TICK_COUNT);
   const ticks = ticksAt(edges.slice(1, -1).filter(edge => edge % tickStep === 0));

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const PANEL_WIDTH = 380;
 const HALF_AND_FULL = ['50%', '100%'];
+const ROUNDED_TOP = {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet};
 
 interface SheetHeading {
   title: string;
@@ -18,8 +19,10 @@ interface SheetHeading {
 }
 
 interface SheetProps extends SheetHeading {
-  /** How tall it opens on a narrow screen. A half or full sheet can be dragged to the other size. */
-  size?: 'content' | 'half' | 'full';
+  /** How tall it opens on a narrow screen. A half or full sheet can be dragged to the other size. A docked one sits below the map and covers none of it. */
+  size?: 'content' | 'half' | 'full' | 'docked';
+  /** Its width beside the map on a wide screen. */
+  panelWidth?: number;
   children: ReactNode;
 }
 
@@ -48,17 +51,25 @@ function Handle(): ReactNode {
 }
 
 function Background({style}: BottomSheetBackgroundProps): ReactNode {
-  return <Box bg="surface" style={[style, {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet}]} />;
+  return <Box bg="surface" style={[style, ROUNDED_TOP]} />;
 }
 
 /** Open for as long as it is rendered. Make it the last child of a Row beside the map: it rises over the map, or on a wide screen stands next to it. */
-export function Sheet({size = 'content', children, ...heading}: SheetProps): ReactNode {
+export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...heading}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   useBackAction(heading.onClose);
 
   if (useSidePanelLayout()) {
     return (
-      <Column width={PANEL_WIDTH + insets.right} alignSelf="stretch" pt={insets.top + 4} pr={insets.right} bg="surface" borderLeftWidth={1} borderColor="rule">
+      <Column width={panelWidth + insets.right} alignSelf="stretch" pt={insets.top + 4} pr={insets.right} bg="surface" borderLeftWidth={1} borderColor="rule">
+        <Heading {...heading} />
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      </Column>
+    );
+  }
+  if (size === 'docked') {
+    return (
+      <Column maxHeight="55%" pr={insets.right} pb={insets.bottom} pl={insets.left} bg="surface" style={ROUNDED_TOP}>
         <Heading {...heading} />
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
       </Column>

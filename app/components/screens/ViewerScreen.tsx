@@ -1,8 +1,9 @@
-import {Box, Row} from '@skyperch/app/components/core';
+import {Box} from '@skyperch/app/components/core';
 import {FloatingControls} from '@skyperch/app/components/viewer/FloatingControls';
 import {SHEETS, useModeParts} from '@skyperch/app/components/viewer/parts';
 import {ViewerMap} from '@skyperch/app/components/viewer/ViewerMap';
 import {useBackAction} from '@skyperch/app/hooks/useBackAction';
+import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
 import {LoopsProvider} from '@skyperch/app/viewer/loopContext';
 import {useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import {useViewerAddress} from '@skyperch/app/viewer/useViewerAddress';
@@ -23,17 +24,18 @@ function OpenSheet(): ReactNode {
 
 export function ViewerScreen(): ReactNode {
   const mode = useViewerSession('mode');
+  const hasSidePanel = useSidePanelLayout();
   useViewerAddress();
   return (
     <LoopsProvider>
-      <Row flex={1} alignItems="stretch" overflow="hidden">
+      <Box flex={1} flexDirection={hasSidePanel ? 'row' : 'column'} overflow="hidden">
         <Box flex={1}>
           <ViewerMap />
           {mode && <ActiveMode />}
           <FloatingControls />
         </Box>
         <OpenSheet />
-      </Row>
+      </Box>
     </LoopsProvider>
   );
 }
