@@ -11,8 +11,17 @@ export function channelUnit(channel: Channel): z.infer<typeof unitSchema> {
   return isSolarChannel(channel) ? '%' : 'K';
 }
 
+/** An estimate from the channel 13 temperature. `profileSource` names the temperature profile that it was matched to. */
+const cloudTopSchema = z.object({heightKm: z.number(), flightLevel: z.int(), isOvershooting: z.boolean(), profileSource: z.enum(['rap', 'standard'])});
+export type CloudTop = z.infer<typeof cloudTopSchema>;
+
 /** One reading for each channel of the product, in channel order. */
-export const probeSchema = latLonSchema.extend({scanTime: isoTimeSchema, readings: z.array(z.object({channel: z.int(), value: z.number(), unit: unitSchema}))});
+export const probeSchema = latLonSchema.extend({
+  scanTime: isoTimeSchema,
+  readings: z.array(z.object({channel: z.int(), value: z.number(), unit: unitSchema})),
+  /** Null over clear ground. Absent if the scan has no channel 13. */
+  cloudTop: cloudTopSchema.nullish(),
+});
 export type Probe = z.infer<typeof probeSchema>;
 
 /** One point for each time asked for, in that order. A gap has a null value, and the asked time as its `scanTime`. */
