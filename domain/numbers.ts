@@ -10,11 +10,11 @@ export function interpolate(from: number, to: number, fraction: number): number 
   return from + (to - from) * fraction;
 }
 
-/** A number written as text. Unlike plain coercion, it does not read a blank as zero. */
+/** A decimal number as text. Unlike `Number`, it rejects the empty string and hexadecimal, octal and binary literals. */
 export const numberTextSchema = z
   .string()
   .trim()
-  .min(1, 'expected a number')
+  .regex(/^[-+.\de]+$/i, 'expected a number')
   .transform(Number)
   .pipe(z.number({error: 'expected a number'}));
 

@@ -5,9 +5,11 @@ import {readSettings} from '@skyperch/server/settings';
 
 try {
   const settings = readSettings(process.env);
-  const server = await createServer({settings, clock: systemClock, log: createLog(settings.LOG_LEVEL)});
+  const log = createLog(settings.LOG_LEVEL);
+  const server = await createServer({settings, clock: systemClock, log});
   await server.start();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  log.info({role: settings.ROLE}, 'server started');
 } catch (error) {
   process.stderr.write(`${(error as Error).message}\n`);
   process.exit(1);

@@ -67,3 +67,19 @@ test('/health gives the age of each source', async () => {
   const {api} = await startApi();
   expect((await api.inject('/health')).json().sources).toEqual({radar: {dataTime: '1970-01-01T00:00:40.000Z', ageSeconds: 60}, fires: {dataTime: null, ageSeconds: null}});
 });
+
+test('responses carry security headers', async () => {
+  const {api} = await startApi();
+  expect((await api.inject('/health')).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("frame-ancestors 'self'"),
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('/openapi.json lists the parameters of each route schema', async () => {
+  const {api} = await startApi();
+  const {paths} = (await api.inject('/openapi.json')).json();
+  expect(paths['/point'].get.parameters.map(parameter => parameter.name)).toEqual(['lat', 'lon']);
+});

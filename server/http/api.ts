@@ -6,6 +6,8 @@ import type {Capability, Logger, ServerContext} from '@skyperch/server/capabilit
 import {ANONYMOUS, type IdentifyCaller} from '@skyperch/server/http/caller';
 import {sendError} from '@skyperch/server/http/errors';
 import {addHealthRoute} from '@skyperch/server/http/health';
+import {addOpenApi} from '@skyperch/server/http/openApi';
+import {addSecurityHeaders} from '@skyperch/server/http/securityHeaders';
 import {addWebsite} from '@skyperch/server/http/website';
 import {fastify, LogController, type FastifyInstance, type FastifyReply, type FastifyRequest} from 'fastify';
 import {serializerCompiler, validatorCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod';
@@ -36,11 +38,13 @@ export async function createApi({settings, clock, log}: Omit<ServerContext, 'dat
     return this.headers.authorization === undefined ? Promise.resolve(ANONYMOUS) : identifyCaller(this.headers.authorization);
   });
 
+  await addSecurityHeaders(api);
   // Any site may call: credentials travel in a header and never in a cookie.
   await api.register(cors, {methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: ['retry-after'], maxAge: 7200});
   await api.register(rateLimit, {max: settings.REQUESTS_PER_MINUTE, timeWindow: MINUTE});
   await api.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
 
+  await addOpenApi(api);
   for (const capability of capabilities) capability.addRoutes?.(api);
   addHealthRoute(api, clock, capabilities);
   await addWebsite(api, settings.WEBSITE_DIR);

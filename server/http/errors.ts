@@ -1,4 +1,5 @@
 import {ApiError, ERROR_STATUS} from '@skyperch/domain/errors';
+import {DatabaseConnectionError} from '@skyperch/server/db/database';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
 const RETRY_AFTER_SECONDS = 2;
@@ -17,6 +18,7 @@ function toApiError(error: FastifyError): ApiError {
   if (statusCode === 413) return new ApiError('too_large', error.message);
   if (statusCode === 429) return new ApiError('rate_limited', error.message);
   if (statusCode < 500) return new ApiError('invalid_request', error.message);
+  if (error instanceof DatabaseConnectionError) return new ApiError('busy', 'The server cannot reach its database. Try again shortly.');
   return new ApiError('internal_error', 'Something went wrong on our side. Try again shortly.');
 }
 
