@@ -27,6 +27,8 @@ declare global {
 
 export const LINKING: LinkingOptions<StackRoutes> = {
   prefixes: ['skyperch://'],
+  // A URL with a fragment is a platform sign-in's redirect, which expo-auth-session handles.
+  filter: url => !url.includes('#'),
   config: {
     initialRouteName: 'tabs',
     screens: {

@@ -15,6 +15,7 @@ const MAX_DECODED_BYTES = 96 * 2 ** 20;
 
 const INITIAL_STATE: MapState = {
   satellite: 'east',
+  forceMercator: false,
   loops: [[]],
   layers: [],
   pictures: [],
@@ -79,8 +80,8 @@ export class MapPage {
 
   private update(state: MapState): void {
     const newest = state.loops[0].at(-1);
-    const keepsProjection = !newest && state.satellite === this.state.satellite;
-    const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest);
+    const keepsProjection = !newest && state.satellite === this.state.satellite && state.forceMercator === this.state.forceMercator;
+    const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest, state.forceMercator);
     document.body.hidden = false;
     this.state = state;
     // The frame on screen may wait for its successor, but not on another projection's map.

@@ -1,6 +1,5 @@
 import type {TextStorage} from '@skyperch/app/platform/device';
 import type {AppServices} from '@skyperch/app/services';
-import type {Log} from '@skyperch/app/utils/log';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand';
 
@@ -8,6 +7,8 @@ import {createStore, type StoreApi} from 'zustand';
 type StoredName = 'settings' | 'viewer' | 'session' | 'entitlement' | 'records';
 
 const STORED_FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({version: z.literal(STORED_FORMAT_VERSION), state: z.record(z.string(), z.unknown())});
 
 type StorageServices = Pick<AppServices, 'device' | 'log'>;
 
@@ -19,19 +20,23 @@ interface StoredOptions {
   onSaveError?: () => void;
 }
 
-async function readStored<State>(storage: TextStorage, log: Log, key: string, schema: z.ZodType<State>): Promise<State | undefined> {
-  const text = await storage.getItem(key);
-  if (text === null) return undefined;
+/** The `state` object in `text`, or undefined if `text` is not JSON in the current format version. */
+function parseEnvelope(text: string): Record<string, unknown> | undefined {
   try {
-    return schema.parse(z.object({version: z.literal(STORED_FORMAT_VERSION), state: z.unknown()}).parse(JSON.parse(text)).state);
+    return envelopeSchema.parse(JSON.parse(text)).state;
   } catch {
-    // The next save would overwrite it, so it is kept aside, where it can still be recovered.
-    await storage.setItem(`${key}.unreadable`, text).catch((error: unknown) => log.error({err: error, key}, 'could not keep an unreadable value'));
     return undefined;
   }
 }
 
-/** A store that opens with what was saved, or with the defaults where that is missing or corrupt, and saves every change. */
+/** `defaults`, overridden by each of `storedFields` that `schema` accepts. */
+function recoverValidFields<State>(storedFields: Record<string, unknown>, schema: z.ZodType<State>, defaults: State): State {
+  let state = {...defaults};
+  for (const [name, value] of Object.entries(storedFields)) state = schema.safeParse({...state, [name]: value}).data ?? state;
+  return state;
+}
+
+/** A store that loads the saved state, takes `defaults` for missing or invalid fields, and saves every change. */
 export async function openStoredStore<State extends object>(
   {device, log}: StorageServices,
   name: StoredName,
@@ -40,7 +45,19 @@ export async function openStoredStore<State extends object>(
   {storage = device.storage, syncAcrossTabs, onSaveError}: StoredOptions = {},
 ): Promise<StoreApi<State>> {
   const key = `skyperch.${name}`;
-  const loadState = async (): Promise<State> => (await readStored(storage, log, key, schema)) ?? {...defaults};
+
+  async function loadState(): Promise<State> {
+    const text = await storage.getItem(key);
+    if (text === null) return {...defaults};
+    const storedFields = parseEnvelope(text);
+    const result = schema.safeParse(storedFields);
+    if (result.success) return result.data;
+
+    log.warn({key}, 'stored state is invalid; recovering its valid fields');
+    await storage.setItem(`${key}.unreadable`, text).catch((error: unknown) => log.error({err: error, key}, 'failed to back up invalid stored state'));
+    return recoverValidFields(storedFields ?? {}, schema, defaults);
+  }
+
   let loadedState: State = await loadState();
   const store = createStore<State>(() => loadedState);
 

@@ -7,6 +7,7 @@ import {getReplica} from '@skyperch/app/sync/recordRepository';
 import {hasNewWrite} from '@skyperch/app/sync/replica';
 import {getSyncQueryOptions, scheduleSync} from '@skyperch/app/sync/useSync';
 import {ApiError} from '@skyperch/domain/errors';
+import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
@@ -31,6 +32,15 @@ function subscribeToSyncTriggers({account, records, queryClient}: Runtime): () =
   return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
 }
 
+function subscribeToSignOut({account, viewer}: Runtime): () => void {
+  return account.statusStore.subscribe((status, previousStatus) => {
+    if (status.user || !previousStatus.user) return;
+    notify('info', 'You are signed out.');
+    // The box of a custom view is account data, which the next user must not see.
+    if (viewer.choices.getState().viewId === 'custom') viewer.chooseView(DEFAULT_VIEW.id);
+  });
+}
+
 /** Renders nothing. Keeps the entitlement, favorites and regions synced while the app is open, and reports write errors. */
 export function SyncTriggers(): null {
   const runtime = useRuntime();
@@ -40,6 +50,7 @@ export function SyncTriggers(): null {
 
   useQuery({...getSyncQueryOptions(runtime), notifyOnChangeProps: []});
   useEffect(() => subscribeToSyncTriggers(runtime), [runtime]);
+  useEffect(() => subscribeToSignOut(runtime), [runtime]);
   useEffect(() => account.updateStatus(), [account, now]);
   useEffect(
     () =>

@@ -1,30 +1,32 @@
 import type {AccountStatus} from '@skyperch/app/accounts/account';
 import type {AppServices} from '@skyperch/app/services';
 import {openStoredStore} from '@skyperch/app/stores/storedStore';
-import {dequeueWrite, EMPTY_REPLICA, enqueueWrite, listAcceptedRecords, listRecords, replicaSchema, type Replica, type Write} from '@skyperch/app/sync/replica';
-import {latLonSchema, type LatLon} from '@skyperch/domain/geo/coordinates';
+import {dequeueWrite, EMPTY_REPLICA, enqueueWrite, listAcceptedRecords, listRecords, storedReplicaSchema, type Replica, type Write} from '@skyperch/app/sync/replica';
 import {editTime} from '@skyperch/domain/sync/lastWriteWins';
 import {findLimitViolation} from '@skyperch/domain/sync/limits';
 import {inOrder, placeBetween} from '@skyperch/domain/sync/order';
 import {RECORD_SCHEMAS, type Favorite, type RecordKind, type RecordTypes} from '@skyperch/domain/sync/records';
 import {toIsoTime} from '@skyperch/domain/time';
+import {viewerStateSchema} from '@skyperch/domain/viewerState';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand';
 
 /** The owner id of records that were saved while signed out. */
 export const ANONYMOUS_OWNER = 'anonymous';
 
+const cameraSchema = viewerStateSchema.pick({center: true, zoom: true});
+
 const recordsStateSchema = z.object({
   /** By owner id. Only the signed-in user's replica and the anonymous one are shown or sent. */
-  replicas: z.record(z.string(), replicaSchema.optional()),
-  /** By favorite id: map centers derived from the device location. They are never sent. */
-  privateCenters: z.record(z.string(), latLonSchema.optional()),
+  replicas: z.record(z.string(), storedReplicaSchema.optional().catch(undefined)),
+  /** By favorite id: camera positions derived from the device location. They are never sent. */
+  privateCameras: z.record(z.string(), cameraSchema.optional().catch(undefined)),
   /** Milliseconds to add to the device clock for `updatedAt`. */
   clockOffset: z.number(),
 });
 export type RecordsState = z.infer<typeof recordsStateSchema>;
 
-const INITIAL_STATE: RecordsState = {replicas: {}, privateCenters: {}, clockOffset: 0};
+const INITIAL_STATE: RecordsState = {replicas: {}, privateCameras: {}, clockOffset: 0};
 const STORAGE_ERROR_MESSAGE = 'This device could not store your changes. Free some space, or they may be lost.';
 
 export type Draft<Kind extends RecordKind> = Omit<RecordTypes[Kind], 'updatedAt' | 'deleted' | 'position' | 'rank'>;
@@ -43,7 +45,7 @@ export interface RecordRepository {
   /** The user-facing message if adding `draft` would exceed the tier limit. */
   checkLimit: <Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>) => string | undefined;
   /** Appends a favorite to the end of the list. */
-  addRecord: <Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>, privateCenter?: LatLon) => void;
+  addRecord: <Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>, privateCamera?: z.infer<typeof cameraSchema>) => void;
   updateRecord: <Kind extends RecordKind>(kind: Kind, id: string, fields: Partial<RecordTypes[Kind]>) => void;
   moveFavorite: (id: string, toIndex: number) => void;
 }
@@ -52,11 +54,11 @@ export function getReplica({replicas}: RecordsState, ownerId: string): Replica {
   return replicas[ownerId] ?? EMPTY_REPLICA;
 }
 
-/** Also drops the private centers of favorites that no longer exist. */
+/** Also drops the private cameras of favorites that no longer exist. */
 function replaceReplica(state: RecordsState, ownerId: string, replica: Replica): RecordsState {
   const replicas = {...state.replicas, [ownerId]: replica};
   const favorites = Object.values(replicas).flatMap(ownerReplica => listRecords(ownerReplica ?? EMPTY_REPLICA, 'favorites'));
-  return {...state, replicas, privateCenters: Object.fromEntries(favorites.map(({id}) => [id, state.privateCenters[id]]))};
+  return {...state, replicas, privateCameras: Object.fromEntries(favorites.map(({id}) => [id, state.privateCameras[id]]))};
 }
 
 export async function openRecordRepository(services: AppServices, statusStore: StoreApi<AccountStatus>): Promise<RecordRepository> {
@@ -99,9 +101,9 @@ export async function openRecordRepository(services: AppServices, statusStore: S
     updateReplica,
     updateRecord,
     checkLimit: (kind, draft) => findLimitViolation(kind, createRecord(kind, draft), listOwnRecords(kind), statusStore.getState().tier),
-    addRecord: (kind, draft, privateCenter) => {
+    addRecord: (kind, draft, privateCamera) => {
       updateReplica(getOwnerId(), replica => enqueueWrite(replica, {kind, record: createRecord(kind, draft)} as Write));
-      if (privateCenter) store.setState(({privateCenters}) => ({privateCenters: {...privateCenters, [draft.id]: privateCenter}}));
+      if (privateCamera) store.setState(({privateCameras}) => ({privateCameras: {...privateCameras, [draft.id]: privateCamera}}));
     },
     moveFavorite: (id, toIndex) => {
       const otherFavorites = listSortedFavorites().filter(favorite => favorite.id !== id);

@@ -13,8 +13,20 @@ const writeSchema = z.discriminatedUnion('kind', [
 export type Write = z.infer<typeof writeSchema>;
 
 /** The local copy of one owner's records: those that the server confirmed, and a queue with at most one unconfirmed write per record. */
-export const replicaSchema = z.object({favorites: z.array(favoriteSchema), regions: z.array(regionSchema), syncedAt: isoTimeSchema.optional(), queue: z.array(writeSchema)});
+const replicaSchema = z.object({favorites: z.array(favoriteSchema), regions: z.array(regionSchema), syncedAt: isoTimeSchema.optional(), queue: z.array(writeSchema)});
 export type Replica = z.infer<typeof replicaSchema>;
+
+function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .catch([])
+    .transform(items => items.map(item => itemSchema.safeParse(item).data).filter(item => item !== undefined));
+}
+
+/** Reads a corrupt replica too: it keeps the valid items and drops `syncedAt`, so that the next sync downloads every record again. */
+export const storedReplicaSchema: z.ZodType<Replica> = replicaSchema.or(
+  z.object({favorites: createLenientArraySchema(favoriteSchema), regions: createLenientArraySchema(regionSchema), queue: createLenientArraySchema(writeSchema)}),
+);
 
 export const EMPTY_REPLICA: Replica = {favorites: [], regions: [], queue: []};
 

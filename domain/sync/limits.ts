@@ -15,13 +15,18 @@ export function activeFavorites(live: Favorite[], tier: Tier): Favorite[] {
   return inOrder(live).slice(0, TIER_LIMITS[tier].favorites);
 }
 
+/** The user-facing message if `tier` allows no more than `favoriteCount` favorites. */
+export function checkFavoriteCount(favoriteCount: number, tier: Tier): string | undefined {
+  return favoriteCount < TIER_LIMITS[tier].favorites ? undefined : FAVORITE_LIMIT_MESSAGES[tier];
+}
+
 function contentOf({position, rank, updatedAt, userId, ...content}: Favorite): string {
   return canonicalJson(content);
 }
 
 function findFavoriteViolation(write: Favorite, live: Favorite[], tier: Tier): string | undefined {
   const current = live.find(({id}) => id === write.id);
-  if (!current) return live.length < TIER_LIMITS[tier].favorites ? undefined : FAVORITE_LIMIT_MESSAGES[tier];
+  if (!current) return checkFavoriteCount(live.length, tier);
 
   const isActive = activeFavorites([write, ...live.filter(other => other !== current)], tier).includes(write);
   // A move is always allowed, since that is how the active favorite is picked.

@@ -35,6 +35,8 @@ export type SyncedRecord = z.infer<typeof recordSchema>;
 
 export const favoriteSchema = viewerStateSchema.extend({
   ...recordSchema.shape,
+  /** If true, the camera fits the view, and `center` and `zoom` are ignored. */
+  fitted: z.boolean().optional(),
   position: z.int(),
   /** Orders favorites that share a position. */
   rank: z

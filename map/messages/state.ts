@@ -11,6 +11,8 @@ import {z} from 'zod';
 export const mapStateSchema = z.object({
   /** Whose view of the Earth to draw until there are frames, which bring their own projection. */
   satellite: satelliteSchema,
+  /** If true, a page without frames uses north-up Mercator instead of the satellite's projection. */
+  forceMercator: z.boolean(),
   /** Each pane's frames, oldest first: one, two or four lists. The first sets the loop's times, and the others show their newest scan at or before each. */
   loops: z.array(z.array(frameSchema)).min(1).max(4),
   /** Each pane's layers. */

@@ -68,9 +68,9 @@ function createMercator(origin: number, satelliteLongitude: number, pictureX: nu
 }
 
 /** A picture's projection, or the satellite's nominal one while there is no picture. */
-export function createProjection(satellite: Satellite, picture?: Pick<TiledPicture, 'projection' | 'extent'>): MapProjection {
+export function createProjection(satellite: Satellite, picture?: Pick<TiledPicture, 'projection' | 'extent'>, forceMercator: boolean = false): MapProjection {
   const nominal = nominalViewpoint(SATELLITES[satellite].longitude);
-  if (!picture) return createGeostationary(nominal);
+  if (!picture) return forceMercator ? createMercator(nominal.longitude, nominal.longitude, 0) : createGeostationary(nominal);
 
   const terms = new Map([...picture.projection.matchAll(/\+(\w+)=(\S+)/g)].map(([, name, value]) => [name, value]));
   const longitude = Number(terms.get('lon_0') ?? 0);

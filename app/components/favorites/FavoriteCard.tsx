@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTier} from '@skyperch/app/accounts/useTier';
+import {IconButton} from '@skyperch/app/components/content/IconButton';
+import {Centered, Column, Icon, type IconName, Row, Tappable} from '@skyperch/app/components/core';
+import {CaptionText, HeavyBodyText, HeavyCaptionText, SmallText} from '@skyperch/app/components/text';
+import {describeImagery, describeSetup} from '@skyperch/app/content/favorites';
+import {useRuntime} from '@skyperch/app/hooks/useRuntime';
+import {restoreFavorite} from '@skyperch/app/sync/favoriteActions';
+import {useCustomRegions} from '@skyperch/app/sync/useCustomRegions';
+import {useFavoriteThumbnail} from '@skyperch/app/sync/useFavoriteThumbnail';
+import type {FavoriteItem, FavoriteStatus} from '@skyperch/app/sync/useFavorites';
+import type {ColorToken} from '@skyperch/app/theme/colors';
+import {findView} from '@skyperch/domain/views/catalog';
+import {Image} from 'expo-image';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+const THUMBNAIL_SIZE = 80;
+
+const BADGES: Record<FavoriteStatus | 'lockedView', {icon: IconName; color: ColorToken; label: string}> = {
+  active: {icon: 'checkmark-circle', color: 'success', label: 'Active'},
+  readOnly: {icon: 'lock-closed', color: 'warning', label: 'Read-only'},
+  deviceOnly: {icon: 'phone-portrait-outline', color: 'warning', label: 'On this device only'},
+  lockedView: {icon: 'lock-closed', color: 'warning', label: 'Opens CONUS without Pro'},
+};
+
+function FavoriteBadge({kind}: {kind: keyof typeof BADGES}): ReactNode {
+  const {icon, color, label} = BADGES[kind];
+  return (
+    <Row gap={4} mt={4}>
+      <Icon name={icon} size={12} color={color} />
+      <HeavyCaptionText color={color} flexShrink={1}>
+        {label}
+      </HeavyCaptionText>
+    </Row>
+  );
+}
+
+function FavoriteThumbnail({favorite, status}: FavoriteItem): ReactNode {
+  const dataUri = useFavoriteThumbnail(favorite);
+  return (
+    <Centered aria-hidden width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius="toast" overflow="hidden" bg="surface.raised" opacity={status === 'readOnly' ? 0.5 : 1}>
+      <Icon name="earth-outline" color="border" />
+      {dataUri && <Image source={dataUri} alt="" transition={150} style={StyleSheet.absoluteFill} />}
+    </Centered>
+  );
+}
+
+interface FavoriteCardProps {
+  item: FavoriteItem;
+  showsStatus: boolean;
+  dragHandle?: ReactNode;
+  onShowOptions: (favoriteId: string) => void;
+}
+
+export function FavoriteCard({item, showsStatus, dragHandle, onShowOptions}: FavoriteCardProps): ReactNode {
+  const {favorite, status} = item;
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const regions = useCustomRegions();
+  const hasLockedView = useTier() === 'free' && findView(favorite.viewId, favorite.bbox)?.tier === 'pro';
+  const showOptions = (): void => onShowOptions(favorite.id);
+
+  function openFavorite(): void {
+    restoreFavorite(runtime, favorite);
+    navigation.navigate('tabs', {screen: 'viewer'});
+  }
+
+  return (
+    <Row testID="favorite-card" radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden">
+      <Tappable onPress={status === 'readOnly' ? showOptions : openFavorite} flex={1} flexDirection="row" alignItems="center" gap={12} p={8} pr={0}>
+        <FavoriteThumbnail {...item} />
+        <Column flex={1}>
+          <HeavyBodyText numberOfLines={2}>{favorite.name}</HeavyBodyText>
+          <SmallText color="text.secondary">{describeImagery(favorite, regions)}</SmallText>
+          <CaptionText color="text.faint">{describeSetup(favorite)}</CaptionText>
+          {showsStatus && <FavoriteBadge kind={status} />}
+          {hasLockedView && status !== 'readOnly' && <FavoriteBadge kind="lockedView" />}
+        </Column>
+      </Tappable>
+      <Column>
+        <IconButton icon="ellipsis-horizontal" size={20} color="accent" label={`Options for ${favorite.name}`} onPress={showOptions} />
+        {dragHandle}
+      </Column>
+    </Row>
+  );
+}
