@@ -1,5 +1,6 @@
 import {clockStartingAt} from '@skyperch/dev/clock';
 import {createSimulatedFeeds} from '@skyperch/dev/noaa/feeds/simulatedFeeds';
+import {createSimulatedGrids} from '@skyperch/dev/noaa/grids/simulatedGrids';
 import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
 import {surveyReplay, type Opening} from '@skyperch/dev/noaa/replay/surveyReplay';
 import {simulatedImagery} from '@skyperch/dev/noaa/simulated/simulatedImagery';
@@ -29,6 +30,8 @@ export async function openSky({replay, now, detail}: SkyChoice = {}): Promise<Op
   const {startTime, opening} = replay ? await surveyReplay(replay, now) : {startTime: now ?? Date.now()};
   const clock = clockStartingAt(startTime);
   const imagery = simulatedImagery(clock, detail);
-  const files = replay ? folderSky(replay) : combineSkies(createSimulatedFeeds(clock));
-  return {sky: opening ? files : combineSkies(files, imagery.sky), clock, simulated: !opening, opening, close: imagery.close};
+  const grids = createSimulatedGrids(clock, detail);
+  const close = async (): Promise<void> => void (await Promise.all([imagery.close(), grids.close()]));
+  const files = replay ? folderSky(replay) : combineSkies(createSimulatedFeeds(clock), grids.sky);
+  return {sky: opening ? files : combineSkies(files, imagery.sky), clock, simulated: !opening, opening, close};
 }

@@ -7,6 +7,7 @@ import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
+import {decodeModelMessage} from '@skyperch/server/grids/model/decodeModelMessage';
 import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
 import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
@@ -34,6 +35,7 @@ function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: P
 /** The functions that a worker thread runs. Inputs and results must be structured-cloneable. */
 export const TASKS = {
   paintImagery,
+  decodeModelMessage,
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
   minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
     minimumWithin(openImage(image, open), place, radiusKm),
@@ -41,4 +43,4 @@ export const TASKS = {
 
 export type TaskName = keyof typeof TASKS;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[0];
-export type TaskResult<Name extends TaskName> = ReturnType<(typeof TASKS)[Name]>;
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
