@@ -1,6 +1,7 @@
 import {openAccount, type Account} from '@skyperch/app/accounts/account';
 import {openFileCache, type FileCache} from '@skyperch/app/cache/fileCache';
 import {storeQueries} from '@skyperch/app/cache/storedQueries';
+import {createField, type Field} from '@skyperch/app/field/createField';
 import type {ApiClient} from '@skyperch/app/network/apiClient';
 import {createQueryClient} from '@skyperch/app/network/queryClient';
 import {createTileLoader, type TileLoader} from '@skyperch/app/network/tiles/tileLoader';
@@ -23,6 +24,7 @@ export interface Runtime extends AppServices {
   fileCache: FileCache;
   tiles: TileLoader;
   viewer: Viewer;
+  field: Field;
 }
 
 export async function createRuntime(services: AppServices): Promise<Runtime> {
@@ -32,5 +34,17 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
   const [settingsStore, viewer, account] = await Promise.all([openSettingsStore(services), openViewer(services), openAccount(services)]);
   const records = await openRecordRepository(services, account.statusStore);
   const runSync = createSync(account, records, services.clock);
-  return {...services, api: account.api, account, records, runSync, queryClient, settingsStore, fileCache, tiles: createTileLoader(services, fileCache), viewer};
+  return {
+    ...services,
+    api: account.api,
+    account,
+    records,
+    runSync,
+    queryClient,
+    settingsStore,
+    fileCache,
+    tiles: createTileLoader(services, fileCache),
+    viewer,
+    field: createField(viewer),
+  };
 }

@@ -4,10 +4,15 @@ import {watchConnectivity, type WatchConnectivity} from '@skyperch/app/platform/
 import {browserCacheFolder} from '@skyperch/app/platform/fileCache/browserCacheFolder';
 import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
 import {openPhoneCacheFolder} from '@skyperch/app/platform/fileCache/phoneCacheFolder';
+import {browserLocation, phoneLocation, type LocationAdapter} from '@skyperch/app/platform/location';
 import {IframeHost} from '@skyperch/app/platform/mapHost/IframeHost';
 import type {MapHostProps} from '@skyperch/app/platform/mapHost/mapHost';
 import {WebViewHost} from '@skyperch/app/platform/mapHost/WebViewHost';
 import {secureStorage} from '@skyperch/app/platform/secureStorage';
+import {createBrowserSharing} from '@skyperch/app/platform/sharing/browserSharing';
+import {captureView, type CaptureView} from '@skyperch/app/platform/sharing/captureView';
+import {preparePhoneShare} from '@skyperch/app/platform/sharing/phoneSharing';
+import type {PrepareShare} from '@skyperch/app/platform/sharing/sharing';
 import {ignoreShortcuts, listenForShortcuts, type AddShortcuts} from '@skyperch/app/platform/shortcuts';
 import {watchStorageKey, type WatchStorageKey} from '@skyperch/app/platform/storageEvents';
 import type {ComponentType} from 'react';
@@ -27,6 +32,9 @@ export interface Device {
   watchStorageKey?: WatchStorageKey;
   watchConnectivity: WatchConnectivity;
   onBack: OnBack;
+  location: LocationAdapter;
+  prepareShare: PrepareShare;
+  captureView: CaptureView;
   addShortcuts: AddShortcuts;
   cacheFolder: CacheFolder;
   MapHost: ComponentType<MapHostProps>;
@@ -38,6 +46,9 @@ function createPhone(): Device {
     watchConnectivity,
     secureStorage,
     onBack: onHardwareBack,
+    location: phoneLocation,
+    prepareShare: preparePhoneShare,
+    captureView,
     addShortcuts: ignoreShortcuts,
     cacheFolder: openPhoneCacheFolder(),
     MapHost: WebViewHost,
@@ -51,6 +62,9 @@ function createBrowser(): Device {
     secureStorage: AsyncStorage,
     watchStorageKey,
     onBack: listenForEscape(),
+    location: browserLocation,
+    prepareShare: createBrowserSharing(),
+    captureView,
     addShortcuts: listenForShortcuts(),
     cacheFolder: browserCacheFolder,
     MapHost: IframeHost,

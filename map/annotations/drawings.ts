@@ -1,4 +1,4 @@
-import type {Drawing} from '@skyperch/domain/drawing';
+import {DRAWING_STROKE_WIDTH, getArrowhead, type Drawing} from '@skyperch/domain/drawing';
 import {createStyledFeature} from '@skyperch/map/annotations/AnnotationLayer';
 import {projectLine} from '@skyperch/map/projection/geometry';
 import type {MapProjection} from '@skyperch/map/projection/projection';
@@ -8,21 +8,13 @@ import type Feature from 'ol/Feature.js';
 import {MultiLineString, Point} from 'ol/geom.js';
 import {Style} from 'ol/style.js';
 
-const STROKE_WIDTH = 3.5;
 const TEXT_SIZE = 18;
-const BARB = {points: 16, radians: 0.5};
-
-function getArrowhead(shaft: Coordinate[], resolution: number): Coordinate[] {
-  const [tail, tip] = shaft.slice(-2);
-  const backward = Math.atan2(tail[1] - tip[1], tail[0] - tip[0]);
-  const barb = (angle: number): Coordinate => [tip[0] + Math.cos(angle) * BARB.points * resolution, tip[1] + Math.sin(angle) * BARB.points * resolution];
-  return [barb(backward - BARB.radians), tip, barb(backward + BARB.radians)];
-}
 
 /** The head keeps its size on the screen at every zoom. */
 function createArrowStyle(parts: Coordinate[][], color: string, resolution: number): Style[] {
-  const geometry = new MultiLineString([...parts, getArrowhead(parts[parts.length - 1], resolution)]);
-  return createCasedLine(color, STROKE_WIDTH, {geometry});
+  const [tail, tip] = parts[parts.length - 1].slice(-2);
+  const geometry = new MultiLineString([...parts, getArrowhead(tail, tip, resolution)]);
+  return createCasedLine(color, DRAWING_STROKE_WIDTH, {geometry});
 }
 
 export function createDrawingFeatures({type, points, color, text = ''}: Drawing, projection: MapProjection): Feature[] {
@@ -33,5 +25,10 @@ export function createDrawingFeatures({type, points, color, text = ''}: Drawing,
   }
   const parts = projectLine(positions, projection);
   if (parts.length === 0) return [];
-  return [createStyledFeature(new MultiLineString(parts), type === 'arrow' ? (_, resolution) => createArrowStyle(parts, color, resolution) : createCasedLine(color, STROKE_WIDTH))];
+  return [
+    createStyledFeature(
+      new MultiLineString(parts),
+      type === 'arrow' ? (_, resolution) => createArrowStyle(parts, color, resolution) : createCasedLine(color, DRAWING_STROKE_WIDTH),
+    ),
+  ];
 }

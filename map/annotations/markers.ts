@@ -12,7 +12,7 @@ import {Circle as CircleGeometry, GeometryCollection, LineString, MultiLineStrin
 import {Circle, Fill, Stroke, Style, Text} from 'ol/style.js';
 import type {StyleLike} from 'ol/style/Style.js';
 
-type PointMarker = Extract<Marker, {position: LatLon}>;
+type PointMarker = Exclude<Extract<Marker, {position: LatLon}>, {kind: 'anchor'}>;
 type LineMarker = Extract<Marker, {kind: 'line'}>;
 
 // Odd, so that one point is the middle.
@@ -74,6 +74,8 @@ function createAreaFeature(ring: Coordinate[], color: string = COLORS.accent): F
 
 export function createMarkerFeatures(marker: Marker, projection: MapProjection): Feature[] {
   switch (marker.kind) {
+    case 'anchor':
+      return [];
     case 'line':
       return createLineFeatures(marker, projection);
     case 'circle':

@@ -2,7 +2,7 @@ import type {Frame, TiledPicture} from '@skyperch/domain/frames';
 import {SECOND} from '@skyperch/domain/time';
 import type {MapState} from '@skyperch/map/messages/state';
 
-const LAST_STEP_DELAY = SECOND;
+export const LAST_STEP_DELAY = SECOND;
 
 /** One moment of the loop, in every pane. */
 export interface Step {

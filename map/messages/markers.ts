@@ -8,6 +8,8 @@ const baseSchema = z.object({id: z.string(), color: z.string().optional(), scanT
 export const markerSchema = z.discriminatedUnion('kind', [
   /** The user can drag a handle or a crosshair. A dot only marks a place, and a location is the device's. */
   baseSchema.extend({kind: z.enum(['handle', 'crosshair', 'dot', 'location']), position: latLonSchema, label: z.string().optional()}),
+  /** Not drawn. It only appears in the `visibleMarkers` of `cameraMoved`. */
+  baseSchema.extend({kind: z.literal('anchor'), position: latLonSchema}),
   /** Great circles between the points, with a label for each leg. */
   baseSchema.extend({kind: z.literal('line'), points: z.array(latLonSchema), labels: z.array(z.string()).optional(), dashed: z.boolean().optional()}),
   baseSchema.extend({kind: z.literal('circle'), center: latLonSchema, radiusKm: z.number().nonnegative()}),

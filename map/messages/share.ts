@@ -1,8 +1,12 @@
-import {tiledPictureSchema} from '@skyperch/domain/frames';
+import {exportRequestSchema} from '@skyperch/domain/videoExport';
 import {z} from 'zod';
 
+const formatSchema = z.enum(['still', 'gif', 'mp4']);
+
 export const shareOptionsSchema = z.object({
-  format: z.enum(['still', 'gif', 'mp4']),
+  format: formatSchema,
+  /** Makes a still small, and gives it the crop that this format would have. */
+  previewOf: formatSchema.optional(),
   withDrawings: z.boolean(),
   /** A band under the picture: the title, then the text that `times` gives for the frame's scan time. Null leaves the band off. */
   caption: z.object({title: z.string(), times: z.record(z.string(), z.string())}).nullable(),
@@ -11,22 +15,10 @@ export const shareOptionsSchema = z.object({
 });
 export type ShareOptions = z.infer<typeof shareOptionsSchema>;
 
-/** In pixels, caption included. Both are even, as H.264 needs. */
-const sizeSchema = z.object({width: z.int(), height: z.int()});
-
-/** Every picture is base64. */
+/** `jpeg` and `gif` are base64. `width` and `height` are in pixels, and `pixelRatio` is pixels per point. */
 export const shareResultSchema = z.discriminatedUnion('format', [
-  sizeSchema.extend({format: z.literal('still'), scanTime: z.string(), png: z.string()}),
-  sizeSchema.extend({format: z.literal('gif'), gif: z.string()}),
-  /** A video frame is each pane's imagery, then its overlay at the top left, then its caption at the bottom left. */
-  sizeSchema.extend({
-    format: z.literal('mp4'),
-    /** `extent`, in the frames' projection, fills `box`. It may reach past the imagery, and the overlay is opaque there. */
-    panes: z.array(z.object({box: sizeSchema.extend({left: z.int(), top: z.int()}), extent: tiledPictureSchema.shape.extent})),
-    /** Transparent PNGs of all but the imagery. Frames that look alike share one. */
-    overlays: z.array(z.string()),
-    /** `duration` is in milliseconds, `overlay` is an index into `overlays`, and `caption` a PNG. */
-    frames: z.array(z.object({scanTime: z.string(), duration: z.number(), overlay: z.int(), caption: z.string().nullable()})),
-  }),
+  z.object({format: z.literal('still'), width: z.int(), height: z.int(), pixelRatio: z.number(), scanTime: z.string(), jpeg: z.string()}),
+  z.object({format: z.literal('gif'), gif: z.string()}),
+  z.object({format: z.literal('mp4'), exportRequest: exportRequestSchema}),
 ]);
 export type ShareResult = z.infer<typeof shareResultSchema>;

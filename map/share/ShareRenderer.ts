@@ -1,5 +1,5 @@
 import type {PixelBox} from '@skyperch/domain/frames';
-import {fitExtent} from '@skyperch/map/camera/viewState';
+import {roundToEven} from '@skyperch/domain/videoExport';
 import {createContext} from '@skyperch/map/canvas';
 import type {Step} from '@skyperch/map/loop/steps';
 import {getVisiblePictures} from '@skyperch/map/loop/tilePlan';
@@ -10,7 +10,8 @@ import {PaneGrid} from '@skyperch/map/panes/PaneGrid';
 import {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {TileStore} from '@skyperch/map/pictures/TileStore';
 import {CAPTION_POINTS, drawCaption, drawPaneName} from '@skyperch/map/share/caption';
-import {getShareScale, roundToEven} from '@skyperch/map/share/size';
+import {frameVisibleArea, frameWholeView} from '@skyperch/map/share/framing';
+import {getShareScale} from '@skyperch/map/share/size';
 import {COLORS, DIVIDER_WIDTH} from '@skyperch/map/theme';
 
 export interface ShareSource {
@@ -22,12 +23,13 @@ export interface ShareSource {
 /** An unseen copy of the screen in which share frames are drawn, while the loop plays on and the map stays free to move. */
 export class ShareRenderer {
   readonly size: {width: number; height: number};
+  /** Pixels per point. */
+  readonly scale: number;
   readonly paneGrid: PaneGrid;
   private readonly container = document.createElement('div');
   private readonly bitmaps: BitmapCache;
   private readonly context: CanvasRenderingContext2D;
   private readonly state: MapState;
-  private readonly scale: number;
   private readonly captionHeight: number;
 
   constructor(
@@ -35,21 +37,25 @@ export class ShareRenderer {
     private readonly options: ShareOptions,
     steps: Step[],
   ) {
-    const {width, height} = paneGrid.layout;
-    this.scale = getShareScale(options.format, width * height, steps.length);
+    // The device's position is never part of a share.
+    this.state = {...state, drawings: options.withDrawings ? state.drawings : [], markers: state.markers.filter(({kind}) => kind !== 'location')};
+    const imageryExtent = steps.at(-1)?.panes[0].frame?.extent;
+    if (!imageryExtent) throw new Error('No imagery has loaded yet.');
+    // A video's crop goes to the server, so it must not reveal a center that is the user's location.
+    const hidesCrop = state.wholeView && (options.previewOf ?? options.format) === 'mp4';
+    const {layout, viewState} = hidesCrop ? frameWholeView(paneGrid, imageryExtent) : frameVisibleArea(paneGrid, imageryExtent, this.state.drawings);
+
+    const {width, height} = layout;
+    this.scale = getShareScale(options, width * height, steps.length);
     this.captionHeight = options.caption ? roundToEven(CAPTION_POINTS * Math.max(this.scale, 1)) : 0;
     this.size = {width: roundToEven(width * this.scale), height: roundToEven(height * this.scale) + this.captionHeight};
     this.context = createContext(this.size.width, this.size.height, {willReadFrequently: true});
-    // The device's position is never part of a share.
-    this.state = {...state, drawings: options.withDrawings ? state.drawings : [], markers: state.markers.filter(({kind}) => kind !== 'location')};
 
     this.container.style.visibility = 'hidden';
     document.body.append(this.container);
     this.bitmaps = new BitmapCache(tiles, 0);
-    this.paneGrid = new PaneGrid(this.container, {...paneGrid.layout, pixelRatio: this.scale}, this.bitmaps);
-    // A video's crop goes to the server, so it must not give away a center that is the user's location.
-    const wholePicture = options.format === 'mp4' && state.wholeView && steps.at(-1)?.panes[0].frame;
-    this.paneGrid.setViewState(wholePicture ? fitExtent(wholePicture.extent, this.paneGrid.panes[0].contentSize) : paneGrid.panes[0].viewState);
+    this.paneGrid = new PaneGrid(this.container, {...layout, pixelRatio: this.scale}, this.bitmaps);
+    this.paneGrid.setViewState(viewState);
   }
 
   /** In the share's pixels. */
@@ -58,23 +64,14 @@ export class ShareRenderer {
     return {left, top, width: right - left, height: bottom - top};
   }
 
-  caption({scanTime}: Step): HTMLCanvasElement | null {
-    const {caption} = this.options;
-    return caption && drawCaption(caption.title, caption.times[scanTime] ?? scanTime, this.size.width, this.captionHeight);
-  }
-
   /** The whole frame. The next call draws over it. */
-  async drawFrame(step: Step): Promise<CanvasRenderingContext2D> {
-    await this.draw(step, 'source-over');
-    const caption = this.caption(step);
-    if (caption) this.context.drawImage(caption, 0, this.size.height - caption.height);
-    return this.context;
+  drawFrame(step: Step): Promise<CanvasRenderingContext2D> {
+    return this.draw(step, 'source-over');
   }
 
-  /** The frame with no caption, and a hole where its imagery shows. */
-  async drawOverlay(step: Step): Promise<CanvasRenderingContext2D> {
-    await this.draw(step, 'destination-out');
-    return this.context;
+  /** The frame with its imagery replaced by transparent pixels. */
+  drawOverlay(step: Step): Promise<CanvasRenderingContext2D> {
+    return this.draw(step, 'destination-out');
   }
 
   close(): void {
@@ -83,11 +80,19 @@ export class ShareRenderer {
     this.container.remove();
   }
 
-  private async draw(step: Step, imageryOperation: GlobalCompositeOperation): Promise<void> {
+  private async draw(step: Step, imageryOperation: GlobalCompositeOperation): Promise<CanvasRenderingContext2D> {
     await Promise.all(this.bitmaps.prepare(getVisiblePictures([step], this.paneGrid.getViewports())));
     this.paneGrid.show(step, this.state);
-    this.context.clearRect(0, 0, this.size.width, this.size.height);
+    this.context.fillStyle = COLORS.space;
+    this.context.fillRect(0, 0, this.size.width, this.size.height);
     for (const pane of this.paneGrid.panes) this.drawPane(pane, imageryOperation);
+
+    const {caption} = this.options;
+    if (caption) {
+      const captionCanvas = drawCaption(caption.title, caption.times[step.scanTime] ?? step.scanTime, this.size.width, this.captionHeight);
+      this.context.drawImage(captionCanvas, 0, this.size.height - this.captionHeight);
+    }
+    return this.context;
   }
 
   private drawPane(pane: Pane, imageryOperation: GlobalCompositeOperation): void {

@@ -1,3 +1,5 @@
+const JPEG_QUALITY = 0.97;
+
 export async function toBase64(blob: Blob): Promise<string> {
   const reader = new FileReader();
   await new Promise((resolve, reject) => {
@@ -8,9 +10,7 @@ export async function toBase64(blob: Blob): Promise<string> {
   return (reader.result as string).split(',')[1];
 }
 
-/** In base64. Unlike `toDataURL`, it leaves the page free while it works. */
-export async function toPng(canvas: HTMLCanvasElement): Promise<string> {
-  const blob = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve));
-  if (!blob) throw new Error('The picture could not be encoded.');
-  return toBase64(blob);
+/** Returns base64. `toBlob` is avoided because Chromium runs it at idle priority, which can delay it by seconds. */
+export function encodeJpeg(canvas: HTMLCanvasElement): string {
+  return canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',')[1];
 }

@@ -1,9 +1,11 @@
 import type {TiledPicture} from '@skyperch/domain/frames';
+import type {VideoFrame} from '@skyperch/domain/videoExport';
 import {readEmbedded} from '@skyperch/map/embedded';
-import {getStepDuration, type Step} from '@skyperch/map/loop/steps';
+import {getStepDuration, LAST_STEP_DELAY, type Step} from '@skyperch/map/loop/steps';
 import type {ShareResult} from '@skyperch/map/messages/share';
-import {toBase64, toPng} from '@skyperch/map/share/encoding';
+import {encodeJpeg, toBase64} from '@skyperch/map/share/encoding';
 import type {GifFrame} from '@skyperch/map/share/gifWorker';
+import {createOverlayPatches} from '@skyperch/map/share/overlayPatches';
 import type {ShareRenderer} from '@skyperch/map/share/ShareRenderer';
 
 interface Job {
@@ -14,11 +16,9 @@ interface Job {
   onProgress: (done: number) => void;
 }
 
-type VideoParts = Extract<ShareResult, {format: 'mp4'}>;
-
 async function composeStill({renderer, steps: [step]}: Job): Promise<ShareResult> {
   const {canvas} = await renderer.drawFrame(step);
-  return {format: 'still', ...renderer.size, scanTime: step.scanTime, png: await toPng(canvas)};
+  return {format: 'still', ...renderer.size, pixelRatio: renderer.scale, scanTime: step.scanTime, jpeg: encodeJpeg(canvas)};
 }
 
 function addGifFrame(worker: Worker, frame: GifFrame): Promise<Blob | null> {
@@ -42,26 +42,27 @@ async function composeGif({renderer, steps, fps, onProgress}: Job): Promise<Shar
       file = await addGifFrame(worker, {image, delay: getStepDuration(fps, isLast), isLast});
       onProgress(index + 1);
     }
-    return {format: 'gif', ...renderer.size, gif: await toBase64(file as Blob)};
+    return {format: 'gif', gif: await toBase64(file as Blob)};
   } finally {
     worker?.terminate();
     URL.revokeObjectURL(script);
   }
 }
 
-async function composeVideoParts({renderer, steps, fps, onProgress}: Job): Promise<ShareResult> {
-  const overlays: string[] = [];
-  const frames: VideoParts['frames'] = [];
-  for (const [index, step] of steps.entries()) {
-    const {canvas} = await renderer.drawOverlay(step);
-    const band = renderer.caption(step);
-    const [overlay, caption] = await Promise.all([toPng(canvas), band && toPng(band)]);
-    if (!overlays.includes(overlay)) overlays.push(overlay);
-    frames.push({scanTime: step.scanTime, duration: getStepDuration(fps, index === steps.length - 1), overlay: overlays.indexOf(overlay), caption});
-    onProgress(index + 1);
+async function composeExportRequest({renderer, steps, fps, onProgress}: Job): Promise<ShareResult> {
+  const {width, height} = renderer.size;
+  const frames: VideoFrame[] = [];
+  let previousOverlay = new ImageData(width, height);
+  for (const step of steps) {
+    const [firstPane, ...otherPanes] = step.panes.map(pane => pane.frame);
+    if (!firstPane) continue;
+    const overlay = (await renderer.drawOverlay(step)).getImageData(0, 0, width, height);
+    frames.push({...firstPane, otherPanes, overlayPatches: createOverlayPatches(previousOverlay, overlay)});
+    previousOverlay = overlay;
+    onProgress(frames.length);
   }
   const panes = renderer.paneGrid.panes.map(pane => ({box: renderer.getPaneBox(pane), extent: pane.viewport.extent as TiledPicture['extent']}));
-  return {format: 'mp4', ...renderer.size, panes, overlays, frames};
+  return {format: 'mp4', exportRequest: {frames, fps, dwellMs: LAST_STEP_DELAY, layout: {width, height, panes}}};
 }
 
-export const COMPOSERS = {still: composeStill, gif: composeGif, mp4: composeVideoParts};
+export const COMPOSERS = {still: composeStill, gif: composeGif, mp4: composeExportRequest};

@@ -3,7 +3,8 @@ import type {ColorToken} from '@skyperch/app/theme/colors';
 import type {ReactNode} from 'react';
 
 export interface IconButtonProps extends TappableProps {
-  icon: IconName;
+  /** Omit it when the children supply the graphic. */
+  icon?: IconName;
   label: string;
   color?: ColorToken;
   size?: number;
@@ -13,7 +14,7 @@ export interface IconButtonProps extends TappableProps {
 export function IconButton({icon, label, color, size, children, ...props}: IconButtonProps): ReactNode {
   return (
     <Tappable aria-label={label} alignItems="center" radius="pill" {...props}>
-      <Icon name={icon} color={color} size={size} />
+      {icon && <Icon name={icon} color={color} size={size} />}
       {children}
     </Tappable>
   );

@@ -1,3 +1,12 @@
+import {DrawButton} from '@skyperch/app/components/draw/DrawButton';
+import {DrawSurface} from '@skyperch/app/components/draw/DrawSurface';
+import {DrawToolbar} from '@skyperch/app/components/draw/DrawToolbar';
+import {LocateButton} from '@skyperch/app/components/locate/LocateButton';
+import {LocationMarker} from '@skyperch/app/components/locate/LocationMarker';
+import {MeasureButton} from '@skyperch/app/components/measure/MeasureButton';
+import {MeasurePanel} from '@skyperch/app/components/measure/MeasurePanel';
+import {ShareButton} from '@skyperch/app/components/share/ShareButton';
+import {ShareSheet} from '@skyperch/app/components/share/ShareSheet';
 import {LoopSheet} from '@skyperch/app/components/viewer/LoopSheet';
 import {PanesButton, PanesSheet} from '@skyperch/app/components/viewer/PanesSheet';
 import type {ModeName, SheetName} from '@skyperch/app/stores/viewerSession';
@@ -15,18 +24,22 @@ interface ModeParts {
   Sheet?: ComponentType;
 }
 
-const MODES: Partial<Record<ModeName, ModeParts>> = {};
+const MODES: Partial<Record<ModeName, ModeParts>> = {
+  draw: {needsRoom: true, OverMap: DrawSurface, AboveLoop: DrawToolbar},
+  measure: {needsRoom: true, AboveLoop: MeasurePanel},
+};
 
 export const SHEETS: Partial<Record<SheetName, ComponentType>> = {
   loop: LoopSheet,
   panes: PanesSheet,
+  share: ShareSheet,
 };
 
 /** From the top. */
-export const RAIL_BUTTONS: ComponentType[] = [PanesButton];
+export const RAIL_BUTTONS: ComponentType[] = [DrawButton, MeasureButton, ShareButton, PanesButton, LocateButton];
 
 /** Always mounted above the loop controls. One that only feeds the map renders nothing. */
-export const COMPANIONS: ComponentType[] = [];
+export const COMPANIONS: ComponentType[] = [LocationMarker];
 
 export function useModeParts(): ModeParts {
   const mode = useViewerSession('mode');

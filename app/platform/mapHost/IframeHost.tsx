@@ -15,5 +15,6 @@ export function IframeHost({onPort, onMessage}: MapHostProps): ReactNode {
     return () => window.removeEventListener('message', passOn);
   }, [onPort, onMessage]);
 
-  return <iframe ref={frame} title={MAP_LABEL} sandbox="allow-scripts" srcDoc={MAP_PAGE_HTML} style={{width: '100%', height: '100%', border: 0}} />;
+  // view-shot's web build clones the document with html2canvas, which would start a second map page.
+  return <iframe data-html2canvas-ignore ref={frame} title={MAP_LABEL} sandbox="allow-scripts" srcDoc={MAP_PAGE_HTML} style={{width: '100%', height: '100%', border: 0}} />;
 }

@@ -33,6 +33,9 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
       return () => {};
     },
     onBack: onHardwareBack,
+    location: {requestPermission: () => Promise.resolve('denied'), getPosition: () => Promise.reject(new Error('Location permission is denied'))},
+    prepareShare: ({name, content}) => ({uri: `file:///${name}`, byteCount: content.length, delivery: 'shareSheet', deliver: () => Promise.resolve()}),
+    captureView: () => Promise.resolve(''),
     addShortcuts: ignoreShortcuts,
     cacheFolder: createMemoryFolder(),
     MapHost: createTestMapPage().MapHost,
