@@ -1,9 +1,12 @@
+import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import type {Send} from '@skyperch/map/bridge';
 import {Camera} from '@skyperch/map/camera/Camera';
 import type {CameraPosition} from '@skyperch/map/camera/viewState';
 import {Loop} from '@skyperch/map/loop/Loop';
-import type {MapState} from '@skyperch/map/messages/state';
+import type {Step} from '@skyperch/map/loop/steps';
 import type {ToPage} from '@skyperch/map/messages/toPage';
+import {OverlayDataset} from '@skyperch/map/overlays/OverlayDataset';
+import type {PageState} from '@skyperch/map/pageState';
 import {addGestures} from '@skyperch/map/panes/gestures';
 import {PaneGrid, type Layout} from '@skyperch/map/panes/PaneGrid';
 import {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
@@ -13,12 +16,13 @@ import {ShareJobs} from '@skyperch/map/share/ShareJobs';
 
 const MAX_DECODED_BYTES = 96 * 2 ** 20;
 
-const INITIAL_STATE: MapState = {
+const INITIAL_STATE: PageState = {
   satellite: 'east',
   forceMercator: false,
   loops: [[]],
   layers: [],
   pictures: [],
+  overlays: new Map(),
   overlayKeys: [],
   selectedFeature: null,
   liveNow: null,
@@ -47,7 +51,7 @@ export class MapPage {
     const bitmaps = new BitmapCache(this.tiles, MAX_DECODED_BYTES);
     const layout = this.getLayout(createProjection(this.state.satellite));
     this.paneGrid = new PaneGrid(document.body, layout, bitmaps, {onNewPane: pane => addGestures(pane, send), onMove: () => this.camera.handleMove()});
-    this.loop = new Loop(this.tiles, bitmaps, {getViewports: () => this.paneGrid.getViewports(), show: step => this.paneGrid.show(step, this.state)}, send);
+    this.loop = new Loop(this.tiles, bitmaps, {getViewports: () => this.paneGrid.getViewports(), show: step => this.showStep(step)}, send);
     this.camera = new Camera(this.paneGrid, {onIdle: () => this.loop.updateTilePlan(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
     this.shares = new ShareJobs(send);
     // Until the app speaks, the map might be the wrong satellite's.
@@ -59,6 +63,8 @@ export class MapPage {
     switch (message.type) {
       case 'state':
         return this.update({...this.state, ...message.state});
+      case 'setOverlay':
+        return this.setOverlay(message.key, message.features);
       case 'moveCamera':
         return this.camera.moveTo(message.center, message.zoom, message.animate);
       case 'fit':
@@ -78,7 +84,7 @@ export class MapPage {
     }
   }
 
-  private update(state: MapState): void {
+  private update(state: PageState): void {
     const newest = state.loops[0].at(-1);
     const keepsProjection = !newest && state.satellite === this.state.satellite && state.forceMercator === this.state.forceMercator;
     const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest, state.forceMercator);
@@ -87,9 +93,24 @@ export class MapPage {
     // The frame on screen may wait for its successor, but not on another projection's map.
     if (projection.key !== this.paneGrid.projection.key) this.loop.update({...state, loops: [[]]});
     this.arrange(projection);
-    if (newest) this.camera.follow(newest);
+    if (newest) this.camera.setNewestFrame(newest);
     this.loop.update(state);
-    this.paneGrid.show(this.loop.shown, state);
+    this.showStep(this.loop.shown);
+  }
+
+  private setOverlay(key: string, features: OverlayFeature[] | null): void {
+    // A copy, because a share in progress holds the previous state.
+    const overlays = new Map(this.state.overlays);
+    if (features) overlays.set(key, new OverlayDataset(features));
+    else overlays.delete(key);
+    this.state = {...this.state, overlays};
+    this.showStep(this.loop.shown);
+  }
+
+  private showStep(step: Step | undefined): void {
+    const trackedPosition = step && this.state.cameraTrack?.[step.scanTime];
+    if (trackedPosition) this.camera.centerOn(trackedPosition);
+    this.paneGrid.show(step, this.state);
   }
 
   private getLayout(projection: MapProjection): Layout {

@@ -20,8 +20,7 @@ body {
   position: absolute;
 }
 
-.picture {
+.canvas-layer {
   position: absolute;
-  width: 100%;
-  height: 100%;
+  transform-origin: top left;
 }

@@ -15,6 +15,7 @@ export const COLORS = {
   location: '#096DD9',
   /** Under light lines, so that they show on white cloud. */
   casing: 'rgba(4, 8, 16, 0.55)',
+  lightCasing: 'rgba(255, 255, 255, 0.7)',
 };
 
 export const DIVIDER_WIDTH = 2;
@@ -23,9 +24,13 @@ export function getFont(size: number): string {
   return `700 ${size}px Lato, sans-serif`;
 }
 
+export function getCasingWidth(lineWidth: number): number {
+  return lineWidth + Math.min(lineWidth * 1.4, 2);
+}
+
 /** A light line over a dark one, which is legible on any imagery. */
 export function createCasedLine(color: string, width: number, {lineDash, geometry}: {lineDash?: number[]; geometry?: Geometry} = {}): Style[] {
-  const casing = new Stroke({color: COLORS.casing, width: width + Math.min(width * 1.4, 2.5), lineDash});
+  const casing = new Stroke({color: COLORS.casing, width: getCasingWidth(width), lineDash});
   return [new Style({geometry, stroke: casing}), new Style({geometry, stroke: new Stroke({color, width, lineDash}), zIndex: 1})];
 }
 

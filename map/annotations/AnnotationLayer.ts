@@ -4,7 +4,7 @@ import VectorLayer from 'ol/layer/Vector.js';
 import VectorSource from 'ol/source/Vector.js';
 import type {StyleLike} from 'ol/style/Style.js';
 
-const ABOVE_EVERY_LAYER = 1000;
+const ANNOTATION_Z_INDEX = 1000;
 
 export function createStyledFeature(geometry: Geometry, style: StyleLike): Feature {
   const feature = new Feature(geometry);
@@ -16,14 +16,15 @@ export function createStyledFeature(geometry: Geometry, style: StyleLike): Featu
 export class AnnotationLayer<Item> {
   items: Item[] = [];
   private readonly source = new VectorSource({wrapX: false, useSpatialIndex: false});
-  readonly layer = new VectorLayer({source: this.source, zIndex: ABOVE_EVERY_LAYER, renderBuffer: 400, updateWhileAnimating: true, updateWhileInteracting: true});
+  readonly layer = new VectorLayer({source: this.source, visible: false, zIndex: ANNOTATION_Z_INDEX, renderBuffer: 400, updateWhileAnimating: true, updateWhileInteracting: true});
   private override?: (item: Item) => Item;
 
   constructor(private readonly toFeatures: (item: Item) => Feature[]) {}
 
   show(items: Item[]): void {
-    if (items === this.items) return;
+    if (items.length === this.items.length && items.every((item, index) => item === this.items[index])) return;
     this.items = items;
+    this.layer.setVisible(items.length > 0);
     this.draw();
   }
 

@@ -1,34 +1,79 @@
-import {getShapeSource, type ShapeReader} from '@skyperch/map/boundaries/shapes';
-import {getGroundResolution} from '@skyperch/map/camera/viewState';
-import type {MapProjection} from '@skyperch/map/projection/projection';
-import LayerGroup from 'ol/layer/Group.js';
-import VectorLayer from 'ol/layer/Vector.js';
-import type {StyleLike} from 'ol/style/Style.js';
+import type {BoundaryId} from '@skyperch/domain/layers/boundaries';
+import {CITY_ZOOMS} from '@skyperch/map/boundaries/coverage';
+import {createGridLabelReader, createGridLineReader} from '@skyperch/map/boundaries/grid';
+import {createCityReader, createTopologyReader, type BoundaryReader} from '@skyperch/map/boundaries/shapes';
+import type {LineStyle} from '@skyperch/map/rendering/Surface';
+import {COLORS} from '@skyperch/map/theme';
 
-/** The part of a layer that shows between two zooms. */
-export interface DetailLevel {
-  read: ShapeReader;
-  style: StyleLike;
-  from?: number;
-  until?: number;
-  isText?: boolean;
+interface ZoomRange {
+  minZoom?: number;
+  /** Exclusive. */
+  maxZoom?: number;
 }
 
-/** The zoom at which the detailed coast takes over from the light one. */
-export const SHORE_ZOOM = 5.7;
+/** The data and style of one part of a boundary layer within a zoom range. */
+export interface DetailLevel extends ZoomRange {
+  read: BoundaryReader;
+  line?: LineStyle;
+  fill?: string;
+  label?: 'city' | 'grid';
+}
 
-export function createDetailLayers(detailLevels: DetailLevel[], projection: MapProjection): LayerGroup {
-  const layers = detailLevels.map(
-    ({read, style, from = -Infinity, until = Infinity, isText}) =>
-      new VectorLayer({
-        source: getShapeSource(read, projection),
-        style,
-        maxResolution: getGroundResolution(from) * projection.typicalScale,
-        minResolution: getGroundResolution(until) * projection.typicalScale,
-        declutter: isText && 'places',
-        updateWhileAnimating: true,
-        updateWhileInteracting: true,
-      }),
-  );
-  return new LayerGroup({layers});
+const REGIONAL_ZOOM = 4.5;
+const DETAILED_COAST_ZOOM = 6;
+const COUNTY_ZOOM = 6.3;
+const BORDER_COLOR = '#FFFFFF';
+const ROAD_COLOR = '#FFB37A';
+const RIVER_COLOR = '#7CC4FF';
+
+const readStates = createTopologyReader('states', 'states');
+const readCoarseCoasts = createTopologyReader('world', 'coasts');
+const readMajorRoads = createTopologyReader('roads', 'major');
+
+function createGridLevels(lineDegrees: number, labelDegrees: number, zoomRange: ZoomRange): DetailLevel[] {
+  return [
+    {read: createGridLineReader(lineDegrees), line: {color: COLORS.secondaryText, width: 0.5}, ...zoomRange},
+    {read: createGridLabelReader(labelDegrees), label: 'grid', ...zoomRange},
+  ];
+}
+
+export const BASE_MAP_LEVELS: DetailLevel[] = [
+  {read: createTopologyReader('world', 'land'), fill: COLORS.land},
+  {read: createTopologyReader('world', 'lakes'), fill: COLORS.sea},
+  {read: readStates, line: {color: COLORS.landEdge, width: 0.33, casing: null}},
+];
+
+export const BOUNDARY_LEVELS: Record<BoundaryId, DetailLevel[]> = {
+  states: [
+    {read: readStates, line: {color: BORDER_COLOR, width: 0.4}, maxZoom: REGIONAL_ZOOM},
+    {read: readStates, line: {color: BORDER_COLOR, width: 0.7}, minZoom: REGIONAL_ZOOM, maxZoom: COUNTY_ZOOM},
+    {read: readStates, line: {color: BORDER_COLOR, width: 1.1}, minZoom: COUNTY_ZOOM},
+  ],
+  counties: [{read: createTopologyReader('counties', 'counties'), line: {color: COLORS.secondaryText, width: 0.4}, minZoom: COUNTY_ZOOM}],
+  coasts: [
+    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.4}, maxZoom: REGIONAL_ZOOM},
+    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.7}, minZoom: REGIONAL_ZOOM, maxZoom: DETAILED_COAST_ZOOM},
+    {read: createTopologyReader('shores', 'coasts'), line: {color: BORDER_COLOR, width: 0.8}, minZoom: DETAILED_COAST_ZOOM},
+  ],
+  roads: [
+    {read: createTopologyReader('roads', 'minor'), line: {color: ROAD_COLOR, width: 0.4}, minZoom: 6.8},
+    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 0.4}, minZoom: 3, maxZoom: 5.5},
+    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 0.9}, minZoom: 5.5},
+  ],
+  rivers: [
+    {read: createTopologyReader('rivers', 'minor'), line: {color: RIVER_COLOR, width: 0.4}, minZoom: 5.5},
+    {read: createTopologyReader('rivers', 'major'), line: {color: RIVER_COLOR, width: 0.7}},
+  ],
+  // Reversed because a later level wins a label collision.
+  cities: CITY_ZOOMS.map((zoom): DetailLevel => ({read: createCityReader(zoom), label: 'city', minZoom: zoom})).reverse(),
+  grid: [
+    ...createGridLevels(10, 30, {maxZoom: 3.3}),
+    ...createGridLevels(10, 10, {minZoom: 3.3, maxZoom: 5}),
+    ...createGridLevels(5, 5, {minZoom: 5, maxZoom: 7}),
+    ...createGridLevels(1, 1, {minZoom: 7}),
+  ],
+};
+
+export function isBoundaryId(layerId: string): layerId is BoundaryId {
+  return Object.hasOwn(BOUNDARY_LEVELS, layerId);
 }

@@ -1,6 +1,6 @@
 import {wrapLongitude} from '@skyperch/domain/geo/coordinates';
 import {COVERAGE} from '@skyperch/map/boundaries/coverage';
-import type {Shape, ShapeReader} from '@skyperch/map/boundaries/shapes';
+import type {BoundaryFeature, BoundaryReader} from '@skyperch/map/boundaries/shapes';
 import type {Position} from 'geojson';
 
 function listMultiples(step: number, from: number, to: number): number[] {
@@ -18,7 +18,7 @@ function formatDegrees(degrees: number, positive: string, negative: string): str
   return `${Math.abs(degrees)}°${degrees % 180 === 0 ? '' : side}`;
 }
 
-export function createGridLineReader(degrees: number): ShapeReader {
+export function createGridLineReader(degrees: number): BoundaryReader {
   return () => {
     const parallels = listIntersections(degrees);
     const meridians = parallels[0].map((_, column) => parallels.map(row => row[column]));
@@ -26,9 +26,9 @@ export function createGridLineReader(degrees: number): ShapeReader {
   };
 }
 
-export function createGridLabelReader(degrees: number): ShapeReader {
+export function createGridLabelReader(degrees: number): BoundaryReader {
   return () =>
     listIntersections(degrees)
       .flat()
-      .map(([lon, lat]): Shape => ({name: `${formatDegrees(lat, 'N', 'S')} ${formatDegrees(lon, 'E', 'W')}`, geometry: {type: 'Point', coordinates: [lon, lat]}}));
+      .map(([lon, lat]): BoundaryFeature => ({name: `${formatDegrees(lat, 'N', 'S')} ${formatDegrees(lon, 'E', 'W')}`, geometry: {type: 'Point', coordinates: [lon, lat]}}));
 }

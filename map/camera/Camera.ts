@@ -4,6 +4,7 @@ import {findView} from '@skyperch/domain/views/catalog';
 import {fitExtent, toCameraPosition, toViewState, type CameraPosition, type ViewState} from '@skyperch/map/camera/viewState';
 import type {PaneGrid} from '@skyperch/map/panes/PaneGrid';
 import {projectBox} from '@skyperch/map/projection/geometry';
+import {equals} from 'ol/coordinate.js';
 import {boundingExtent} from 'ol/extent.js';
 
 const IDLE_DELAY = 150;
@@ -45,8 +46,19 @@ export class Camera {
     this.paneGrid.panes[0].view.animate({...this.getViewState(), duration: ANIMATION_DURATION}, () => this.animationCount--);
   }
 
+  /** Centers on a tracked position at the current resolution. It does nothing during a gesture. */
+  centerOn(position: LatLon): void {
+    const {projection, panes} = this.paneGrid;
+    const center = projection.project(position);
+    if (!center || this.paneGrid.isMoving() || equals(center, panes[0].viewState.center)) return;
+    this.paneGrid.setViewState({...panes[0].viewState, center});
+    this.target = this.getPosition();
+    this.movedBy = 'app';
+    this.restartIdleTimer();
+  }
+
   /** Keeps a fit on the picture, and goes after a mesoscale sector that has moved. */
-  follow(newest: Frame): void {
+  setNewestFrame(newest: Frame): void {
     const last = this.newest;
     this.newest = newest;
     const hasMoved = !last || newest.extent.some((edge, index) => Math.abs(edge - last.extent[index]) > SECTOR_MOVE_METERS);
@@ -85,7 +97,7 @@ export class Camera {
     clearTimeout(this.idleTimer);
     this.idleTimer = setTimeout(() => {
       this.listener.onIdle();
-      if (this.paneGrid.panes.some(({view}) => view.getInteracting() || view.getAnimating())) this.restartIdleTimer();
+      if (this.paneGrid.isMoving()) this.restartIdleTimer();
       else if (this.movedBy !== 'nobody') this.listener.onMoveEnd(this.getPosition(), this.movedBy === 'user');
     }, IDLE_DELAY);
   }

@@ -24,6 +24,10 @@ export function getGroundResolution(zoom: number): number {
   return GROUND_METERS_AT_ZOOM_ZERO / 2 ** zoom;
 }
 
+export function getZoom(groundResolution: number): number {
+  return Math.log2(GROUND_METERS_AT_ZOOM_ZERO / groundResolution);
+}
+
 /** Map meters to a meter of ground: the geometric mean of the scales across and up the screen. */
 function getScaleFactor(position: LatLon, projection: MapProjection): number {
   const [x, y] = projection.projectNearest(position);
@@ -40,7 +44,7 @@ function findNearestPosition([x, y]: Coordinate, {unproject, horizon}: MapProjec
 
 export function toCameraPosition(viewState: ViewState, projection: MapProjection): CameraPosition {
   const center = findNearestPosition(viewState.center, projection);
-  return {center, zoom: Math.log2((GROUND_METERS_AT_ZOOM_ZERO * getScaleFactor(center, projection)) / viewState.resolution)};
+  return {center, zoom: getZoom(viewState.resolution / getScaleFactor(center, projection))};
 }
 
 /** Null if the satellite cannot see the position. */

@@ -3,29 +3,31 @@ import {deduplicateMessages, type Send} from '@skyperch/map/bridge';
 import {Player, type StepSource} from '@skyperch/map/loop/Player';
 import {buildSteps, type Step} from '@skyperch/map/loop/steps';
 import {getVisiblePictures, planTiles} from '@skyperch/map/loop/tilePlan';
+import {memoizeWeakly} from '@skyperch/map/memoize';
 import type {LoadState} from '@skyperch/map/messages/fromPage';
 import type {MapState} from '@skyperch/map/messages/state';
 import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import {getTileUrls, type Viewport} from '@skyperch/map/pictures/tileRegions';
 import type {TileStore} from '@skyperch/map/pictures/TileStore';
 
-interface Screen {
+interface LoopDisplay {
   getViewports: () => Viewport[];
   show: (step: Step | undefined) => void;
 }
+
+const getBaseTileUrls = memoizeWeakly((picture: TiledPicture) => getTileUrls(picture, 0));
 
 /** Keeps the player supplied with tiles and bitmaps, and tells the app how the loop stands. */
 export class Loop implements StepSource {
   steps: Step[] = [];
   private state?: MapState;
-  private readonly player = new Player(this, () => this.present());
-  private readonly baseTileUrls = new WeakMap<TiledPicture, string[]>();
+  private readonly player = new Player(this, () => this.showCurrentStep());
   private readonly report: Send;
 
   constructor(
     private readonly tiles: TileStore,
     private readonly bitmaps: BitmapCache,
-    private readonly screen: Screen,
+    private readonly display: LoopDisplay,
     send: Send,
   ) {
     this.report = deduplicateMessages(send);
@@ -36,7 +38,13 @@ export class Loop implements StepSource {
   }
 
   get shown(): Step | undefined {
-    return this.player.shown;
+    const step = this.player.shown;
+    if (!step) return undefined;
+    // The player skips frames that have not loaded, and their lightning must appear on the next one.
+    const previous = this.steps.findLast(other => other.instant < step.instant && this.getLoadState(other) === 'loaded');
+    // The last step of a replaced archive loop stays visible for a moment, and must not show the present's overlays.
+    const isNewest = step.isNewest && this.steps.some(({instant}) => instant <= step.instant);
+    return {...step, isNewest, previousInstant: this.state?.playing && previous ? previous.instant : step.previousInstant};
   }
 
   update(state: MapState): void {
@@ -58,7 +66,7 @@ export class Loop implements StepSource {
 
   updateTilePlan(): void {
     if (!this.state) return;
-    const viewports = this.screen.getViewports();
+    const viewports = this.display.getViewports();
     const {urgent, rest} = planTiles(this.steps, this.player.target, viewports, this.state);
     this.bitmaps.retainOnly(getVisiblePictures(this.steps.concat(this.shown ?? []), viewports).map(({picture}) => picture));
     this.tiles.setRequired(urgent, rest);
@@ -71,41 +79,37 @@ export class Loop implements StepSource {
 
   /** Whether the smallest level of each of the step's pictures has either arrived or failed. */
   isSettled(step: Step): boolean {
-    return !getVisiblePictures([step], this.screen.getViewports()).some(({picture}) => this.isPending(picture));
+    return !getVisiblePictures([step], this.display.getViewports()).some(({picture}) => this.isPending(picture));
   }
 
-  isDecoded(step: Step): boolean {
-    return getVisiblePictures([step], this.screen.getViewports()).every(({picture}) => this.bitmaps.get(picture) || !this.isLoaded(picture));
+  isReady(step: Step): boolean {
+    // A refresh of a paused frame's radar waits for the new tiles, so that the layer does not blink.
+    const isRefresh = !this.state?.playing && step.panes.every(({frame}, index) => frame?.tileUrlTemplate === this.player.shown?.panes.at(index)?.frame?.tileUrlTemplate);
+    if (isRefresh && !this.isSettled(step)) return false;
+    return getVisiblePictures([step], this.display.getViewports()).every(({picture}) => this.bitmaps.get(picture) || !this.isLoaded(picture));
   }
 
   decode(required: Step[], ahead: Step[]): void {
-    const viewports = this.screen.getViewports();
+    const viewports = this.display.getViewports();
     for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports))) {
       void decoding.then(() => {
         this.player.refresh();
-        this.present();
+        this.showCurrentStep();
       });
     }
   }
 
-  private present(): void {
+  private showCurrentStep(): void {
     const step = this.shown;
-    this.screen.show(step);
+    this.display.show(step);
     if (step) this.report({type: 'frameShown', scanTime: step.scanTime, paneTimes: step.panes.map(({frame}) => (frame && this.bitmaps.get(frame) ? frame.scanTime : null))});
   }
 
   private isLoaded(picture: TiledPicture): boolean {
-    return this.getBaseTileUrls(picture).every(this.tiles.isLoaded);
+    return getBaseTileUrls(picture).every(this.tiles.isLoaded);
   }
 
   private isPending(picture: TiledPicture): boolean {
-    return this.getBaseTileUrls(picture).some(this.tiles.isPending);
-  }
-
-  // Remembered, since every frame's state is read several times for each frame shown.
-  private getBaseTileUrls(picture: TiledPicture): string[] {
-    const urls = this.baseTileUrls.get(picture) ?? getTileUrls(picture, 0);
-    this.baseTileUrls.set(picture, urls);
-    return urls;
+    return getBaseTileUrls(picture).some(this.tiles.isPending);
   }
 }

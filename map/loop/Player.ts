@@ -5,7 +5,7 @@ const STEPS_AHEAD = 3;
 
 export interface StepSource {
   getLoadState: (step: Step) => LoadState;
-  isDecoded: (step: Step) => boolean;
+  isReady: (step: Step) => boolean;
   decode: (required: Step[], ahead: Step[]) => void;
 }
 
@@ -65,8 +65,8 @@ export class Player {
     this.source.decode(required, upcoming.slice(1, STEPS_AHEAD));
 
     if (current !== this.shown) {
-      if (loaded.includes(current) && this.source.isDecoded(current)) this.show(current);
-    } else if (this.isDue && next && this.source.isDecoded(next)) {
+      if (loaded.includes(current) && this.source.isReady(current)) this.show(current);
+    } else if (this.isDue && next && this.source.isReady(next)) {
       this.advance(next, next === loaded.at(-1));
     }
   }

@@ -8,6 +8,8 @@ export const LAST_STEP_DELAY = SECOND;
 export interface Step {
   scanTime: string;
   instant: number;
+  /** Undefined for the first step. */
+  previousInstant?: number;
   isNewest: boolean;
   /** `pictures` holds the picture layers', by layer id. */
   panes: {frame: Frame | null; pictures: Record<string, TiledPicture>}[];
@@ -22,6 +24,7 @@ export function buildSteps({loops, pictures}: Pick<MapState, 'loops' | 'pictures
   return loops[0].map(({scanTime}, index) => ({
     scanTime,
     instant: instants[0][index],
+    previousInstant: instants[0][index - 1],
     isNewest: index === loops[0].length - 1,
     panes: loops.map((frames, pane) => ({
       frame: frames.findLast((_, candidate) => instants[pane][candidate] <= instants[0][index]) ?? null,

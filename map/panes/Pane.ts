@@ -1,18 +1,25 @@
 import type {Drawing} from '@skyperch/domain/drawing';
 import type {PixelBox} from '@skyperch/domain/frames';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
+import type {LayerState} from '@skyperch/domain/viewerState';
 import {AnnotationLayer} from '@skyperch/map/annotations/AnnotationLayer';
 import {createDrawingFeatures} from '@skyperch/map/annotations/drawings';
 import {createMarkerFeatures} from '@skyperch/map/annotations/markers';
-import {createBaseLayer} from '@skyperch/map/boundaries/baseLayer';
+import {BaseMapLayer} from '@skyperch/map/boundaries/BaseMapLayer';
 import type {ViewState} from '@skyperch/map/camera/viewState';
 import type {Step} from '@skyperch/map/loop/steps';
 import type {Marker} from '@skyperch/map/messages/markers';
-import type {MapState, Padding} from '@skyperch/map/messages/state';
-import {createPaneLayer, type PaneContext, type PaneLayer} from '@skyperch/map/panes/paneLayer';
-import {MAX_PICTURE_PIXEL_RATIO, PictureLayer} from '@skyperch/map/pictures/PictureLayer';
+import type {Padding} from '@skyperch/map/messages/state';
+import {OverlayLayer} from '@skyperch/map/overlays/OverlayLayer';
+import type {PageState} from '@skyperch/map/pageState';
+import type {PaneContext} from '@skyperch/map/panes/paneContext';
+import {createPaneLayer, type PaneLayer} from '@skyperch/map/panes/paneLayer';
+import {PictureLayer} from '@skyperch/map/pictures/PictureLayer';
 import type {Viewport} from '@skyperch/map/pictures/tileRegions';
+import {MAX_PIXEL_RATIO} from '@skyperch/map/rendering/CanvasLayer';
 import {COLORS, DIVIDER_WIDTH} from '@skyperch/map/theme';
+import type {Coordinate} from 'ol/coordinate.js';
 import {boundingExtent} from 'ol/extent.js';
 import OpenLayersMap from 'ol/Map.js';
 import type {Pixel} from 'ol/pixel.js';
@@ -34,17 +41,20 @@ export class Pane {
   readonly markers: AnnotationLayer<Marker>;
   box: PixelBox = {left: 0, top: 0, width: 0, height: 0};
   private padding: Padding = {top: 0, right: 0, bottom: 0, left: 0};
+  private readonly baseMap: BaseMapLayer;
   private readonly drawings: AnnotationLayer<Drawing>;
-  private readonly layers = new Map<string, PaneLayer>();
+  /** The visible layers by id, in draw order. */
+  private layers = new Map<string, PaneLayer>();
 
   constructor(readonly context: PaneContext) {
-    const {projection, bitmaps} = context;
-    this.imagery = new PictureLayer(bitmaps, projection);
+    const {projection} = context;
+    this.baseMap = new BaseMapLayer(context);
+    this.imagery = new PictureLayer(context);
     this.drawings = new AnnotationLayer(drawing => createDrawingFeatures(drawing, projection));
     this.markers = new AnnotationLayer(marker => createMarkerFeatures(marker, projection));
     const limits = {extent: boundingExtent(projection.outline), constrainOnlyCenter: true, enableRotation: false, ...RESOLUTION_LIMITS};
     this.view = new View({projection: PLANE, center: [0, 0], resolution: RESOLUTION_LIMITS.maxResolution, ...limits});
-    const layers = [createBaseLayer(projection), this.imagery.layer, this.drawings.layer, this.markers.layer];
+    const layers = [this.baseMap.layer, this.imagery.layer, this.drawings.layer, this.markers.layer];
     this.element.style.outline = `${DIVIDER_WIDTH}px solid ${COLORS.page}`;
     this.map = new OpenLayersMap({target: this.element, view: this.view, layers, controls: [], interactions: [], moveTolerance: 4});
   }
@@ -70,7 +80,7 @@ export class Pane {
     const west = center[0] - ((box.width + padding.left - padding.right) / 2) * resolution;
     const north = center[1] + ((box.height + padding.top - padding.bottom) / 2) * resolution;
     const extent = [west, north - box.height * resolution, west + box.width * resolution, north];
-    return {extent, resolution: resolution / Math.min(this.map.getPixelRatio(), MAX_PICTURE_PIXEL_RATIO)};
+    return {extent, resolution: resolution / Math.min(this.map.getPixelRatio(), MAX_PIXEL_RATIO)};
   }
 
   setBox(box: PixelBox, padding: Padding): void {
@@ -99,36 +109,50 @@ export class Pane {
     return x >= 0 && y >= 0 && x <= this.box.width && y <= this.box.height;
   }
 
-  show(step: Step | undefined, state: MapState): void {
-    this.imagery.show(step?.panes.at(this.context.index)?.frame ?? null);
-    this.showLayers(step, state);
+  /** Returns the overlay features at `coordinate`, topmost layer first. */
+  findFeatures(coordinate: Coordinate): OverlayFeature[] {
+    const overlays = [...this.layers.values()].filter(paneLayer => paneLayer instanceof OverlayLayer).reverse();
+    return overlays.flatMap(overlay => overlay.findFeatures(coordinate, this.viewState.resolution));
+  }
+
+  show(step: Step | undefined, state: PageState): void {
+    const content = step?.panes.at(this.context.index);
+    this.updateLayers(state.layers.at(this.context.index) ?? []);
+    this.imagery.show(content?.frame ?? null);
+    for (const [layerId, paneLayer] of this.layers) {
+      if (paneLayer instanceof PictureLayer) paneLayer.show(content?.pictures[layerId] ?? null);
+      if (paneLayer instanceof OverlayLayer) paneLayer.show(step, state);
+    }
     this.drawings.show(state.drawings);
-    this.markers.show(state.markers);
+    this.markers.show(state.markers.filter(({scanTime}) => scanTime === undefined || scanTime === step?.scanTime));
   }
 
   dispose(): void {
-    // Sources outlive a pane, and would keep its layers alive through their listeners.
-    for (const layer of this.map.getAllLayers()) layer.dispose();
     this.map.dispose();
+    for (const paneLayer of [this.baseMap, this.imagery, ...this.layers.values()]) paneLayer.dispose();
     this.element.remove();
   }
 
-  /** A layer is made when it is first switched on, and only hidden afterwards. */
-  private showLayers(step: Step | undefined, state: MapState): void {
-    const choices = (state.layers.at(this.context.index) ?? []).filter(choice => choice.visible).sort((one, other) => one.order - other.order);
-    for (const [layerId, {layer}] of this.layers) layer.setVisible(choices.some(choice => choice.layerId === layerId));
-    for (const [rank, choice] of choices.entries()) {
-      const paneLayer = this.layers.get(choice.layerId) ?? this.addLayer(choice.layerId);
-      paneLayer?.layer.setProperties({layerId: choice.layerId, opacity: choice.opacity, zIndex: rank + 1});
-      paneLayer?.show?.(step, state, choice);
+  private updateLayers(layerStates: LayerState[]): void {
+    const visibleStates = layerStates.filter(({visible, opacity}) => visible && opacity > 0).sort((first, second) => first.order - second.order);
+    const previousLayers = this.layers;
+    this.layers = new Map();
+    for (const [index, {layerId, opacity}] of visibleStates.entries()) {
+      const paneLayer = this.layers.get(layerId) ?? previousLayers.get(layerId) ?? this.addLayer(layerId);
+      if (!paneLayer) continue;
+      paneLayer.layer.setProperties({opacity, zIndex: index + 1});
+      this.layers.set(layerId, paneLayer);
+    }
+    for (const [layerId, paneLayer] of previousLayers) {
+      if (this.layers.has(layerId)) continue;
+      this.map.removeLayer(paneLayer.layer);
+      paneLayer.dispose();
     }
   }
 
   private addLayer(layerId: string): PaneLayer | undefined {
     const paneLayer = createPaneLayer(layerId, this.context);
-    if (!paneLayer) return undefined;
-    this.layers.set(layerId, paneLayer);
-    this.map.addLayer(paneLayer.layer);
+    if (paneLayer) this.map.addLayer(paneLayer.layer);
     return paneLayer;
   }
 }

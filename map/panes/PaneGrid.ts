@@ -2,7 +2,8 @@ import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import type {ViewState} from '@skyperch/map/camera/viewState';
 import type {Step} from '@skyperch/map/loop/steps';
 import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
-import type {MapState, Padding} from '@skyperch/map/messages/state';
+import type {Padding} from '@skyperch/map/messages/state';
+import type {PageState} from '@skyperch/map/pageState';
 import {Pane} from '@skyperch/map/panes/Pane';
 import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {Viewport} from '@skyperch/map/pictures/tileRegions';
@@ -45,6 +46,10 @@ export class PaneGrid {
     return this.layout.projection;
   }
 
+  isMoving(): boolean {
+    return this.panes.some(({view}) => view.getInteracting() || view.getAnimating());
+  }
+
   getViewports(): Viewport[] {
     return this.panes.map(pane => pane.viewport);
   }
@@ -65,15 +70,15 @@ export class PaneGrid {
     this.isArranging = false;
   }
 
-  show(step: Step | undefined, state: MapState): void {
+  show(step: Step | undefined, state: PageState): void {
     for (const pane of this.panes) pane.show(step, state);
   }
 
   /** Reads points of the page in the pane that holds the first, so that a stroke across a divider stays whole. */
   toPositions(points: Pixel[]): (LatLon | null)[] {
-    const within = ({box}: Pane, [x, y]: Pixel): Pixel => [x - box.left, y - box.top];
-    const pane = this.panes.find(candidate => points.length > 0 && candidate.containsPixel(within(candidate, points[0]))) ?? this.panes[0];
-    return points.map(point => pane.toPosition(within(pane, point)));
+    const toPanePixel = ({box}: Pane, [x, y]: Pixel): Pixel => [x - box.left, y - box.top];
+    const pane = this.panes.find(candidate => points.length > 0 && candidate.containsPixel(toPanePixel(candidate, points[0]))) ?? this.panes[0];
+    return points.map(point => pane.toPosition(toPanePixel(pane, point)));
   }
 
   isOnScreen(position: LatLon): boolean {
@@ -83,8 +88,8 @@ export class PaneGrid {
     });
   }
 
-  clear(from: number = 0): void {
-    for (const pane of this.panes.splice(from)) pane.dispose();
+  clear(startIndex: number = 0): void {
+    for (const pane of this.panes.splice(startIndex)) pane.dispose();
   }
 
   private build(): void {
@@ -105,7 +110,7 @@ export class PaneGrid {
   }
 
   private addPane(index: number): Pane {
-    const pane = new Pane({index, projection: this.projection, bitmaps: this.bitmaps});
+    const pane = new Pane({index, projection: this.projection, bitmaps: this.bitmaps, isCameraMoving: () => this.isMoving()});
     this.panes.push(pane);
     this.container.append(pane.element);
     pane.view.on(['change:center', 'change:resolution'], () => {
@@ -113,6 +118,8 @@ export class PaneGrid {
       this.setViewState(pane.viewState, pane);
       this.listener?.onMove();
     });
+    // Only the pane that owns a gesture renders by itself when the gesture ends.
+    pane.view.on('change', () => this.panes.forEach(({map}) => map.render()));
     this.listener?.onNewPane(pane);
     return pane;
   }

@@ -2,6 +2,7 @@ import {createMarkerDrag} from '@skyperch/map/annotations/markerDrag';
 import type {Send} from '@skyperch/map/bridge';
 import type {FromPage} from '@skyperch/map/messages/fromPage';
 import type {Pane} from '@skyperch/map/panes/Pane';
+import type {Coordinate} from 'ol/coordinate.js';
 import DragPan from 'ol/interaction/DragPan.js';
 import MouseWheelZoom from 'ol/interaction/MouseWheelZoom.js';
 import PinchZoom from 'ol/interaction/PinchZoom.js';
@@ -10,20 +11,11 @@ import type {Pixel} from 'ol/pixel.js';
 
 const DOUBLE_TAP = {delay: 250, points: 20};
 const ZOOM_DURATION = 250;
-const HIT_TOLERANCE = 10;
 
 type Tap = Extract<FromPage, {type: 'tap'}>;
 
-function readTap(pane: Pane, pixel: Pixel): Tap {
-  const features: Tap['features'] = [];
-  pane.map.forEachFeatureAtPixel(
-    pixel,
-    (feature, layer) => {
-      const id = feature.getId();
-      if (id !== undefined) features.push({layerId: layer.get('layerId') as string, id: `${id}`});
-    },
-    {hitTolerance: HIT_TOLERANCE, layerFilter: layer => layer.get('layerId') !== undefined},
-  );
+function readTap(pane: Pane, pixel: Pixel, coordinate: Coordinate): Tap {
+  const features = pane.findFeatures(coordinate).map(({layerId, id}) => ({layerId, id}));
   return {type: 'tap', position: pane.toPosition(pixel), pane: pane.context.index, features};
 }
 
@@ -38,7 +30,7 @@ function listenForTaps(pane: Pane, send: Send): void {
       pane.view.animate({resolution: pane.viewState.resolution / 2, anchor: coordinate, duration: ZOOM_DURATION});
     } else {
       // Read now, since the loop will have moved on by the time that it is sent.
-      const tap = readTap(pane, pixel);
+      const tap = readTap(pane, pixel, coordinate);
       last = {pixel, time, timer: setTimeout(() => send(tap), DOUBLE_TAP.delay)};
     }
   });

@@ -62,11 +62,11 @@ export class BitmapCache {
 
   private async decode(key: string, choice: RegionSelection, signature: string): Promise<void> {
     this.decoding.add(key);
-    const [base, sharp] = await Promise.all([this.decodeRegions(choice.base), this.decodeRegions(choice.sharp)]);
+    const [base, detail] = await Promise.all([this.decodeRegions(choice.base), this.decodeRegions(choice.detail)]);
     this.decoding.delete(key);
     this.drop(key);
     const bytes = getDecodedBytes(choice);
-    this.decoded.set(key, {base, sharp, signature, bytes});
+    this.decoded.set(key, {base, detail, signature, bytes});
     this.bytes += bytes;
     if (base.length < choice.base.length) this.drop(key);
     this.trim();
@@ -98,7 +98,7 @@ export class BitmapCache {
   private drop(key: string): void {
     const picture = this.decoded.get(key);
     if (!picture) return;
-    for (const {bitmap} of [...picture.base, ...picture.sharp]) bitmap.close();
+    for (const {bitmap} of [...picture.base, ...picture.detail]) bitmap.close();
     this.bytes -= picture.bytes;
     this.decoded.delete(key);
   }

@@ -77,26 +77,26 @@ export function getTileUrls(picture: TiledPicture, levelIndex: number, extent: E
   return getRegions(picture, levelIndex, {extent, resolution: 1}).map(({url}) => url);
 }
 
-/** `base` is the whole smallest level, which shows wherever a pan outruns the `sharp` regions. */
+/** `base` is the whole smallest level, which shows wherever a pan outruns the `detail` regions. */
 export interface RegionSelection<Part = TileRegion> {
   base: Part[];
-  sharp: Part[];
+  detail: Part[];
 }
 
 /** Picks the level nearest to the screen's need whose tiles are all at hand, so that a zoom never falls back to the blurriest. */
 export function selectRegions(picture: TiledPicture, viewport: Viewport, isLoaded: (url: string) => boolean): RegionSelection {
   const base = getRegions(picture, 0, {...viewport, extent: picture.extent});
   const targetLevel = selectLevel(picture, viewport, null);
-  if (targetLevel === 0) return {base, sharp: []};
+  if (targetLevel === 0) return {base, detail: []};
 
   const indexes = [...picture.levels.keys()];
   for (const index of [...indexes.slice(targetLevel), ...indexes.slice(1, targetLevel).reverse()]) {
-    const sharp = getRegions(picture, index, viewport);
-    if (sharp.every(({url}) => isLoaded(url))) return {base, sharp};
+    const detail = getRegions(picture, index, viewport);
+    if (detail.every(({url}) => isLoaded(url))) return {base, detail};
   }
-  return {base, sharp: []};
+  return {base, detail: []};
 }
 
-export function getDecodedBytes({base, sharp}: RegionSelection): number {
-  return [...base, ...sharp].reduce((sum, {width, height}) => sum + width * height * 4, 0);
+export function getDecodedBytes({base, detail}: RegionSelection): number {
+  return [...base, ...detail].reduce((sum, {width, height}) => sum + width * height * 4, 0);
 }

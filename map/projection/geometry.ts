@@ -1,11 +1,16 @@
 import {bboxWidth, wrapLongitude, type Bbox, type LatLon} from '@skyperch/domain/geo/coordinates';
 import {interpolate} from '@skyperch/domain/numbers';
+import type {Shape} from '@skyperch/domain/overlays/overlay';
 import type {MapProjection} from '@skyperch/map/projection/projection';
-import type {Geometry as GeoJsonGeometry, Position} from 'geojson';
+import type {Position} from 'geojson';
 import type {Coordinate} from 'ol/coordinate.js';
-import {GeometryCollection, MultiLineString, MultiPoint, MultiPolygon, Point, type Geometry} from 'ol/geom.js';
+import {containsCoordinate, intersects, type Extent} from 'ol/extent.js';
+import {MultiLineString, MultiPolygon} from 'ol/geom.js';
 
-const LONGEST_SEGMENT_DEGREES = 0.5;
+/** A point is a plain coordinate, which takes far less memory than an OpenLayers Point. */
+export type ProjectedShape = Coordinate | MultiLineString | MultiPolygon;
+
+const MAX_SEGMENT_DEGREES = 0.5;
 const SEAM_JUMP_METERS = 20_000_000;
 
 /** Adds points to long segments, which are straight in latitude and longitude but curved on the map. Each goes the short way round. */
@@ -14,7 +19,7 @@ function densify(positions: Position[]): LatLon[] {
   for (const [lon, lat] of positions) {
     const last = points.at(-1) ?? {lat, lon};
     const eastward = wrapLongitude(lon - last.lon);
-    const count = Math.ceil(Math.max(Math.abs(eastward), Math.abs(lat - last.lat)) / LONGEST_SEGMENT_DEGREES);
+    const count = Math.ceil(Math.max(Math.abs(eastward), Math.abs(lat - last.lat)) / MAX_SEGMENT_DEGREES);
     for (let step = 1; step < count; step++) points.push({lat: interpolate(last.lat, lat, step / count), lon: last.lon + (eastward * step) / count});
     points.push({lat, lon});
   }
@@ -39,34 +44,33 @@ function projectLines(lines: Position[][], projection: MapProjection): MultiLine
 }
 
 function projectPolygons(polygons: Position[][][], projection: MapProjection): MultiPolygon | null {
-  const seen = polygons.map(rings => rings.map(densify)).filter(rings => rings.at(0)?.some(projection.project));
-  return seen.length > 0 ? new MultiPolygon(seen.map(rings => rings.map(ring => ring.map(projection.projectNearest)))) : null;
+  const visible = polygons.map(rings => rings.map(densify)).filter(rings => rings.at(0)?.some(projection.project));
+  return visible.length > 0 ? new MultiPolygon(visible.map(rings => rings.map(ring => ring.map(projection.projectNearest)))) : null;
 }
 
-/** Null if none of it is on the map. Lines and polygons come back in their multiple forms. */
-export function projectGeometry(geometry: GeoJsonGeometry, projection: MapProjection): Geometry | null {
-  switch (geometry.type) {
-    case 'Point': {
-      const coordinate = projection.project({lat: geometry.coordinates[1], lon: geometry.coordinates[0]});
-      return coordinate && new Point(coordinate);
-    }
-    case 'MultiPoint': {
-      const coordinates = geometry.coordinates.map(([lon, lat]) => projection.project({lat, lon})).filter(coordinate => coordinate !== null);
-      return coordinates.length > 0 ? new MultiPoint(coordinates) : null;
-    }
+/** Returns null if all of `shape` is beyond the limb. */
+export function projectShape(shape: Shape, projection: MapProjection): ProjectedShape | null {
+  switch (shape.type) {
+    case 'Point':
+      return projection.project({lat: shape.coordinates[1], lon: shape.coordinates[0]});
     case 'LineString':
-      return projectLines([geometry.coordinates], projection);
+      return projectLines([shape.coordinates], projection);
     case 'MultiLineString':
-      return projectLines(geometry.coordinates, projection);
+      return projectLines(shape.coordinates, projection);
     case 'Polygon':
-      return projectPolygons([geometry.coordinates], projection);
+      return projectPolygons([shape.coordinates], projection);
     case 'MultiPolygon':
-      return projectPolygons(geometry.coordinates, projection);
-    case 'GeometryCollection': {
-      const parts = geometry.geometries.map(part => projectGeometry(part, projection)).filter(part => part !== null);
-      return parts.length > 0 ? new GeometryCollection(parts) : null;
-    }
+      return projectPolygons(shape.coordinates, projection);
   }
+}
+
+export function isPoint(shape: ProjectedShape): shape is Coordinate {
+  return Array.isArray(shape);
+}
+
+/** Compares bounding boxes only. */
+export function intersectsExtent(shape: ProjectedShape, extent: Extent): boolean {
+  return isPoint(shape) ? containsCoordinate(extent, shape) : intersects(extent, shape.getExtent());
 }
 
 /** A box's edge as a closed ring, following the limb where the box reaches past it. */

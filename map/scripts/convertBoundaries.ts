@@ -29,17 +29,17 @@ async function readNaturalEarth(name: string): Promise<Row[]> {
   return features.filter(row => row.geometry) as Row[];
 }
 
-async function save(name: string, data: unknown): Promise<void> {
+async function writeDataFile(name: string, data: unknown): Promise<void> {
   const text = JSON.stringify(data);
   await writeFile(join(import.meta.dirname, `../data/${name}.json`), text);
   console.log(`${name}.json: ${Math.round(text.length / 1000)} kB`);
 }
 
-function geometries(rows: Row[], predicate: (attributes: Attributes) => boolean = () => true): Geometry[] {
+function selectGeometries(rows: Row[], predicate: (attributes: Attributes) => boolean = () => true): Geometry[] {
   return rows.filter(row => predicate(row.properties)).map(row => row.geometry);
 }
 
-function lines(shapes: Geometry[]): Geometry[] {
+function toLineGroups(shapes: Geometry[]): Geometry[] {
   return bundleLines(shapes.flatMap(clipLines));
 }
 
@@ -47,30 +47,33 @@ const census = JSON.parse(await readFile(new URL(import.meta.resolve('us-atlas/c
 const getStateCode = (county: GeometryObject): string => String(county.id).slice(0, 2);
 const countyLines = mesh(census, census.objects.counties, (one, other) => one !== other && getStateCode(one) === getStateCode(other));
 const stateLines = mesh(census, census.objects.counties, (one, other) => getStateCode(one) !== getStateCode(other));
-await save('counties', toTopology({counties: lines([countyLines])}, 0.2));
+await writeDataFile('counties', toTopology({counties: toLineGroups([countyLines])}, 0.2));
 
 const provinceRows = await readNaturalEarth('cultural/ne_10m_admin_1_states_provinces_lakes');
-const provinces = topology({all: {type: 'GeometryCollection', geometries: geometries(provinceRows, row => ['CAN', 'MEX'].includes(row.adm0_a3))} as Geometry});
+const provinces = topology({all: {type: 'GeometryCollection', geometries: selectGeometries(provinceRows, row => ['CAN', 'MEX'].includes(row.adm0_a3))} as Geometry});
 const provinceLines = mesh(provinces, provinces.objects.all as GeometryObject, (one, other) => one !== other);
-const nationLines = geometries(await readNaturalEarth('cultural/ne_10m_admin_0_boundary_lines_land'));
-await save('states', toTopology({states: lines([stateLines, provinceLines, ...nationLines])}, 0.5, 2.5));
+const nationLines = selectGeometries(await readNaturalEarth('cultural/ne_10m_admin_0_boundary_lines_land'));
+await writeDataFile('states', toTopology({states: toLineGroups([stateLines, provinceLines, ...nationLines])}, 0.5, 2.5));
 
 const land = await readNaturalEarth('physical/ne_10m_land');
 const lakes = await readNaturalEarth('physical/ne_10m_lakes');
-function shores(landShapes: Geometry[], lakeShapes: Geometry[]): Record<string, Geometry[]> {
-  return {land: landShapes.flatMap(clampPolygons), lakes: lakeShapes.flatMap(clampPolygons), coasts: lines([...landShapes, ...lakeShapes])};
-}
-const realLand = geometries(land, row => !row.featurecla?.startsWith('Null'));
-const largeLakes = geometries(lakes, row => row.min_zoom <= 2);
-await save('world', toTopology(shores(realLand, largeLakes), 4, 8));
-const allLakes = geometries(lakes, row => row.min_zoom <= 6);
-await save('shores', toTopology(shores(realLand, allLakes), 0.4, 2.2));
+const realLand = selectGeometries(land, row => !row.featurecla?.startsWith('Null'));
+const largeLakes = selectGeometries(lakes, row => row.min_zoom <= 2);
+await writeDataFile(
+  'world',
+  toTopology({land: realLand.flatMap(clampPolygons), lakes: largeLakes.flatMap(clampPolygons), coasts: toLineGroups([...realLand, ...largeLakes])}, 4, 8),
+);
+const allLakes = selectGeometries(lakes, row => row.min_zoom <= 6);
+await writeDataFile('shores', toTopology({coasts: toLineGroups([...realLand, ...allLakes])}, 0.4, 2.2));
 
 const roads = (await readNaturalEarth('cultural/ne_10m_roads')).filter(({properties}) => properties.continent.startsWith('North America') && properties.featurecla === 'Road');
 const isMajor = (road: Attributes): boolean => (road.sov_a3 === 'USA' ? road.level === 'Interstate' : road.type === 'Major Highway');
-await save('roads', toTopology({major: lines(geometries(roads, isMajor)), minor: lines(geometries(roads, road => !isMajor(road)))}, 0.6, 1.5));
+await writeDataFile('roads', toTopology({major: toLineGroups(selectGeometries(roads, isMajor)), minor: toLineGroups(selectGeometries(roads, road => !isMajor(road)))}, 0.6, 1.5));
 
 const rivers = await readNaturalEarth('physical/ne_10m_rivers_lake_centerlines');
-await save('rivers', toTopology({major: lines(geometries(rivers, river => river.scalerank <= 5)), minor: lines(geometries(rivers, river => river.scalerank > 5))}, 0.7, 3));
+await writeDataFile(
+  'rivers',
+  toTopology({major: toLineGroups(selectGeometries(rivers, river => river.scalerank <= 5)), minor: toLineGroups(selectGeometries(rivers, river => river.scalerank > 5))}, 0.7, 3),
+);
 
-await save('cities', listCities());
+await writeDataFile('cities', listCities());

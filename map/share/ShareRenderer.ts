@@ -4,7 +4,7 @@ import {createContext} from '@skyperch/map/canvas';
 import type {Step} from '@skyperch/map/loop/steps';
 import {getVisiblePictures} from '@skyperch/map/loop/tilePlan';
 import type {ShareOptions} from '@skyperch/map/messages/share';
-import type {MapState} from '@skyperch/map/messages/state';
+import type {PageState} from '@skyperch/map/pageState';
 import type {Pane} from '@skyperch/map/panes/Pane';
 import {PaneGrid} from '@skyperch/map/panes/PaneGrid';
 import {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
@@ -17,7 +17,7 @@ import {COLORS, DIVIDER_WIDTH} from '@skyperch/map/theme';
 export interface ShareSource {
   paneGrid: PaneGrid;
   tiles: TileStore;
-  state: MapState;
+  state: PageState;
 }
 
 /** An unseen copy of the screen in which share frames are drawn, while the loop plays on and the map stays free to move. */
@@ -29,7 +29,7 @@ export class ShareRenderer {
   private readonly container = document.createElement('div');
   private readonly bitmaps: BitmapCache;
   private readonly context: CanvasRenderingContext2D;
-  private readonly state: MapState;
+  private readonly state: PageState;
   private readonly captionHeight: number;
 
   constructor(

@@ -1,0 +1,48 @@
+import type {DetailLevel} from '@skyperch/map/boundaries/detailLevels';
+import {getProjectedFeatures} from '@skyperch/map/boundaries/shapes';
+import {getZoom} from '@skyperch/map/camera/viewState';
+import type {PaneContext} from '@skyperch/map/panes/paneContext';
+import {intersectsExtent, isPoint} from '@skyperch/map/projection/geometry';
+import {CanvasLayer} from '@skyperch/map/rendering/CanvasLayer';
+import type {Surface} from '@skyperch/map/rendering/Surface';
+import {COLORS} from '@skyperch/map/theme';
+import type {Pixel} from 'ol/pixel.js';
+
+function queueCityLabel(surface: Surface, text: string, [x, y]: Pixel): void {
+  surface.queueLabel({text, pixel: [x, y - 10], style: {size: 11}, onDraw: () => surface.drawDot([x, y], 1.75, COLORS.text)});
+}
+
+function queueGridLabel(surface: Surface, text: string, [x, y]: Pixel): void {
+  surface.queueLabel({text, pixel: [x, y + 9], style: {size: 10, color: COLORS.secondaryText}});
+}
+
+const LABEL_WRITERS = {city: queueCityLabel, grid: queueGridLabel};
+
+export class BoundaryLayer extends CanvasLayer {
+  constructor(
+    pane: PaneContext,
+    private readonly levels: DetailLevel[],
+  ) {
+    super(pane);
+  }
+
+  protected paint(surface: Surface): void {
+    const zoom = getZoom(surface.resolution / this.pane.projection.typicalScale);
+    for (const level of this.levels) {
+      const {minZoom = -Infinity, maxZoom = Infinity} = level;
+      if (zoom >= minZoom && zoom < maxZoom) this.paintLevel(surface, level);
+    }
+  }
+
+  private paintLevel(surface: Surface, {read, line, fill, label}: DetailLevel): void {
+    const visibleFeatures = getProjectedFeatures(read, this.pane.projection).filter(({geometry}) => intersectsExtent(geometry, surface.extent));
+    const paths: Path2D[] = [];
+    // Reversed so that the most populous city is queued last and wins a label collision.
+    for (const {geometry, name} of visibleFeatures.reverse()) {
+      if (!isPoint(geometry)) paths.push(surface.toPath(geometry));
+      else if (label && name) LABEL_WRITERS[label](surface, name, surface.toPixel(geometry));
+    }
+    if (fill) for (const path of paths) surface.fillPath(path, fill);
+    if (line) surface.strokePaths(paths, line);
+  }
+}

@@ -1,0 +1,32 @@
+import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {destination} from '@skyperch/domain/geo/greatCircle';
+import {createWindBarb} from '@skyperch/domain/thermodynamics/windBarb';
+import type {MapProjection} from '@skyperch/map/projection/projection';
+import type {Surface} from '@skyperch/map/rendering/Surface';
+import {COLORS} from '@skyperch/map/theme';
+import type {Coordinate} from 'ol/coordinate.js';
+
+const BARB_LENGTH = 26;
+const BARB_LINE = {color: COLORS.text, width: 1.1};
+const DIRECTION_STEP_KM = 5;
+
+/** Converts a true `bearing` at `position` to radians clockwise from the top of the screen. */
+export function getScreenAngle(position: LatLon, bearing: number, projection: MapProjection): number {
+  const [fromX, fromY] = projection.projectNearest(position);
+  const [toX, toY] = projection.projectNearest(destination(position, bearing, DIRECTION_STEP_KM));
+  return Math.atan2(toX - fromX, toY - fromY);
+}
+
+/** Draws nothing for a variable or missing wind. */
+export function drawWindBarb(surface: Surface, coordinate: Coordinate, {windDirection, windKt}: {windDirection?: number; windKt?: number}, projection: MapProjection): void {
+  const position = projection.unproject(coordinate);
+  if (!position || windDirection === undefined || windKt === undefined) return;
+
+  const {lines, pennants} = createWindBarb(windKt, BARB_LENGTH);
+  surface.drawAt(surface.toPixel(coordinate), getScreenAngle(position, windDirection, projection), () => {
+    // Feathers point toward low pressure, which is on the other side in the southern hemisphere.
+    if (position.lat < 0) surface.context.scale(-1, 1);
+    surface.strokePaths([new Path2D(lines + pennants)], BARB_LINE);
+    if (pennants) surface.fillPath(new Path2D(pennants), BARB_LINE.color);
+  });
+}
