@@ -3,6 +3,8 @@ import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
 import {migrate} from '@skyperch/server/db/migrate';
 import {createExport} from '@skyperch/server/export/createExport';
+import {createGrids} from '@skyperch/server/grids/createGrids';
+import {createModelReader} from '@skyperch/server/grids/model/modelReader';
 import {createApi, type Api} from '@skyperch/server/http/api';
 import {createImagery} from '@skyperch/server/imagery/createImagery';
 import {startJobs} from '@skyperch/server/jobs/startJobs';
@@ -25,10 +27,12 @@ export interface SkyperchServer {
 async function createWeatherCapabilities(context: ServerContext): Promise<Capability[]> {
   const sources = await createSources(context);
   const renderer = createRenderer({...sources, threads: context.settings.RENDER_THREADS});
+  const model = createModelReader(sources, renderer);
   const tiles = await createTiles(context);
   const imagery = createImagery(context, {sources, renderer, tiles});
-  const overlays = createOverlays(context, sources);
-  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), overlays, createExport(context, tiles.store)];
+  const grids = createGrids(imagery.context, model);
+  const overlays = createOverlays(context, sources, grids.providers);
+  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), grids, overlays, createExport(context, tiles.store)];
 }
 
 export async function createServer(services: ServerServices): Promise<SkyperchServer> {

@@ -12,6 +12,10 @@ function northing(latitude: number): number {
   return SPHERE_RADIUS * Math.asinh(Math.tan(clamp(latitude, -HIGHEST_LATITUDE, HIGHEST_LATITUDE) * RADIANS_PER_DEGREE));
 }
 
+export function groundToMercator({lat, lon}: LatLon): {x: number; y: number} {
+  return {x: SPHERE_RADIUS * wrapLongitude(lon) * RADIANS_PER_DEGREE, y: northing(lat)};
+}
+
 export function mercatorToGround(x: number, y: number): LatLon {
   return {lat: Math.atan(Math.sinh(y / SPHERE_RADIUS)) / RADIANS_PER_DEGREE, lon: wrapLongitude(x / SPHERE_RADIUS / RADIANS_PER_DEGREE)};
 }

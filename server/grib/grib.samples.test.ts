@@ -1,3 +1,4 @@
+import {corruptMessage, countDecodedValues} from '@skyperch/dev/testing/gribFuzzing';
 import {samplePath} from '@skyperch/dev/testing/samples';
 import {wrapLongitude} from '@skyperch/domain/geo/coordinates';
 import {decodeRows} from '@skyperch/server/grib/decodeValues';
@@ -89,3 +90,14 @@ describe.each(sampleNames)('%s', name => {
     }
   });
 });
+
+test.each(['model/nam.t00z.awp21100.tm00.grib2', 'model/sref.pds2.grib2', 'model/gdaswave.t00z.wcoast.0p16.f000.grib2', 'mrms/MRMS_EchoTop_18_00.50_20161015-133230.grib2'])(
+  'the first message of %s decodes to its full size or is refused when corrupted',
+  async name => {
+    const bytes = readFileSync(samplePath(name));
+    const message = bytes.subarray(0, bytes.readUInt32BE(12));
+    const outcomes = new Set();
+    for (let seed = 0; seed < 200; seed++) outcomes.add(await countDecodedValues(corruptMessage(message, seed)));
+    expect(outcomes).toEqual(new Set([await countDecodedValues(message), 'refused']));
+  },
+);

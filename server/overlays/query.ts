@@ -19,6 +19,8 @@ export const overlayQuerySchema = z
     times: commaListSchema.pipe(z.array(instantSchema).max(TIER_LIMITS.pro.frames)),
     live: z.stringbool(),
     retry: z.stringbool(),
+    parallax: z.stringbool(),
+    packed: z.stringbool(),
     variable: idTextSchema,
     level: numberTextSchema,
     sat: idTextSchema.pipe(satelliteSchema),

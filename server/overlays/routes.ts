@@ -1,4 +1,6 @@
 import {ApiError} from '@skyperch/domain/errors';
+import {latLonQuerySchema} from '@skyperch/domain/geo/coordinates';
+import {gridValueSchema} from '@skyperch/domain/grids/gridValue';
 import {findLayer} from '@skyperch/domain/layers/catalog';
 import {isStale, type ServedLayer} from '@skyperch/domain/layers/layer';
 import {overlayTextSchema, type OverlayReply} from '@skyperch/domain/overlays/overlay';
@@ -14,6 +16,7 @@ import {z} from 'zod';
 const DATA_TIME_STEP = 2 * MINUTE;
 
 const layerParamsSchema = z.object({layerId: idTextSchema});
+const valueQuerySchema = overlayQuerySchema.pick({time: true, from: true, variable: true, level: true, sat: true, parallax: true}).extend(latLonQuerySchema.shape);
 
 function findProvider(providers: OverlayProviders, layerId: string): {layer: ServedLayer; provider: OverlayProvider} {
   const [layer, provider] = [findLayer(layerId), providers[layerId]];
@@ -22,8 +25,15 @@ function findProvider(providers: OverlayProviders, layerId: string): {layer: Ser
   return {layer, provider};
 }
 
-function sendCollection(reply: FastifyReply, {featuresJson, dataTime, failed, skipped = 0, thinned = false}: OverlayAnswer, stale: boolean): FastifyReply {
-  const head: Omit<OverlayReply, 'features'> = {type: 'FeatureCollection', dataTime: toIsoTime(dataTime), status: failed ? 'failed' : stale ? 'stale' : 'ok', skipped, thinned};
+function sendCollection(reply: FastifyReply, {featuresJson, dataTime, failed, skipped = 0, thinned = false, incomplete}: OverlayAnswer, stale: boolean): FastifyReply {
+  const head: Omit<OverlayReply, 'features'> = {
+    type: 'FeatureCollection',
+    dataTime: toIsoTime(dataTime),
+    status: failed ? 'failed' : stale ? 'stale' : 'ok',
+    skipped,
+    thinned,
+    incomplete,
+  };
   const features = Buffer.from(featuresJson);
   const version = createHash('sha1')
     .update(JSON.stringify({...head, dataTime: floorTime(dataTime, DATA_TIME_STEP)}))
@@ -38,12 +48,15 @@ export function addOverlayRoutes(api: Api, clock: Clock, providers: OverlayProvi
   const featuresSchema = {summary: "A layer's features at an instant, or for a whole loop", params: layerParamsSchema, querystring: overlayQuerySchema};
   api.get('/overlays/:layerId', {schema: featuresSchema}, async (request, reply) => {
     const {layer, provider} = findProvider(providers, request.params.layerId);
-    const {bbox, sat, view, retry} = request.query;
+    const {bbox, sat, view, live, parallax, packed, retry} = request.query;
     const ask = (): OverlayRequest => ({
       layer,
       bbox,
       sat,
       view,
+      live,
+      parallax,
+      packed,
       ...chooseVariable(layer, request.query),
       ...chooseInstants(request.query, clock.now()),
       caller: () => request.caller(),
@@ -53,6 +66,15 @@ export function addOverlayRoutes(api: Api, clock: Clock, providers: OverlayProvi
     const asked = ask();
     const answer = await provider.answer(asked);
     return sendCollection(reply, answer, isStale(layer, answer.dataTime, Math.min(asked.time, clock.now())));
+  });
+
+  const valueSchema = {summary: "A gridded layer's value at a point", params: layerParamsSchema, querystring: valueQuerySchema, response: {200: gridValueSchema}};
+  api.get('/overlays/:layerId/value', {schema: valueSchema}, async request => {
+    const {layer, provider} = findProvider(providers, request.params.layerId);
+    if (!provider.readValue) throw new ApiError('not_found', `The ${layer.id} layer has no values to read at a point.`);
+    const {lat, lon, sat, parallax} = request.query;
+    const selection = {...chooseVariable(layer, request.query), ...chooseInstants(request.query, clock.now())};
+    return provider.readValue({layer, sat, parallax, ...selection, caller: () => request.caller()}, {lat, lon});
   });
 
   const textSchema = {summary: "A feature's official text", params: layerParamsSchema.extend({featureId: z.string()}), response: {200: overlayTextSchema}};

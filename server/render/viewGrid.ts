@@ -1,10 +1,10 @@
 import type {TiledPicture} from '@skyperch/domain/frames';
 import {bboxCenter, type Bbox, type LatLon} from '@skyperch/domain/geo/coordinates';
-import {anglesToGround} from '@skyperch/domain/geo/fixedGrid';
+import {anglesToGround, groundToAngles} from '@skyperch/domain/geo/fixedGrid';
 import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
-import {LOCAL_HEIGHT, LOCAL_WIDTH, localExtent, mercatorToGround} from '@skyperch/domain/views/localGrid';
+import {groundToMercator, LOCAL_HEIGHT, LOCAL_WIDTH, localExtent, mercatorToGround} from '@skyperch/domain/views/localGrid';
 import type {Footprint} from '@skyperch/server/abi/footprint';
-import {fromPixel, type Layout} from '@skyperch/server/render/sampling/layout';
+import {fromPixel, toPixel, type Layout, type Point} from '@skyperch/server/render/sampling/layout';
 import {listLevels} from '@skyperch/server/render/tiling';
 
 /** North up on a sphere. It is centered on its own meridian, so a box across 180° is like any other. */
@@ -34,6 +34,13 @@ export function pixelToGround(grid: ViewGrid, column: number, row: number): LatL
   const {x, y} = fromPixel(grid, column, row);
   if ('viewpoint' in grid) return anglesToGround(grid.viewpoint, {x: x / grid.viewpoint.height, y: y / grid.viewpoint.height});
   return mercatorToGround(x + grid.centralLongitude * RADIANS_PER_DEGREE * MERCATOR_RADIUS, y);
+}
+
+/** The inverse of `pixelToGround`. Null beyond the limb. */
+export function groundToPixel(grid: ViewGrid, {lat, lon}: LatLon): Point | null {
+  if (!('viewpoint' in grid)) return toPixel(grid, groundToMercator({lat, lon: lon - grid.centralLongitude}));
+  const angles = groundToAngles(grid.viewpoint, {lat, lon});
+  return angles && toPixel(grid, {x: angles.x * grid.viewpoint.height, y: angles.y * grid.viewpoint.height});
 }
 
 function projString(grid: ViewGrid): string {

@@ -6,6 +6,7 @@ import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import type {LatLonGrid} from '@skyperch/server/grib/gridDefinition';
 import {createGridProjection} from '@skyperch/server/grib/gridProjection';
 import {gzipSync} from 'node:zlib';
+import type {PngOptions} from 'sharp';
 
 export interface MrmsScan {
   /** Such as `MESH_00.50`. */
@@ -32,9 +33,9 @@ export function getMrmsAddress({product, time}: MrmsScan): string {
   return noaaAddress(`MRMS_${product}_${toIsoTime(time).slice(0, 19).replace(/[-:]/g, '').replace('T', '-')}.grib2.gz`);
 }
 
-export async function writeMrmsFile({product, time}: MrmsScan, grid: LatLonGrid, codes: Uint8Array | Uint16Array, scaling: Scaling): Promise<Buffer> {
+export async function writeMrmsFile({product, time}: MrmsScan, grid: LatLonGrid, codes: Uint8Array | Uint16Array, scaling: Scaling, options?: PngOptions): Promise<Buffer> {
   const parameter = Object.entries(PARAMETERS_BY_PREFIX).find(([prefix]) => product.startsWith(prefix))?.[1] ?? REFLECTIVITY_PARAMETER;
-  const field = {product: {parameter, surfaceType: 102, surfaceValue: 500}, values: await packPng(codes, grid, scaling)};
+  const field = {product: {parameter, surfaceType: 102, surfaceValue: 500}, values: await packPng(codes, grid, scaling, options)};
   return gzipSync(writeGribMessage({grid, referenceTime: time, fields: [field]}));
 }
 
@@ -75,5 +76,5 @@ export function writeSimulatedMrms({step, ...scan}: MrmsScan & {step: number}): 
   const codes = new Uint16Array(grid.width * grid.height);
   fillCoverage(codes, grid, noEchoValue - noCoverageValue);
   for (const echo of echoes) drawEcho(codes, grid, echo, noCoverageValue);
-  return writeMrmsFile(scan, grid, codes, {referenceValue: noCoverageValue, binaryScale: 0, decimalScale: 0});
+  return writeMrmsFile(scan, grid, codes, {referenceValue: noCoverageValue, binaryScale: 0, decimalScale: 0}, {adaptiveFiltering: false});
 }

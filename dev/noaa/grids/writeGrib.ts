@@ -1,6 +1,6 @@
 import type {GribGrid} from '@skyperch/server/grib/gridDefinition';
 import type {GribProduct} from '@skyperch/server/grib/productDefinition';
-import sharp from 'sharp';
+import sharp, {type PngOptions} from 'sharp';
 
 /** A packed integer X stands for (referenceValue + X × 2^binaryScale) / 10^decimalScale. */
 export interface Scaling {
@@ -125,12 +125,17 @@ export function packSimple(values: Float32Array): PackedValues {
   return {template: 0, valueCount: values.length, bitsPerValue: 16, referenceValue, binaryScale, decimalScale: 0, data: Buffer.from(integers.buffer).swap16()};
 }
 
-export async function packPng(integers: Uint8Array | Uint16Array, {width, height}: GribGrid, scaling: Scaling): Promise<PackedValues> {
+/** By default it chooses a filter for each row, as MRMS does. */
+export async function packPng(
+  integers: Uint8Array | Uint16Array,
+  {width, height}: GribGrid,
+  scaling: Scaling,
+  options: PngOptions = {adaptiveFiltering: true},
+): Promise<PackedValues> {
   const bitsPerValue = 8 * integers.BYTES_PER_ELEMENT;
   const colorspace = bitsPerValue === 16 ? 'grey16' : 'b-w';
   const image = sharp(integers, {raw: {width, height, channels: 1}})
     .pipelineColourspace(colorspace)
     .toColourspace(colorspace);
-  // Like MRMS, 16-bit images choose a filter for each row.
-  return {template: 41, valueCount: integers.length, bitsPerValue, ...scaling, data: await image.png({adaptiveFiltering: bitsPerValue === 16}).toBuffer()};
+  return {template: 41, valueCount: integers.length, bitsPerValue, ...scaling, data: await image.png(options).toBuffer()};
 }

@@ -7,7 +7,7 @@ import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
-import {decodeModelMessage} from '@skyperch/server/grids/model/decodeModelMessage';
+import {GRID_TASKS} from '@skyperch/server/grids/gridTasks';
 import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
 import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
@@ -35,7 +35,7 @@ function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: P
 /** The functions that a worker thread runs. Inputs and results must be structured-cloneable. */
 export const TASKS = {
   paintImagery,
-  decodeModelMessage,
+  ...GRID_TASKS,
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
   minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
     minimumWithin(openImage(image, open), place, radiusKm),
