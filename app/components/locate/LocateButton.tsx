@@ -14,7 +14,7 @@ import {ActivityIndicator} from 'react-native';
 
 export function LocateButton(): ReactNode {
   const {clock, device, field, viewer} = useRuntime();
-  const {view, satellite} = useAllowedChoices();
+  const {view, lockedView, satellite} = useAllowedChoices();
   const [{frames}] = useLoops();
   const [storedPermission, storePermission] = useSetting('locationPermission');
 
@@ -31,6 +31,8 @@ export function LocateButton(): ReactNode {
       notify('info', `You’re outside the ${view.name} view. Choose another view or satellite to see where you are.`);
       return;
     }
+    // The fallback for a locked view is always fitted, so it must become the chosen view before the camera can move.
+    if (lockedView) viewer.chooseView(view.id);
     field.locationStore.setState({lastFix: {position, time: clock.now()}});
     viewer.moveCamera({center: position, centerIsLocation: true});
   }

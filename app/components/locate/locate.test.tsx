@@ -2,13 +2,13 @@ import type {Device} from '@skyperch/app/platform/device';
 import type {LocationAdapter} from '@skyperch/app/platform/location';
 import {launchFieldApp, type FieldApp} from '@skyperch/dev-app/testing/launchFieldApp';
 import {createMemoryStorage} from '@skyperch/dev-app/testing/testDevice';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 const NORMAN = {lat: 35.22, lon: -97.44};
+const GRANTED_LOCATION: LocationAdapter = {requestPermission: async () => 'granted', getPosition: async () => NORMAN, openSettings: async () => {}};
 
 async function launchAndLocate(overrides: Partial<LocationAdapter> = {}, device: Partial<Device> = {}) {
-  const location: LocationAdapter = {requestPermission: async () => 'granted', getPosition: async () => NORMAN, openSettings: async () => {}, ...overrides};
-  const app = await launchFieldApp({...device, location});
+  const app = await launchFieldApp({...device, location: {...GRANTED_LOCATION, ...overrides}});
   fireEvent.press(screen.getByLabelText('Locate'));
   return app;
 }
@@ -27,6 +27,13 @@ function reportCamera(app: FieldApp, {areMarkersVisible}: {areMarkersVisible: bo
 test('centers the map on the device', async () => {
   const app = await launchCentered();
   expect(app.getSentMessages('moveCamera')).toMatchObject([{center: NORMAN}]);
+});
+
+test('centers the map while CONUS replaces a locked view', async () => {
+  const app = await launchFieldApp({location: GRANTED_LOCATION});
+  act(() => app.viewer.chooseView('state-ok'));
+  fireEvent.press(screen.getByLabelText('Locate'));
+  await waitFor(() => expect(app.getSentMessages('moveCamera')).toMatchObject([{center: NORMAN}]));
 });
 
 test('explains a denied permission and leaves the map still', async () => {
