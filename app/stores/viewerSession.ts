@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-export type SheetName = 'loop' | 'panes' | 'layers' | 'share';
+export type SheetName = 'loop' | 'panes' | 'layers' | 'featureText' | 'share';
 export type ModeName = 'draw' | 'measure' | 'inspector' | 'sounding' | 'crossSection' | 'timeSeries' | 'followStorm';
 
 /** A stretch of the archive: the scans up to an instant, or those after it. */

@@ -10,6 +10,8 @@ import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const PANEL_WIDTH = 380;
+// Rows inserted above the viewport must not shift the content, which browsers already ensure.
+const SCROLL_PROPS = {keyboardShouldPersistTaps: 'handled', maintainVisibleContentPosition: {minIndexForVisible: 0}} as const;
 const HALF_AND_FULL = ['50%', '100%'];
 const ROUNDED_TOP = {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet};
 
@@ -63,7 +65,7 @@ export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...
     return (
       <Column width={panelWidth + insets.right} alignSelf="stretch" pt={insets.top + 4} pr={insets.right} bg="surface" borderLeftWidth={1} borderColor="rule">
         <Heading {...heading} />
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
       </Column>
     );
   }
@@ -71,7 +73,7 @@ export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...
     return (
       <Column maxHeight="55%" pr={insets.right} pb={insets.bottom} pl={insets.left} bg="surface" style={ROUNDED_TOP}>
         <Heading {...heading} />
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
       </Column>
     );
   }
@@ -90,7 +92,7 @@ export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...
         handleComponent={Handle}
         backgroundComponent={Background}
         onClose={heading.onClose}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+        <BottomSheetScrollView {...SCROLL_PROPS}>{children}</BottomSheetScrollView>
       </BottomSheet>
     </HeadingContext>
   );

@@ -4,6 +4,7 @@ import {SHEETS, useModeParts} from '@skyperch/app/components/viewer/parts';
 import {ViewerMap} from '@skyperch/app/components/viewer/ViewerMap';
 import {useBackAction} from '@skyperch/app/hooks/useBackAction';
 import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
+import {OverlaysProvider} from '@skyperch/app/layers/overlayContext';
 import {LoopsProvider} from '@skyperch/app/viewer/loopContext';
 import {useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import {useViewerAddress} from '@skyperch/app/viewer/useViewerAddress';
@@ -28,14 +29,16 @@ export function ViewerScreen(): ReactNode {
   useViewerAddress();
   return (
     <LoopsProvider>
-      <Box flex={1} flexDirection={hasSidePanel ? 'row' : 'column'} overflow="hidden">
-        <Box flex={1}>
-          <ViewerMap />
-          {mode && <ActiveMode />}
-          <FloatingControls />
+      <OverlaysProvider>
+        <Box flex={1} flexDirection={hasSidePanel ? 'row' : 'column'} overflow="hidden">
+          <Box flex={1}>
+            <ViewerMap />
+            {mode && <ActiveMode />}
+            <FloatingControls />
+          </Box>
+          <OpenSheet />
         </Box>
-        <OpenSheet />
-      </Box>
+      </OverlaysProvider>
     </LoopsProvider>
   );
 }

@@ -1,9 +1,9 @@
 import {Centered, Column, Row} from '@skyperch/app/components/core';
+import {LayersButton} from '@skyperch/app/components/layers/LayersButton';
 import {LegendPill} from '@skyperch/app/components/legend/LegendPill';
 import {HeavyCaptionText} from '@skyperch/app/components/text';
 import {LoopStatus} from '@skyperch/app/components/viewer/LoopStatus';
 import {ProductPill} from '@skyperch/app/components/viewer/Pills';
-import {RailButton} from '@skyperch/app/components/viewer/RailButton';
 import {useNow} from '@skyperch/app/hooks/useNow';
 import {formatAge, formatUtc} from '@skyperch/app/utils/formatTime';
 import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
@@ -30,17 +30,12 @@ function LateScanLabel({pane}: {pane: number}): ReactNode {
 }
 
 function PaneHeader({pane}: {pane: number}): ReactNode {
-  const {activatePane, openSheet} = useViewer();
   const {productId, colorTable} = useAllowedChoices().panes[pane];
-  function openLayers(): void {
-    activatePane(pane);
-    openSheet('layers');
-  }
   return (
     <Column pointerEvents="box-none" gap={4}>
       <Row pointerEvents="box-none" flexWrap="wrap" gap={4}>
         <ProductPill pane={pane} />
-        <RailButton icon="layers-outline" label={`Layers of pane ${pane + 1}`} onPress={openLayers} />
+        <LayersButton paneIndex={pane} />
         <LegendPill productId={productId} colorTable={colorTable} width={260} flexGrow={1} />
       </Row>
       <LateScanLabel pane={pane} />

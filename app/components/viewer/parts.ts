@@ -1,6 +1,12 @@
+import {FeatureTextSheet} from '@skyperch/app/components/cards/FeatureTextSheet';
+import {MapCards} from '@skyperch/app/components/cards/MapCards';
 import {DrawButton} from '@skyperch/app/components/draw/DrawButton';
 import {DrawSurface} from '@skyperch/app/components/draw/DrawSurface';
 import {DrawToolbar} from '@skyperch/app/components/draw/DrawToolbar';
+import {HazardNotice} from '@skyperch/app/components/layers/HazardNotice';
+import {LayersButton} from '@skyperch/app/components/layers/LayersButton';
+import {LayersSheet} from '@skyperch/app/components/layers/LayersSheet';
+import {MapOverlays} from '@skyperch/app/components/layers/MapOverlays';
 import {LocateButton} from '@skyperch/app/components/locate/LocateButton';
 import {LocationMarker} from '@skyperch/app/components/locate/LocationMarker';
 import {MeasureButton} from '@skyperch/app/components/measure/MeasureButton';
@@ -30,16 +36,18 @@ const MODES: Partial<Record<ModeName, ModeParts>> = {
 };
 
 export const SHEETS: Partial<Record<SheetName, ComponentType>> = {
+  layers: LayersSheet,
+  featureText: FeatureTextSheet,
   loop: LoopSheet,
   panes: PanesSheet,
   share: ShareSheet,
 };
 
 /** From the top. */
-export const RAIL_BUTTONS: ComponentType[] = [DrawButton, MeasureButton, ShareButton, PanesButton, LocateButton];
+export const RAIL_BUTTONS: ComponentType[] = [LayersButton, DrawButton, MeasureButton, ShareButton, PanesButton, LocateButton];
 
 /** Always mounted above the loop controls. One that only feeds the map renders nothing. */
-export const COMPANIONS: ComponentType[] = [LocationMarker];
+export const COMPANIONS: ComponentType[] = [LocationMarker, MapOverlays, HazardNotice, MapCards];
 
 export function useModeParts(): ModeParts {
   const mode = useViewerSession('mode');
