@@ -16,6 +16,8 @@ function unfilterAverage(row: Uint8Array, previousRow: Uint8Array, stride: numbe
 }
 
 function predictPaeth(left: number, above: number, aboveLeft: number): number {
+  // The general rule gives the same result. This is the usual case in a mostly empty grid.
+  if (above === aboveLeft) return left;
   const leftDistance = Math.abs(above - aboveLeft);
   const aboveDistance = Math.abs(left - aboveLeft);
   const aboveLeftDistance = Math.abs(left + above - 2 * aboveLeft);

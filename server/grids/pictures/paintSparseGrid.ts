@@ -5,7 +5,7 @@ import type {GridPosition} from '@skyperch/server/grib/gridProjection';
 import {createColorLookup, LOOKUP_OFFSET} from '@skyperch/server/grids/pictures/colorLookup';
 import type {PaintTarget} from '@skyperch/server/grids/pictures/pictureProvider';
 import {createPositionMesh} from '@skyperch/server/grids/pictures/positionMesh';
-import {getCode, hasDataInSegment, NONE_DETECTED, SEGMENT_LENGTH, type SparseGrid} from '@skyperch/server/grids/pictures/sparseGrid';
+import {getCode, NONE_DETECTED, visitCells, type SparseGrid} from '@skyperch/server/grids/pictures/sparseGrid';
 import {paintOnCanvas} from '@skyperch/server/render/canvas';
 import type {Block} from '@skyperch/server/render/sampling/block';
 import type {Mesh} from '@skyperch/server/render/sampling/mesh';
@@ -39,19 +39,17 @@ function sampleNearestCells(grid: SparseGrid, {width, height}: Block, mesh: Mesh
   return pixelCodes;
 }
 
-/** Calls `visit` for each cell under `mesh` whose code is at least `minCode`. */
-function visitCells(grid: SparseGrid, mesh: Mesh, minCode: number, visit: (position: GridPosition, code: number) => void): void {
-  const [firstColumn, lastColumn] = mesh.getRange(0).map(column => clamp(Math.round(column), 0, grid.width - 1));
-  const [firstRow, lastRow] = mesh.getRange(1).map(row => clamp(Math.round(row), 0, grid.height - 1));
-  for (let row = firstRow; row <= lastRow; row++) {
-    for (let segmentStart = firstColumn - (firstColumn % SEGMENT_LENGTH); segmentStart <= lastColumn; segmentStart += SEGMENT_LENGTH) {
-      if (!hasDataInSegment(grid, segmentStart, row)) continue;
-      for (let column = segmentStart; column < segmentStart + SEGMENT_LENGTH; column++) {
-        const code = getCode(grid, column, row);
-        if (code >= minCode) visit({column, row}, code);
-      }
-    }
-  }
+/** The first and last corner of the cells under `mesh`. The margin covers the outer halves of the block's edge pixels. */
+function findCellBounds(grid: SparseGrid, block: Block, mesh: Mesh): [GridPosition, GridPosition] {
+  const [columns, rows] = [grid.width, grid.height].map((cellCount, quantity) => {
+    const [min, max] = mesh.getRange(quantity);
+    const margin = Math.max((max - min) / Math.min(block.width, block.height), 1);
+    return [min - margin, max + margin].map(coordinate => clamp(Math.round(coordinate), 0, cellCount - 1));
+  });
+  return [
+    {column: columns[0], row: rows[0]},
+    {column: columns[1], row: rows[1]},
+  ];
 }
 
 /** Undefined outside `block`. */
@@ -68,7 +66,7 @@ export function paintSparseGrid({canvas, block}: PaintTarget, grid: SparseGrid, 
   const mesh = createPositionMesh(block, projection.toGrid);
   const pixelCodes = sampleNearestCells(grid, block, mesh);
   const reduce = style.reduction === 'maximum' ? Math.max : Math.min;
-  visitCells(grid, mesh, Math.round(style.reductionThreshold / grid.precision), (position, code) => {
+  visitCells(grid, ...findCellBounds(grid, block, mesh), Math.round(style.reductionThreshold / grid.precision), (position, code) => {
     const index = findPixelIndex(block, projection.toGround(position));
     if (index !== undefined) pixelCodes[index] = pixelCodes[index] <= NONE_DETECTED ? code : reduce(pixelCodes[index], code);
   });

@@ -36,8 +36,16 @@ export function getCode(grid: SparseGrid, column: number, row: number): number {
   return grid.codes[grid.segmentOffsets[getSegmentIndex(grid, column, row)] + (column & (SEGMENT_LENGTH - 1))];
 }
 
-export function hasDataInSegment(grid: SparseGrid, column: number, row: number): boolean {
-  return grid.segmentOffsets[getSegmentIndex(grid, column, row)] >= FIRST_DATA_OFFSET;
+/** Calls `visit` for each cell with a code of `minCode` or more, in the segments that overlap the rectangle from `first` to `last`. */
+export function visitCells(grid: SparseGrid, first: GridPosition, last: GridPosition, minCode: number, visit: (position: GridPosition, code: number) => void): void {
+  const {codes, segmentOffsets} = grid;
+  for (let row = first.row; row <= last.row; row++) {
+    for (let column = first.column - (first.column % SEGMENT_LENGTH); column <= last.column; column += SEGMENT_LENGTH) {
+      const offset = segmentOffsets[getSegmentIndex(grid, column, row)];
+      if (offset < FIRST_DATA_OFFSET) continue;
+      for (let index = 0; index < SEGMENT_LENGTH; index++) if (codes[offset + index] >= minCode) visit({column: column + index, row}, codes[offset + index]);
+    }
+  }
 }
 
 export function readNearestCell(grid: SparseGrid, position: GridPosition | null): Pick<GridValue, 'value' | 'reason'> {
@@ -64,7 +72,7 @@ export class SparseGridBuilder {
 
   setCode(column: number, row: number, code: number): void {
     const segmentIndex = getSegmentIndex(this.grid, column, row);
-    if (!hasDataInSegment(this.grid, column, row)) this.unshareSegment(segmentIndex);
+    if (this.grid.segmentOffsets[segmentIndex] < FIRST_DATA_OFFSET) this.unshareSegment(segmentIndex);
     this.grid.codes[this.grid.segmentOffsets[segmentIndex] + (column & (SEGMENT_LENGTH - 1))] = code;
   }
 
