@@ -16,7 +16,7 @@ export type StackRoutes = {
   productPicker: {pane?: number} | undefined;
   regionEditor: {regionId?: string} | undefined;
   signIn: undefined;
-  paywall: {reason?: string} | undefined;
+  paywall: undefined;
 };
 
 declare global {

@@ -39,6 +39,11 @@ export const frameListSchema = z.object({
 });
 export type FrameList = z.infer<typeof frameListSchema>;
 
+/** The smallest level is a single tile, so this URL is the whole picture. */
+export function getSmallestTileUrl(tileUrlTemplate: string): string {
+  return tileUrlTemplate.replace(/\{[zxy]\}/g, '0');
+}
+
 export interface PixelBox {
   left: number;
   top: number;

@@ -27,8 +27,8 @@ export interface Account {
   api: ApiClient;
   billing: BillingService | undefined;
   statusStore: StoreApi<AccountStatus>;
-  /** The Pro action that opened the Paywall. It runs after the user subscribes. */
-  pendingActionStore: StoreApi<{action: (() => void) | null}>;
+  /** Why the Paywall is open: the sentence to show, and the action to run after the user subscribes. */
+  paywallStore: StoreApi<{reason?: string; pendingAction?: () => void}>;
   /** Recomputes the tier for the current time, because a cached entitlement expires. */
   updateStatus: () => void;
   refreshEntitlement: () => Promise<void>;
@@ -68,7 +68,7 @@ export async function openAccount(services: AppServices): Promise<Account> {
     api,
     billing: services.createBilling?.(getUser),
     statusStore,
-    pendingActionStore: createStore<{action: (() => void) | null}>(() => ({action: null})),
+    paywallStore: createStore(() => ({})),
     updateStatus,
     signIn: replaceSession,
     signOut: () => replaceSession(null),

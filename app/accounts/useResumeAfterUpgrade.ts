@@ -7,7 +7,7 @@ import {useEffect, useState} from 'react';
 /** When the tier changes to Pro, closes the calling screen and runs the action that `useProGate` deferred. */
 export function useResumeAfterUpgrade(): void {
   const navigation = useNavigation();
-  const {pendingActionStore} = useRuntime().account;
+  const {paywallStore} = useRuntime().account;
   const tier = useTier();
   const [initialTier] = useState(tier);
   // The Sign in screen may be on top when the tier changes. It closes itself first.
@@ -15,11 +15,11 @@ export function useResumeAfterUpgrade(): void {
 
   useEffect(() => {
     if (!shouldResume) return;
-    const {action} = pendingActionStore.getState();
+    const {pendingAction} = paywallStore.getState();
     navigation.goBack();
     notify('success', 'Skyperch Pro is active.');
-    action?.();
-  }, [shouldResume, navigation, pendingActionStore]);
+    pendingAction?.();
+  }, [shouldResume, navigation, paywallStore]);
 
-  useEffect(() => () => pendingActionStore.setState({action: null}), [pendingActionStore]);
+  useEffect(() => () => paywallStore.setState({}, true), [paywallStore]);
 }

@@ -10,10 +10,10 @@ export function useTier(): Tier {
 /** Runs `action` for a Pro user. For a free user it opens the Paywall with the sentence `reason`, and runs `action` after they subscribe. */
 export function useProGate(): (action: () => void, reason?: string) => void {
   const navigation = useNavigation();
-  const {statusStore, pendingActionStore} = useRuntime().account;
+  const {statusStore, paywallStore} = useRuntime().account;
   return (action, reason) => {
     if (statusStore.getState().tier === 'pro') return action();
-    pendingActionStore.setState({action});
-    navigation.navigate('paywall', reason ? {reason} : undefined);
+    paywallStore.setState({reason, pendingAction: action});
+    navigation.navigate('paywall');
   };
 }

@@ -41,10 +41,19 @@ function subscribeToSignOut({account, viewer}: Runtime): () => void {
   });
 }
 
+function subscribeToWriteErrors({account, records}: Runtime, openPaywall: () => void): () => void {
+  return records.errorStore.subscribe(({error}) => {
+    if (!error) return;
+    if (!error.isFavoriteLimit || account.statusStore.getState().tier === 'pro') return notify('error', error.message);
+    account.paywallStore.setState({reason: error.message});
+    openPaywall();
+  });
+}
+
 /** Renders nothing. Keeps the entitlement, favorites and regions synced while the app is open, and reports write errors. */
 export function SyncTriggers(): null {
   const runtime = useRuntime();
-  const {account, records} = runtime;
+  const {account} = runtime;
   const navigation = useNavigation();
   const now = useNow();
 
@@ -52,13 +61,6 @@ export function SyncTriggers(): null {
   useEffect(() => subscribeToSyncTriggers(runtime), [runtime]);
   useEffect(() => subscribeToSignOut(runtime), [runtime]);
   useEffect(() => account.updateStatus(), [account, now]);
-  useEffect(
-    () =>
-      records.errorStore.subscribe(({error}) => {
-        if (error?.isFavoriteLimit && account.statusStore.getState().tier === 'free') navigation.navigate('paywall', {reason: error.message});
-        else if (error) notify('error', error.message);
-      }),
-    [account, records, navigation],
-  );
+  useEffect(() => subscribeToWriteErrors(runtime, () => navigation.navigate('paywall')), [runtime, navigation]);
   return null;
 }

@@ -11,7 +11,7 @@ import {randomUUID} from 'expo-crypto';
 type FavoriteServices = Pick<Runtime, 'viewer' | 'records'>;
 
 /** The Viewer's state as a new favorite. A camera centered on the device location is replaced by the view's own center, fitted. */
-export function createFavoriteDraft(choices: ViewerChoices, name: string): Draft<'favorites'> {
+function createFavoriteDraft(choices: ViewerChoices, name: string): Draft<'favorites'> {
   const draft = {...viewerStateSchema.parse(choices), id: randomUUID(), name, fitted: choices.fitted};
   if (!choices.centerIsLocation) return draft;
   const view = findView(choices.viewId, choices.bbox) ?? DEFAULT_VIEW;

@@ -4,7 +4,7 @@ import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {UnreachableError} from '@skyperch/app/network/apiClient';
 import {allowChoices} from '@skyperch/app/viewer/allowedChoices';
 import {framesQuery} from '@skyperch/app/viewer/framesQuery';
-import {frameListSchema} from '@skyperch/domain/frames';
+import {frameListSchema, getSmallestTileUrl} from '@skyperch/domain/frames';
 import type {Favorite} from '@skyperch/domain/sync/records';
 import {MINUTE} from '@skyperch/domain/time';
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
@@ -24,7 +24,8 @@ export function useFavoriteThumbnail(favorite: Favorite): string | undefined {
     enabled: useIsFocused(),
     meta: {stored: {name: `favorite/${favorite.id}`, schema: frameListSchema}},
   });
-  const tileUrl = frameList?.frames.at(-1)?.tileUrlTemplate.replace(/\{[zxy]\}/g, '0');
+  const newestFrame = frameList?.frames.at(-1);
+  const tileUrl = newestFrame && getSmallestTileUrl(newestFrame.tileUrlTemplate);
 
   async function loadDataUri(url: string): Promise<string> {
     const base64 = await tiles.load(url).data;

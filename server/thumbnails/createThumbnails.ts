@@ -1,4 +1,5 @@
 import {ApiError} from '@skyperch/domain/errors';
+import {getSmallestTileUrl} from '@skyperch/domain/frames';
 import {findProduct, PRODUCTS} from '@skyperch/domain/products/catalog';
 import type {Product} from '@skyperch/domain/products/product';
 import {recipeChannels} from '@skyperch/domain/products/recipe';
@@ -59,7 +60,7 @@ export function createThumbnails(context: ImageryContext): Capability {
         if (!scan) continue;
         // The scan may be a day old, so every caller gets an address that lasts as long as Pro's archive.
         const template = tiles.urlTemplate({subject: [satellite, sector, product.id], time: scan.time, levels: [LEVEL]}, 'pro');
-        return [product.id, template.replace(/\{[zxy]\}/g, '0')];
+        return [product.id, getSmallestTileUrl(template)];
       }
     }
     return undefined;

@@ -3,7 +3,7 @@ import {Button} from '@skyperch/app/components/content/Button';
 import {notify} from '@skyperch/app/components/content/Notices';
 import {NameDialog} from '@skyperch/app/components/form/NameDialog';
 import {SmallText} from '@skyperch/app/components/text';
-import {describeImagery, describeSetup} from '@skyperch/app/content/favorites';
+import {describeImagery} from '@skyperch/app/content/favorites';
 import {useDisclosure} from '@skyperch/app/hooks/useDisclosure';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {saveFavorite} from '@skyperch/app/sync/favoriteActions';
@@ -20,7 +20,7 @@ function AddFavoriteDialog({onClose}: {onClose: () => void}): ReactNode {
   const addFavorite = (name: string): void => saveFavorite(runtime, name);
   return (
     <NameDialog title="Add a favorite" initialName={shortenName(imagery)} onSave={addFavorite} onClose={onClose}>
-      <SmallText color="text.secondary">{`Saves ${imagery} · ${describeSetup(choices)}, with the loop and the map position.`}</SmallText>
+      <SmallText color="text.secondary">Saves the Viewer as it is now: its view, panes, layers, loop and map position.</SmallText>
       {choices.centerIsLocation && (
         <SmallText color="text.secondary">The map is on your location, so that position stays on this device. Other devices open the whole view.</SmallText>
       )}

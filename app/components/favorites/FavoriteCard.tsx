@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTier} from '@skyperch/app/accounts/useTier';
 import {IconButton} from '@skyperch/app/components/content/IconButton';
 import {Centered, Column, Icon, type IconName, Row, Tappable} from '@skyperch/app/components/core';
+import {FavoriteOptions} from '@skyperch/app/components/favorites/FavoriteOptions';
 import {CaptionText, HeavyBodyText, HeavyCaptionText, SmallText} from '@skyperch/app/components/text';
 import {describeImagery, describeSetup} from '@skyperch/app/content/favorites';
+import {useDisclosure} from '@skyperch/app/hooks/useDisclosure';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {restoreFavorite} from '@skyperch/app/sync/favoriteActions';
 import {useCustomRegions} from '@skyperch/app/sync/useCustomRegions';
@@ -50,16 +52,16 @@ interface FavoriteCardProps {
   item: FavoriteItem;
   showsStatus: boolean;
   dragHandle?: ReactNode;
-  onShowOptions: (favoriteId: string) => void;
 }
 
-export function FavoriteCard({item, showsStatus, dragHandle, onShowOptions}: FavoriteCardProps): ReactNode {
+export function FavoriteCard({item, showsStatus, dragHandle}: FavoriteCardProps): ReactNode {
   const {favorite, status} = item;
   const runtime = useRuntime();
   const navigation = useNavigation();
   const regions = useCustomRegions();
   const hasLockedView = useTier() === 'free' && findView(favorite.viewId, favorite.bbox)?.tier === 'pro';
-  const showOptions = (): void => onShowOptions(favorite.id);
+  const options = useDisclosure();
+  const toggleOptions = options.isOpen ? options.close : options.open;
 
   function openFavorite(): void {
     restoreFavorite(runtime, favorite);
@@ -67,21 +69,31 @@ export function FavoriteCard({item, showsStatus, dragHandle, onShowOptions}: Fav
   }
 
   return (
-    <Row testID="favorite-card" radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden">
-      <Tappable onPress={status === 'readOnly' ? showOptions : openFavorite} flex={1} flexDirection="row" alignItems="center" gap={12} p={8} pr={0}>
-        <FavoriteThumbnail {...item} />
-        <Column flex={1}>
-          <HeavyBodyText numberOfLines={2}>{favorite.name}</HeavyBodyText>
-          <SmallText color="text.secondary">{describeImagery(favorite, regions)}</SmallText>
-          <CaptionText color="text.faint">{describeSetup(favorite)}</CaptionText>
-          {showsStatus && <FavoriteBadge kind={status} />}
-          {hasLockedView && status !== 'readOnly' && <FavoriteBadge kind="lockedView" />}
+    <Column testID="favorite-card" radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden">
+      <Row>
+        <Tappable onPress={status === 'readOnly' ? toggleOptions : openFavorite} flex={1} flexDirection="row" alignItems="center" gap={12} p={8} pr={0}>
+          <FavoriteThumbnail {...item} />
+          <Column flex={1}>
+            <HeavyBodyText numberOfLines={2}>{favorite.name}</HeavyBodyText>
+            <SmallText color="text.secondary">{describeImagery(favorite, regions)}</SmallText>
+            <CaptionText color="text.faint">{describeSetup(favorite)}</CaptionText>
+            {showsStatus && <FavoriteBadge kind={status} />}
+            {hasLockedView && status !== 'readOnly' && <FavoriteBadge kind="lockedView" />}
+          </Column>
+        </Tappable>
+        <Column>
+          <IconButton
+            icon={options.isOpen ? 'chevron-up' : 'ellipsis-horizontal'}
+            size={20}
+            color="accent"
+            label={`Options for ${favorite.name}`}
+            aria-expanded={options.isOpen}
+            onPress={toggleOptions}
+          />
+          {dragHandle}
         </Column>
-      </Tappable>
-      <Column>
-        <IconButton icon="ellipsis-horizontal" size={20} color="accent" label={`Options for ${favorite.name}`} onPress={showOptions} />
-        {dragHandle}
-      </Column>
-    </Row>
+      </Row>
+      {options.isOpen && <FavoriteOptions {...item} />}
+    </Column>
   );
 }

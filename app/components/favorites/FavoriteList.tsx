@@ -1,11 +1,10 @@
 import {Centered, Column, Icon} from '@skyperch/app/components/core';
 import {FavoriteCard} from '@skyperch/app/components/favorites/FavoriteCard';
-import {FavoriteOptions} from '@skyperch/app/components/favorites/FavoriteOptions';
 import {LimitNotice} from '@skyperch/app/components/favorites/LimitNotice';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import type {FavoriteItem, FavoriteItems} from '@skyperch/app/sync/useFavorites';
 import {READABLE_WIDTH, TOUCH_TARGET} from '@skyperch/app/theme/shapes';
-import {type ReactNode, useCallback, useState} from 'react';
+import {type ReactNode, useCallback} from 'react';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Sortable, {type SortableGridDragEndParams, type SortableGridRenderItem} from 'react-native-sortables';
@@ -26,14 +25,11 @@ export function FavoriteList({countedItems, deviceOnlyItems}: FavoriteItems): Re
   const {records} = useRuntime();
   const {left, right} = useSafeAreaInsets();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [selectedId, setSelectedId] = useState<string>();
-  const selectedItem = [...countedItems, ...deviceOnlyItems].find(item => item.favorite.id === selectedId);
   const hasReadOnlyItems = countedItems.some(item => item.status === 'readOnly');
   const isSortable = countedItems.length > 1;
-  const closeOptions = (): void => setSelectedId(undefined);
 
   const renderItem = useCallback<SortableGridRenderItem<FavoriteItem>>(
-    ({item}) => <FavoriteCard item={item} showsStatus={hasReadOnlyItems} dragHandle={isSortable && <DragHandle />} onShowOptions={setSelectedId} />,
+    ({item}) => <FavoriteCard item={item} showsStatus={hasReadOnlyItems} dragHandle={isSortable && <DragHandle />} />,
     [hasReadOnlyItems, isSortable],
   );
 
@@ -60,10 +56,9 @@ export function FavoriteList({countedItems, deviceOnlyItems}: FavoriteItems): Re
         />
         {deviceOnlyItems.length > 0 && <LimitNotice message="Your account is full. What’s below will sync as soon as there is room." />}
         {deviceOnlyItems.map(item => (
-          <FavoriteCard key={item.favorite.id} item={item} showsStatus onShowOptions={setSelectedId} />
+          <FavoriteCard key={item.favorite.id} item={item} showsStatus />
         ))}
       </Column>
-      {selectedItem && <FavoriteOptions item={selectedItem} countedItems={countedItems} onClose={closeOptions} />}
     </Animated.ScrollView>
   );
 }

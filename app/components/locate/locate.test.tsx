@@ -1,7 +1,7 @@
 import type {Device} from '@skyperch/app/platform/device';
 import type {LocationAdapter} from '@skyperch/app/platform/location';
 import {launchFieldApp, type FieldApp} from '@skyperch/dev-app/testing/launchFieldApp';
-import {createMemoryStorage} from '@skyperch/dev-app/testing/testDevice';
+import {createMemoryStorage} from '@skyperch/dev-app/testing/memoryStorage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 const NORMAN = {lat: 35.22, lon: -97.44};

@@ -1,6 +1,7 @@
 import {Box, Column} from '@skyperch/app/components/core';
 import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
 import type {ReactNode} from 'react';
+import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const SIDE_PANEL_WIDTH = 320;
@@ -23,10 +24,12 @@ export function EditorLayout({map, nameField, actions}: EditorLayoutProps): Reac
         </Box>
       )}
       {map}
-      <Column width={hasSidePanel ? SIDE_PANEL_WIDTH + right : undefined} gap={12} pt={12} pl={16} pr={16 + right} pb={12 + bottom}>
-        {hasSidePanel && nameField}
-        {actions}
-      </Column>
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={{flexGrow: 0}}>
+        <Column width={hasSidePanel ? SIDE_PANEL_WIDTH + right : undefined} gap={12} pt={12} pl={16} pr={16 + right} pb={12 + bottom}>
+          {hasSidePanel && nameField}
+          {actions}
+        </Column>
+      </ScrollView>
     </Box>
   );
 }

@@ -1,29 +1,31 @@
 import {Box} from '@skyperch/app/components/core';
+import type {ScreenPoint} from '@skyperch/app/field/pageRequests';
 import type {PixelBox} from '@skyperch/domain/frames';
-import {type ReactNode, useMemo, useState} from 'react';
+import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
-/** Pixel coordinates from the map's top left. */
-export type Pixel = [x: number, y: number];
+function computeRectangle(start: {x: number; y: number}, end: {x: number; y: number}): PixelBox {
+  return {left: Math.min(start.x, end.x), top: Math.min(start.y, end.y), width: Math.abs(end.x - start.x), height: Math.abs(end.y - start.y)};
+}
 
 /** Covers the map, draws the rectangle of a drag in progress, and passes its opposite corners to `onDraw` on release. */
-export function RectangleDrawer({onDraw}: {onDraw: (corners: Pixel[]) => void}): ReactNode {
+export function RectangleDrawer({onDraw}: {onDraw: (corners: ScreenPoint[]) => void}): ReactNode {
   const [rectangle, setRectangle] = useState<PixelBox>();
+  const startPoint = useRef({x: 0, y: 0});
 
   const gesture = useMemo(() => {
-    let start = {x: 0, y: 0};
     return Gesture.Pan()
       .withTestId('draw-rectangle')
       .runOnJS(true)
       .maxPointers(1)
       .onBegin(({x, y}) => {
-        start = {x, y};
+        startPoint.current = {x, y};
       })
-      .onUpdate(({x, y}) => setRectangle({left: Math.min(start.x, x), top: Math.min(start.y, y), width: Math.abs(x - start.x), height: Math.abs(y - start.y)}))
+      .onUpdate(point => setRectangle(computeRectangle(startPoint.current, point)))
       .onEnd(({x, y}, isCompleted) => {
         if (isCompleted)
           onDraw([
-            [start.x, start.y],
+            [startPoint.current.x, startPoint.current.y],
             [x, y],
           ]);
       })

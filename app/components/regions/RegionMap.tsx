@@ -1,17 +1,19 @@
 import {type Choice, Segments} from '@skyperch/app/components/content/Choices';
+import {notify} from '@skyperch/app/components/content/Notices';
 import {Box, Row, Tappable} from '@skyperch/app/components/core';
-import {type Pixel, RectangleDrawer} from '@skyperch/app/components/regions/RectangleDrawer';
+import {RectangleDrawer} from '@skyperch/app/components/regions/RectangleDrawer';
 import {type Selection, convertSelectionToBbox, listHandleMarkers, moveHandle} from '@skyperch/app/components/regions/selection';
 import {HeavySmallText} from '@skyperch/app/components/text';
+import {type ScreenPoint, unprojectPoints} from '@skyperch/app/field/pageRequests';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {MapCanvas} from '@skyperch/app/map/MapCanvas';
 import {createMapLink} from '@skyperch/app/map/mapLink';
 import {useMapEvent, useMapState} from '@skyperch/app/map/useMap';
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
+import {defaultLayerState, LAYERS} from '@skyperch/domain/layers/catalog';
 import type {Satellite} from '@skyperch/domain/satellites';
-import type {LayerState} from '@skyperch/domain/viewerState';
 import type {Marker} from '@skyperch/map/messages/markers';
-import {type ReactNode, useCallback, useId, useState} from 'react';
+import {type ReactNode, useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -23,7 +25,8 @@ const MODE_CHOICES: Choice<EditMode>[] = [
 ];
 
 const MAP_PADDING = {top: 80, right: 32, bottom: 32, left: 32};
-const BOUNDARY_LAYERS: LayerState[] = ['counties', 'roads', 'coasts', 'states', 'cities'].map((layerId, order) => ({layerId, order, visible: true, opacity: 1}));
+const BOUNDARY_LAYERS = LAYERS.filter(({id}) => ['counties', 'roads', 'coasts', 'states', 'cities'].includes(id)).map(defaultLayerState);
+const FLOATING_CONTROL = {bg: 'page.floating', borderWidth: 1, borderColor: 'border'} as const;
 
 interface RegionMapProps {
   satellite: Satellite;
@@ -40,24 +43,29 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
   const [mode, setMode] = useState<EditMode>(selection ? 'pan' : 'draw');
   const [size, setSize] = useState({width: 0, height: 0});
   const isReady = useStore(map.status, status => status.isReady);
-  const requestId = useId();
 
   const markers: Marker[] = selection ? [{id: 'region', kind: 'box', bbox: convertSelectionToBbox(selection, satellite)}, ...listHandleMarkers(selection)] : [];
   useMapState(map, {satellite, forceMercator: true, layers: [BOUNDARY_LAYERS], padding: MAP_PADDING, markers});
   useMapEvent(map, 'ready', () => map.send({type: 'fit', bbox: initialBounds}));
   useMapEvent(map, 'markerDragged', ({id, position}) => selection && onSelect(moveHandle(selection, id, position)));
-  useMapEvent(map, 'unprojected', ({positions: [first, second]}) => {
-    if (!first || !second) return;
-    onSelect([first, second]);
-    setMode('pan');
-  });
 
-  const selectPixels = useCallback((points: Pixel[]) => map.send({type: 'unproject', requestId, points}), [map, requestId]);
+  const selectPoints = useCallback(
+    (points: ScreenPoint[]) => {
+      unprojectPoints(map, points)
+        .then(([first, second]) => {
+          if (!first || !second) return;
+          onSelect([first, second]);
+          setMode('pan');
+        })
+        .catch((error: Error) => notify('error', error.message));
+    },
+    [map, onSelect],
+  );
   const handleLayout = (event: LayoutChangeEvent): void => setSize(event.nativeEvent.layout);
 
   function selectVisibleArea(): void {
     const {top, right, bottom, left} = MAP_PADDING;
-    selectPixels([
+    selectPoints([
       [left, top],
       [size.width - right, size.height - bottom],
     ]);
@@ -66,11 +74,11 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
   return (
     <Box testID="region-map" flex={1} onLayout={handleLayout}>
       <MapCanvas map={map} />
-      {isReady && mode === 'draw' && <RectangleDrawer onDraw={selectPixels} />}
+      {isReady && mode === 'draw' && <RectangleDrawer onDraw={selectPoints} />}
       {isReady && (
         <Row position="absolute" top={8} left={8} right={8} justifyContent="center" flexWrap="wrap" gap={8} pointerEvents="box-none">
-          <Segments label="Dragging on the map" choices={MODE_CHOICES} value={mode} onChange={setMode} />
-          <Tappable px={12} radius="pill" bg="surface.raised" onPress={selectVisibleArea}>
+          <Segments label="Dragging on the map" choices={MODE_CHOICES} value={mode} onChange={setMode} {...FLOATING_CONTROL} />
+          <Tappable px={12} radius="pill" onPress={selectVisibleArea} {...FLOATING_CONTROL}>
             <HeavySmallText color="accent">Use visible area</HeavySmallText>
           </Tappable>
         </Row>

@@ -8,6 +8,7 @@ import {useIsInForeground} from '@skyperch/app/viewer/useAppPresence';
 import {useCamera} from '@skyperch/app/viewer/useCamera';
 import {useAllowedChoices, useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import type {Frame} from '@skyperch/domain/frames';
+import {getSmallestTileUrl} from '@skyperch/domain/frames';
 import {useKeepAwake} from 'expo-keep-awake';
 import {useEffect, type ReactNode} from 'react';
 
@@ -28,7 +29,7 @@ function useHeadStart(newest: Frame | undefined): void {
   const {tiles, viewer} = useRuntime();
   const template = newest?.tileUrlTemplate;
   useEffect(() => {
-    if (template && !viewer.map.status.getState().isReady) return tiles.load(template.replace(/\{[zxy]\}/g, '0')).cancel;
+    if (template && !viewer.map.status.getState().isReady) return tiles.load(getSmallestTileUrl(template)).cancel;
   }, [tiles, viewer, template]);
 }
 

@@ -1,17 +1,9 @@
 import {onHardwareBack} from '@skyperch/app/platform/backAction';
-import type {Device, TextStorage} from '@skyperch/app/platform/device';
+import type {Device} from '@skyperch/app/platform/device';
 import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
 import {ignoreShortcuts} from '@skyperch/app/platform/shortcuts';
+import {createMemoryStorage} from '@skyperch/dev-app/testing/memoryStorage';
 import {createTestMapPage} from '@skyperch/dev-app/testing/testMapPage';
-
-export function createMemoryStorage(): TextStorage {
-  const items = new Map<string, string>();
-  return {
-    getItem: key => Promise.resolve(items.get(key) ?? null),
-    setItem: (key, value) => Promise.resolve(void items.set(key, value)),
-    removeItem: key => Promise.resolve(void items.delete(key)),
-  };
-}
 
 export function createMemoryFolder(): CacheFolder {
   const files = new Map<string, {text: string; savedAt: number}>();
