@@ -1,8 +1,15 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+// The d3 packages and their dependency internmap ship ES modules, so they join the preset's list of packages to transform.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', '(?!(d3-|internmap|'));
+
 const phone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['app', 'dev/app'],
   testMatch: ['**/*.test.ts?(x)'],
+  transformIgnorePatterns,
+  transform: {'\\.mjs$': 'babel-jest'},
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/app/testing/setUpJest.ts'],
   // The worklets library ships this to pick its own files that need no native code.

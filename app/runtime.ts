@@ -9,6 +9,7 @@ import type {AppServices} from '@skyperch/app/services';
 import {openSettingsStore, type Settings} from '@skyperch/app/stores/settingsStore';
 import {openRecordRepository, type RecordRepository} from '@skyperch/app/sync/recordRepository';
 import {createSync, type RunSync} from '@skyperch/app/sync/sync';
+import {createToolStore, type ToolState} from '@skyperch/app/tools/toolStore';
 import {openViewer, type Viewer} from '@skyperch/app/viewer/openViewer';
 import type {QueryClient} from '@tanstack/react-query';
 import type {StoreApi} from 'zustand';
@@ -24,6 +25,7 @@ export interface Runtime extends AppServices {
   fileCache: FileCache;
   tiles: TileLoader;
   viewer: Viewer;
+  toolStore: StoreApi<ToolState>;
   field: Field;
 }
 
@@ -46,5 +48,6 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     tiles: createTileLoader(services, fileCache),
     viewer,
     field: createField(viewer),
+    toolStore: createToolStore(viewer.session),
   };
 }

@@ -1,4 +1,5 @@
 import {createAccounts, postgresStores} from '@skyperch/server/accounts/createAccounts';
+import {createAnalysis} from '@skyperch/server/analysis/createAnalysis';
 import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {openDatabase} from '@skyperch/server/db/database';
 import {migrate} from '@skyperch/server/db/migrate';
@@ -32,7 +33,7 @@ async function createWeatherCapabilities(context: ServerContext): Promise<Capabi
   const imagery = createImagery(context, {sources, renderer, tiles});
   const grids = createGrids(imagery.context, model);
   const overlays = createOverlays(context, sources, grids.providers);
-  return [sources, renderer, tiles, imagery, createThumbnails(imagery.context), grids, overlays, createExport(context, tiles.store)];
+  return [sources, renderer, tiles, imagery, createAnalysis(imagery.context, model), createThumbnails(imagery.context), grids, overlays, createExport(context, tiles.store)];
 }
 
 export async function createServer(services: ServerServices): Promise<SkyperchServer> {

@@ -9,7 +9,7 @@ export const CHART_COLORS = {
   freezingLine: '#3F7FB8',
   dryAdiabat: '#5A4733',
   moistAdiabat: '#23524C',
-  mixingLine: '#46703F',
+  mixingLine: '#5E9156',
   terrain: '#3B3129',
   terrainEdge: '#A68B70',
   contourLine: '#0A122066',

@@ -4,6 +4,8 @@ import {createTestContext} from '@skyperch/dev/testing/testContext';
 import {frameListSchema, type FrameList, type TiledPicture} from '@skyperch/domain/frames';
 import type {Tier} from '@skyperch/domain/tiers';
 import type {Clock} from '@skyperch/domain/time';
+import {createAnalysis} from '@skyperch/server/analysis/createAnalysis';
+import {createModelReader} from '@skyperch/server/grids/model/modelReader';
 import {createApi} from '@skyperch/server/http/api';
 import {createImagery, type Imagery} from '@skyperch/server/imagery/createImagery';
 import {createRenderer} from '@skyperch/server/render/createRenderer';
@@ -43,8 +45,9 @@ export async function startImageryServer(sky: Sky, clock: Clock, environment: En
   const context = await createTestContext({SOURCE_URL_TEMPLATE: noaa.urlTemplate, RENDER_AHEAD_VIEWS: '0', REQUESTS_PER_MINUTE: '1000000', ...environment}, clock);
   const [sources, tiles] = await Promise.all([createSources(context), createTiles(context)]);
   const renderer = createRenderer({...sources, threads});
+  const model = createModelReader(sources, renderer);
   const imagery = createImagery(context, {sources, renderer, tiles});
-  const api = await createApi(context, [tiles, imagery], () => Promise.resolve({userId: 'someone', tier: 'pro'}));
+  const api = await createApi(context, [tiles, createAnalysis(imagery.context, model), imagery], () => Promise.resolve({userId: 'someone', tier: 'pro'}));
   const url = await api.listen({host: '127.0.0.1', port: 0});
 
   const close = async (): Promise<void> => {

@@ -11,6 +11,12 @@ export type LatLon = z.infer<typeof latLonSchema>;
 
 export const latLonQuerySchema = z.object({lat: numberTextSchema.pipe(latitudeSchema), lon: numberTextSchema.pipe(longitudeSchema)});
 
+/** Parses `lat,lon,lat,lon,…` into positions. */
+export const positionListSchema = commaListSchema
+  .refine(values => values.length % 2 === 0, 'expected lat,lon pairs')
+  .transform(values => Array.from({length: values.length / 2}, (_, index) => ({lat: values[2 * index], lon: values[2 * index + 1]})))
+  .pipe(z.array(latLonQuerySchema));
+
 /** West, south, east and north in degrees. A box whose west is greater than its east crosses 180°. */
 export const bboxSchema = z
   .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema], {error: 'expected four numbers: west, south, east, north'})

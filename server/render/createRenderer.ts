@@ -34,6 +34,8 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
     probe: (image, place) => minimumWithin(image, place, 0),
     minimumWithin,
     runTask: paintPool.run,
+    runLookup: lookupPool.run,
+    prefetchStructures,
     close: async () => {
       await Promise.all([paintPool.close(), lookupPool.close()]);
     },

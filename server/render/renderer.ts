@@ -39,5 +39,8 @@ export interface Renderer {
   minimumWithin: (image: ChannelFile, place: LatLon, radiusKm: number) => Promise<number | null>;
   /** Runs an entry of `TASKS` on the threads that paint pictures. */
   runTask: WorkerPool['run'];
+  /** Runs an entry of `TASKS` on the threads reserved for short lookups. */
+  runLookup: WorkerPool['run'];
+  prefetchStructures: (image: ChannelFile) => Promise<void>;
   close: () => Promise<void>;
 }

@@ -13,6 +13,7 @@ import {MeasureButton} from '@skyperch/app/components/measure/MeasureButton';
 import {MeasurePanel} from '@skyperch/app/components/measure/MeasurePanel';
 import {ShareButton} from '@skyperch/app/components/share/ShareButton';
 import {ShareSheet} from '@skyperch/app/components/share/ShareSheet';
+import {TOOL_MODES} from '@skyperch/app/components/tools/toolModes';
 import {LoopSheet} from '@skyperch/app/components/viewer/LoopSheet';
 import {PanesButton, PanesSheet} from '@skyperch/app/components/viewer/PanesSheet';
 import type {ModeName, SheetName} from '@skyperch/app/stores/viewerSession';
@@ -20,7 +21,7 @@ import {useViewerSession} from '@skyperch/app/viewer/useViewer';
 import type {ComponentType} from 'react';
 
 /** What a mode adds to the Viewer while it is active. */
-interface ModeParts {
+export interface ModeParts {
   /** Hides the button rail and slides the tab bar away. */
   needsRoom?: boolean;
   /** Covers the map, in the page's own coordinates, under the floating controls. */
@@ -33,6 +34,7 @@ interface ModeParts {
 const MODES: Partial<Record<ModeName, ModeParts>> = {
   draw: {needsRoom: true, OverMap: DrawSurface, AboveLoop: DrawToolbar},
   measure: {needsRoom: true, AboveLoop: MeasurePanel},
+  ...TOOL_MODES,
 };
 
 export const SHEETS: Partial<Record<SheetName, ComponentType>> = {

@@ -7,11 +7,13 @@ import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
+import {findColdTop, matchColdTop, type MatchRequest, type MatchResult} from '@skyperch/server/analysis/tracking/coldTop';
 import {GRID_TASKS} from '@skyperch/server/grids/gridTasks';
 import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
 import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
 import type {ChannelFile, FrameJob} from '@skyperch/server/render/renderer';
+import type {Point} from '@skyperch/server/render/sampling/layout';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
 
 /** The file stays open until the task ends. */
@@ -34,6 +36,9 @@ function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: P
 
 /** The functions that a worker thread runs. Inputs and results must be structured-cloneable. */
 export const TASKS = {
+  findColdTop: ({image, position}: {image: ChannelFile; position: Point}, open: OpenFile): Point | null => findColdTop(openImage(image, open), position),
+  matchColdTop: ({reference, target, request}: {reference: ChannelFile; target: ChannelFile; request: MatchRequest}, open: OpenFile): MatchResult =>
+    matchColdTop(openImage(reference, open), openImage(target, open), request),
   paintImagery,
   ...GRID_TASKS,
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
