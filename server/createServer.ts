@@ -30,7 +30,7 @@ async function createWeatherCapabilities(context: ServerContext): Promise<Capabi
   const renderer = createRenderer({...sources, threads: context.settings.RENDER_THREADS});
   const model = createModelReader(sources, renderer);
   const tiles = await createTiles(context);
-  const imagery = createImagery(context, {sources, renderer, tiles});
+  const imagery = createImagery(context, {sources, renderer, tiles, model});
   const grids = createGrids(imagery.context, model);
   const overlays = createOverlays(context, sources, grids.providers);
   return [sources, renderer, tiles, imagery, createAnalysis(imagery.context, model), createThumbnails(imagery.context), grids, overlays, createExport(context, tiles.store)];

@@ -1,3 +1,4 @@
+import type {Channel} from '@skyperch/domain/products/channels';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
 import type {FrameJob} from '@skyperch/server/render/renderer';
 import {goesStartTime} from '@skyperch/server/sources/goesNames';
@@ -5,7 +6,7 @@ import {readdirSync, statSync} from 'node:fs';
 import {open} from 'node:fs/promises';
 import {join} from 'node:path';
 
-/** Feeds the renderer from local files, whose paths stand in for URLs. */
+/** A `ByteSource` that reads each `url` as a local path. */
 export const diskSource: ByteSource = {
   readRange: async (file, start, end) => {
     const handle = await open(file.url);
@@ -15,14 +16,14 @@ export const diskSource: ByteSource = {
   prefetchRange: () => Promise.resolve(),
 };
 
-/** The single-channel images in a folder that holds one scan. */
-export function scanInFolder(folder: string): Pick<FrameJob, 'files' | 'scanTime'> {
-  const files = readdirSync(folder).flatMap(name => {
-    const channel = Number(/^OR_ABI-.*-M\dC(\d\d)_.*\.nc$/.exec(name)?.[1]);
-    const url = join(folder, name);
+/** The single-channel images of the one scan in `directory`. */
+export function findScanInDirectory(directory: string): Pick<FrameJob, 'files' | 'scanTime'> {
+  const files = readdirSync(directory).flatMap(name => {
+    const channel = Number(/^OR_ABI-.*-M\dC(\d\d)_.*\.nc$/.exec(name)?.[1]) as Channel;
+    const url = join(directory, name);
     return channel ? {channel, file: {url, size: statSync(url).size, version: ''}} : [];
   });
   const scanTime = files.length > 0 ? goesStartTime(files[0].file.url) : null;
-  if (scanTime === null) throw new Error(`${folder} holds no ABI images under NOAA's names.`);
+  if (scanTime === null) throw new Error(`${directory} holds no ABI images under NOAA's names.`);
   return {files, scanTime};
 }

@@ -46,7 +46,7 @@ export async function startImageryServer(sky: Sky, clock: Clock, environment: En
   const [sources, tiles] = await Promise.all([createSources(context), createTiles(context)]);
   const renderer = createRenderer({...sources, threads});
   const model = createModelReader(sources, renderer);
-  const imagery = createImagery(context, {sources, renderer, tiles});
+  const imagery = createImagery(context, {sources, renderer, tiles, model});
   const api = await createApi(context, [tiles, createAnalysis(imagery.context, model), imagery], () => Promise.resolve({userId: 'someone', tier: 'pro'}));
   const url = await api.listen({host: '127.0.0.1', port: 0});
 

@@ -1,68 +1,61 @@
 import {askMainThread, requestPrefetch} from '@skyperch/server/render/pool/fileRequests';
-import type {SourceFile} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, type SourceFile} from '@skyperch/server/sources/sourceFile';
 import type {MessagePort} from 'node:worker_threads';
 
 const PAGE_BYTES = 64 * 1024;
-/** HDF5 reads its own structures in pieces below this size. A larger read is a chunk of pixels. */
-const LARGEST_STRUCTURE = 4200;
+export const MAX_READ_BYTES = 16 * 1024 * 1024;
 
-const pageBuffer = new Uint8Array(new SharedArrayBuffer(PAGE_BYTES));
-const runBuffer = new Uint8Array(new SharedArrayBuffer(2 * 1024 * 1024));
-/** What `runBuffer` holds. One is enough for a thread, which reads one file at a time. */
-let run: {owner: BlockingFile; start: number; end: number} | undefined;
+/** One per thread is enough, because a thread blocks on each read. */
+const transferBuffer = new Uint8Array(new SharedArrayBuffer(MAX_READ_BYTES));
 
-/** netCDF keeps most of its structures at a file's two ends. */
-export function structureRanges({size}: SourceFile): [start: number, end: number][] {
+/** netCDF-4 stores most of its metadata at the start and the end of a file. */
+export function getMetadataRanges({size}: SourceFile): [start: number, end: number][] {
   const length = Math.min(PAGE_BYTES, size);
   return [0, size - length].map(start => [start, start + length]);
 }
 
-/** Synchronous reads of a remote file from a worker thread, gathered into few round trips. */
+/** Synchronous reads of a remote file from a worker thread. A read throws if the main thread cannot get the bytes. */
 export class BlockingFile {
-  readonly source: SourceFile;
-  /** How many chunks are about to be read. Neighbors lie together in the file, so one request brings them all. */
-  chunksAhead = 0;
-  private readonly port: MessagePort;
   private readonly pages = new Map<number, Uint8Array>();
 
-  constructor(source: SourceFile, port: MessagePort) {
-    this.source = source;
-    this.port = port;
-    for (const [start, end] of structureRanges(source)) requestPrefetch(port, source, start, end);
+  constructor(
+    readonly source: SourceFile,
+    private readonly port: MessagePort,
+  ) {
+    for (const [start, end] of getMetadataRanges(source)) this.prefetch(start, end);
   }
 
-  prefetchAll(): void {
-    requestPrefetch(this.port, this.source, 0, this.source.size);
+  /** Starts a download into the block cache without waiting for it. */
+  prefetch(start: number, end: number): void {
+    requestPrefetch(this.port, this.source, start, end);
   }
 
-  /** Throws if the main thread could not get the bytes. */
+  /** Fills `target` from `position` through a page cache, which suits the many small reads of metadata. */
   read(target: Uint8Array, position: number): void {
-    const isChunk = this.chunksAhead > 0 && target.length > LARGEST_STRUCTURE;
-    for (let filled = 0; filled < target.length;) {
-      const bytes = isChunk ? this.runFrom(position + filled, target.length * this.chunksAhead - filled) : this.pageFrom(position + filled);
-      target.set(bytes.subarray(0, target.length - filled), filled);
-      filled += bytes.length;
+    this.requireLength(position + target.length);
+    for (let filledLength = 0; filledLength < target.length;) {
+      const pageOffset = (position + filledLength) % PAGE_BYTES;
+      const bytes = this.getPage(position + filledLength - pageOffset).subarray(pageOffset);
+      target.set(bytes.subarray(0, target.length - filledLength), filledLength);
+      filledLength += bytes.length;
     }
-    if (isChunk) this.chunksAhead -= 1;
   }
 
-  private pageFrom(position: number): Uint8Array {
-    const start = position - (position % PAGE_BYTES);
-    const page = this.pages.get(start) ?? this.fetch(pageBuffer, start).slice();
-    this.pages.set(start, page);
-    return page.subarray(position - start);
-  }
-
-  private runFrom(position: number, expectedBytes: number): Uint8Array {
-    if (run?.owner !== this || position < run.start || position >= run.end) {
-      run = {owner: this, start: position, end: position + this.fetch(runBuffer.subarray(0, expectedBytes), position).length};
-    }
-    return runBuffer.subarray(position - run.start, run.end - run.start);
-  }
-
-  private fetch(buffer: Uint8Array, start: number): Uint8Array {
-    const target = buffer.subarray(0, this.source.size - start);
-    if (!askMainThread(this.port, {kind: 'read', file: this.source, start, target})) throw new Error(`Could not read ${this.source.url}`);
+  /** Reads at most `MAX_READ_BYTES` in one round trip. The next read on this thread overwrites the result. */
+  readRange(start: number, end: number): Uint8Array {
+    this.requireLength(end);
+    const target = transferBuffer.subarray(0, end - start);
+    if (!askMainThread(this.port, {kind: 'read', file: this.source, start, target})) throw new Error(`Could not read bytes ${start} to ${end} of ${this.source.url}`);
     return target;
+  }
+
+  private getPage(start: number): Uint8Array {
+    const page = this.pages.get(start) ?? this.readRange(start, Math.min(start + PAGE_BYTES, this.source.size)).slice();
+    this.pages.set(start, page);
+    return page;
+  }
+
+  private requireLength(length: number): void {
+    if (length > this.source.size) throw new DamagedFileError(this.source, `offset ${length} is beyond its size of ${this.source.size} bytes`);
   }
 }

@@ -6,19 +6,25 @@ import {Dataset, File, ready} from 'h5wasm';
 import {randomUUID} from 'node:crypto';
 
 const hdf5 = await ready;
-const {ErrnoError} = hdf5.FS as unknown as {ErrnoError: new (code: number) => Error};
+// Emscripten members that h5wasm's type declarations omit.
+const {ErrnoError, streams} = hdf5.FS as unknown as {ErrnoError: new (code: number) => Error; streams: Parameters<typeof hdf5.FS.close>[0][]};
 const INPUT_OUTPUT_ERROR = 29;
-const TOLERATED_EXCEPTIONS = 20;
+const STDERR_DESCRIPTOR = 2;
+const MAX_EXCEPTION_COUNT = 20;
 
-let exceptions = 0;
+let exceptionCount = 0;
 
-/** Each exception that escapes the WebAssembly code leaks some of its stack, and a trap leaves its heap in doubt. Only a new thread cures either. */
+// HDF5 prints its error stack to stderr for every failed read, including aborted ones. The next open takes over the freed descriptor.
+hdf5.FS.close(streams[STDERR_DESCRIPTOR]);
+hdf5.FS.open('/dev/null', 'w');
+
+/** Each exception that escapes the WebAssembly code leaks stack space, and a trap can corrupt the heap. If this returns true, the thread must be replaced. */
 export function isHdfUnstable(): boolean {
-  return exceptions >= TOLERATED_EXCEPTIONS;
+  return exceptionCount >= MAX_EXCEPTION_COUNT;
 }
 
-/** Shows the remote file to HDF5 as a local one. */
-function mount(path: string, bytes: BlockingFile): void {
+/** Creates a node at `path` in the Emscripten file system whose reads go to `bytes`. */
+function mountFile(path: string, bytes: BlockingFile): void {
   function read(_stream: unknown, heap: Int8Array, offset: number, length: number, position: number): number {
     const target = new Uint8Array(heap.buffer, offset, clamp(bytes.source.size - position, 0, length));
     try {
@@ -34,7 +40,7 @@ function mount(path: string, bytes: BlockingFile): void {
   Object.assign(node, {usedBytes: bytes.source.size, stream_ops: {...node.stream_ops, read}});
 }
 
-/** A netCDF-4 file, read in a worker thread. Whatever is wrong with it is thrown as a `DamagedFileError`. */
+/** A netCDF-4 file, read in a worker thread. Every format error is thrown as a `DamagedFileError`. */
 export class HdfFile {
   readonly bytes: BlockingFile;
   private readonly path = `/${randomUUID()}`;
@@ -42,7 +48,7 @@ export class HdfFile {
 
   constructor(bytes: BlockingFile) {
     this.bytes = bytes;
-    mount(this.path, bytes);
+    mountFile(this.path, bytes);
   }
 
   damaged(reason: string): DamagedFileError {
@@ -50,18 +56,18 @@ export class HdfFile {
   }
 
   has(name: string): boolean {
-    return this.guarded(file => file.get(name) instanceof Dataset);
+    return this.readGuarded(file => file.get(name) instanceof Dataset);
   }
 
   variable<Result>(name: string, read: (variable: Dataset) => Result): Result {
-    return this.guarded(file => {
+    return this.readGuarded(file => {
       const variable = file.get(name);
       if (!(variable instanceof Dataset)) throw this.damaged(`it has no variable ${name}`);
       return read(variable);
     });
   }
 
-  /** A variable's numeric attributes, in the order asked for. */
+  /** The numeric attributes `keys` of the variable `name`, in the order of `keys`. */
   attributes(name: string, keys: string[]): (number | undefined)[] {
     return this.variable(name, variable => {
       const present = hdf5.get_attribute_names(variable.file_id, variable.path);
@@ -69,13 +75,13 @@ export class HdfFile {
     });
   }
 
-  /** Lends the 16-bit counts of a window where HDF5 unpacked them. `Dataset.slice` would copy them, and it ignores a failed read. */
-  withCounts(name: string, {left, top, width, height}: PixelBox, use: (counts: Uint16Array) => void): void {
+  /** Reads the 16-bit counts of a window, whatever the storage layout. `Dataset.slice` is unsuitable because it ignores a failed read. */
+  readCounts(name: string, {left, top, width, height}: PixelBox): Uint16Array {
     const pointer = hdf5._malloc(width * height * Uint16Array.BYTES_PER_ELEMENT);
     try {
-      const status = this.guarded(file => hdf5.get_dataset_data(file.file_id, name, [height, width].map(BigInt), [top, left].map(BigInt), [1n, 1n], BigInt(pointer)));
-      if (status < 0) throw this.damaged(`the pixels of ${name} do not unpack`);
-      use(new Uint16Array(hdf5.HEAPU8.buffer, pointer, width * height));
+      const status = this.readGuarded(file => hdf5.get_dataset_data(file.file_id, name, [height, width].map(BigInt), [top, left].map(BigInt), [1n, 1n], BigInt(pointer)));
+      if (status < 0) throw this.damaged(`the pixels of ${name} cannot be decoded`);
+      return new Uint16Array(hdf5.HEAPU8.buffer, pointer, width * height).slice();
     } finally {
       hdf5._free(pointer);
     }
@@ -86,7 +92,7 @@ export class HdfFile {
     hdf5.FS.unlink(this.path);
   }
 
-  private guarded<Result>(read: (file: File) => Result): Result {
+  private readGuarded<Result>(read: (file: File) => Result): Result {
     try {
       if (this.bytes.source.size === 0) throw this.damaged('it is empty');
       this.file ??= new File(this.path, 'r');
@@ -94,7 +100,7 @@ export class HdfFile {
       return read(this.file);
     } catch (error) {
       if (error instanceof DamagedFileError) throw error;
-      exceptions += error instanceof Error && error.name === 'RuntimeError' ? TOLERATED_EXCEPTIONS : 1;
+      exceptionCount += error instanceof Error && error.name === 'RuntimeError' ? MAX_EXCEPTION_COUNT : 1;
       throw this.damaged(`its structure is unreadable (${String(error)})`);
     }
   }

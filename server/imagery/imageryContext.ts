@@ -1,4 +1,5 @@
 import type {ServerContext} from '@skyperch/server/capability';
+import type {ModelReader} from '@skyperch/server/grids/model/modelReader';
 import type {Footprints} from '@skyperch/server/imagery/footprints';
 import type {FrameSubject} from '@skyperch/server/imagery/frames/frameTiles';
 import type {Renderer} from '@skyperch/server/render/renderer';
@@ -10,6 +11,7 @@ export interface Pipeline {
   sources: Sources;
   renderer: Renderer;
   tiles: Tiles;
+  model: ModelReader;
 }
 
 export interface ImageryContext extends ServerContext, Pipeline {

@@ -15,6 +15,8 @@ export const idParameter = z.string().trim().toLowerCase().max(64);
 
 export const satelliteParameter = idParameter.pipe(satelliteSchema);
 
+export const flagParameter = idParameter.pipe(z.stringbool()).optional();
+
 export const colorTableParameter = idParameter.pipe(colorTableIdSchema).optional();
 
 export const productParameter = idParameter.transform((id, check) => {

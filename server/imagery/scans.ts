@@ -3,6 +3,7 @@ import {CHANNELS, type Channel} from '@skyperch/domain/products/channels';
 import {abiProduct, ALL_CHANNELS, scanModeOf, type ScanSource} from '@skyperch/server/imagery/abiProducts';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import type {Family} from '@skyperch/server/imagery/settings';
+import {HEIGHT_CHANNEL} from '@skyperch/server/parallax/cloudHeight';
 import type {IndexedFile} from '@skyperch/server/sources/bucketProduct';
 
 const NEAR_CADENCES = 3;
@@ -12,6 +13,8 @@ export interface ScanQuery extends ScanSource {
   channels: Channel[];
   /** Whether 2 km is fine enough for every channel. */
   isCoarse: boolean;
+  /** If true, only scans with a `heightImage` are complete. */
+  parallax?: boolean;
 }
 
 export interface ScanImage {
@@ -24,6 +27,8 @@ export interface Scan {
   time: number;
   cadence: number;
   images: ScanImage[];
+  /** The channel that gives cloud heights, if it is listed. */
+  heightImage?: ScanImage;
 }
 
 export interface ScanSurvey {
@@ -49,13 +54,17 @@ export async function surveyScans({settings, sources}: ImageryContext, query: Sc
       .reverse()
       .flatMap(family => surveys.get(family)?.[state].filter(({part}) => part === channel || part === ALL_CHANNELS) ?? []);
 
-  const bestFiles = channels.map(channel => new Map(filesBestLast(channel, 'files').map(file => [file.time, file])));
+  const indexByTime = (channel: Channel): Map<number, IndexedFile> => new Map(filesBestLast(channel, 'files').map(file => [file.time, file]));
+  const requiredChannels: Channel[] = query.parallax ? [...channels, HEIGHT_CHANNEL] : channels;
+  const bestFiles = requiredChannels.map(indexByTime);
+  const heightFiles = indexByTime(HEIGHT_CHANNEL);
   const isComplete = (time: number): boolean => bestFiles.every(files => files.has(time));
   const toScan = (time: number): Scan => {
     const images = channels.map((channel, index) => ({channel, file: bestFiles[index].get(time) as IndexedFile}));
-    return {time, cadence: scanCadence(query.sector, scanModeOf(images[0].file.url)), images};
+    const heightFile = heightFiles.get(time);
+    return {time, cadence: scanCadence(query.sector, scanModeOf(images[0].file.url)), images, heightImage: heightFile && {channel: HEIGHT_CHANNEL, file: heightFile}};
   };
-  const damagedTimes = new Set(channels.flatMap(channel => filesBestLast(channel, 'damaged')).map(file => file.time));
+  const damagedTimes = new Set(requiredChannels.flatMap(channel => filesBestLast(channel, 'damaged')).map(file => file.time));
   return {
     scans: [...bestFiles[0].keys()]
       .filter(isComplete)

@@ -1,5 +1,5 @@
 import type {Level} from '@skyperch/domain/frames';
-import {structureRanges} from '@skyperch/server/abi/blockingFile';
+import {getMetadataRanges} from '@skyperch/server/abi/blockingFile';
 import {paintTiles} from '@skyperch/server/render/canvas';
 import {encodeJpeg, encodeWebp} from '@skyperch/server/render/encoding';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
@@ -21,21 +21,22 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
   }
 
   /** Prefetches the HDF5 metadata on the main thread, where requests for many files run concurrently. */
-  async function prefetchStructures({file}: ChannelFile): Promise<void> {
-    await Promise.all(structureRanges(file).map(([start, end]) => source.prefetchRange(file, start, end)));
+  async function prefetchMetadata({file}: ChannelFile): Promise<void> {
+    await Promise.all(getMetadataRanges(file).map(([start, end]) => source.prefetchRange(file, start, end)));
   }
 
-  const minimumWithin: Renderer['minimumWithin'] = (image, place, radiusKm) => prefetchStructures(image).then(() => lookupPool.run('minimumWithin', {image, place, radiusKm}));
+  const minimumWithin: Renderer['minimumWithin'] = (image, place, radiusKm) => prefetchMetadata(image).then(() => lookupPool.run('minimumWithin', {image, place, radiusKm}));
 
   return {
     renderLevel,
     renderPicture: async (job, signal) => (await renderLevel(job, {width: job.grid.width, height: job.grid.height, columns: 1, rows: 1}, signal))[0],
-    footprint: image => prefetchStructures(image).then(() => lookupPool.run('footprint', image)),
+    footprint: image => prefetchMetadata(image).then(() => lookupPool.run('footprint', image)),
     probe: (image, place) => minimumWithin(image, place, 0),
     minimumWithin,
+    estimateCloudTop: (image, location, atmosphere) => prefetchMetadata(image).then(() => lookupPool.run('estimateCloudTop', {image, location, atmosphere})),
     runTask: paintPool.run,
     runLookup: lookupPool.run,
-    prefetchStructures,
+    prefetchMetadata,
     close: async () => {
       await Promise.all([paintPool.close(), lookupPool.close()]);
     },

@@ -1,14 +1,19 @@
 import type {Level} from '@skyperch/domain/frames';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import type {CloudTop} from '@skyperch/domain/probe';
+import type {Channel} from '@skyperch/domain/products/channels';
 import type {Footprint} from '@skyperch/server/abi/footprint';
+import type {AtmosphereData} from '@skyperch/server/parallax/modelAtmosphere';
 import type {WorkerPool} from '@skyperch/server/render/pool/workerPool';
 import type {ViewGrid} from '@skyperch/server/render/viewGrid';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
 
 /** One channel's image. A multi-channel file is named once for each of its channels. */
 export interface ChannelFile {
-  channel: number;
+  channel: Channel;
   file: SourceFile;
+  /** If set, pixel lookups read the parallax-corrected image. `heightFile` holds channel 13 of the same scan. */
+  parallax?: {heightFile: SourceFile; atmosphere: AtmosphereData};
 }
 
 export interface FrameJob {
@@ -19,6 +24,8 @@ export interface FrameJob {
   /** The scan's start, which places the sun. */
   scanTime: number;
   grid: ViewGrid;
+  /** If set, the picture is parallax-corrected, and `files` must include channel 13. */
+  parallaxAtmosphere?: AtmosphereData;
 }
 
 export interface EncodedPicture {
@@ -37,10 +44,12 @@ export interface Renderer {
   probe: (image: ChannelFile, place: LatLon) => Promise<number | null>;
   /** The lowest of the nearest pixel and those within the radius. Null where the place is outside the image or none has a value. */
   minimumWithin: (image: ChannelFile, place: LatLon, radiusKm: number) => Promise<number | null>;
+  /** `image` must be channel 13. Null for clear ground. */
+  estimateCloudTop: (image: ChannelFile, location: LatLon, atmosphere: AtmosphereData) => Promise<CloudTop | null>;
   /** Runs an entry of `TASKS` on the threads that paint pictures. */
   runTask: WorkerPool['run'];
   /** Runs an entry of `TASKS` on the threads reserved for short lookups. */
   runLookup: WorkerPool['run'];
-  prefetchStructures: (image: ChannelFile) => Promise<void>;
+  prefetchMetadata: (image: ChannelFile) => Promise<void>;
   close: () => Promise<void>;
 }

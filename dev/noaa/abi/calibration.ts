@@ -67,13 +67,11 @@ export function imageryPacking(channel: number): Packing {
   return channel === 7 ? {...counts, units: 'K', scale: 0.01309618, offset: 197.31, highestCount: 16383} : {...counts, units: 'K', scale: 0.06145332, offset: 89.62};
 }
 
-export function pack(values: Float32Array, {planck, gain, scale, offset, highestCount, fill}: Packing): {counts: Int16Array; flags: Int8Array} {
+export function packCounts(values: Float32Array, {planck, gain, scale, offset, highestCount, fill}: Packing): Int16Array {
   const counts = new Int16Array(values.length).fill(fill);
-  const flags = new Int8Array(values.length);
   for (let index = 0; index < values.length; index++) {
     const stored = planck ? planck.planck_fk1 / (Math.exp(planck.planck_fk2 / (planck.planck_bc1 + planck.planck_bc2 * values[index])) - 1) : values[index] * gain;
-    if (Number.isNaN(stored)) flags[index] = -1;
-    else counts[index] = clamp(((stored - offset) / scale + 0.5) | 0, 0, highestCount);
+    if (!Number.isNaN(stored)) counts[index] = clamp(((stored - offset) / scale + 0.5) | 0, 0, highestCount);
   }
-  return {counts, flags};
+  return counts;
 }

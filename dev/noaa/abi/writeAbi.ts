@@ -1,5 +1,5 @@
 import {abiNamer, channelCode, publishedAt, scanEnd, SPACECRAFT, type Family, type Scan} from '@skyperch/dev/noaa/abi/abiName';
-import {bandConstants, imageryPacking, pack, radiancePacking} from '@skyperch/dev/noaa/abi/calibration';
+import {bandConstants, imageryPacking, packCounts, radiancePacking} from '@skyperch/dev/noaa/abi/calibration';
 import {pixelKm, type AbiGrid} from '@skyperch/dev/noaa/abi/grid';
 import {writeNetcdf, type Attributes, type Variable} from '@skyperch/dev/noaa/abi/netcdf';
 import {noaaAddress} from '@skyperch/dev/noaa/names';
@@ -90,11 +90,11 @@ function timeVariables(scan: Scan): Variables {
 
 function channelVariables({grid, channels, deflateLevel}: AbiContent, family: Family, channel: number): Variables {
   const packing = family === 'L1b-Rad' ? radiancePacking(channel) : imageryPacking(channel);
-  const {counts, flags} = pack(toArray(grid, channels[channel]), packing);
+  const generateRows = (firstRow: number, rowCount: number): Float32Array => getRows(grid, channels[channel], firstRow, rowCount);
   const shared = {_Unsigned: 'true', grid_mapping: 'goes_imager_projection'};
   return {
     [family === 'L1b-Rad' ? 'Rad' : 'CMI']: {
-      values: counts,
+      values: (firstRow, rowCount) => packCounts(generateRows(firstRow, rowCount), packing),
       deflateLevel,
       dimensions: ['y', 'x'],
       attributes: {
@@ -106,14 +106,23 @@ function channelVariables({grid, channels, deflateLevel}: AbiContent, family: Fa
         units: packing.units,
       },
     },
-    DQF: {values: flags, dimensions: ['y', 'x'], attributes: {...shared, _FillValue: Int8Array.of(-1)}},
+    DQF: {values: (firstRow, rowCount) => getQualityFlags(generateRows(firstRow, rowCount)), dimensions: ['y', 'x'], attributes: {...shared, _FillValue: Int8Array.of(-1)}},
     band_id: {values: Int8Array.of(channel)},
     ...scalars(bandConstants(channel)),
   };
 }
 
-function toArray({width, height}: AbiGrid, pixels: Pixels): Float32Array {
-  return typeof pixels === 'function' ? new Float32Array(width * height).map((_, index) => pixels(index % width, Math.floor(index / width))) : pixels;
+function getRows({width}: AbiGrid, pixels: Pixels, firstRow: number, rowCount: number): Float32Array {
+  if (typeof pixels !== 'function') return pixels.subarray(firstRow * width, (firstRow + rowCount) * width);
+  const values = new Float32Array(rowCount * width);
+  for (let row = 0; row < rowCount; row++) for (let column = 0; column < width; column++) values[row * width + column] = pixels(column, firstRow + row);
+  return values;
+}
+
+function getQualityFlags(values: Float32Array): Int8Array {
+  const flags = new Int8Array(values.length);
+  for (let index = 0; index < values.length; index++) if (Number.isNaN(values[index])) flags[index] = -1;
+  return flags;
 }
 
 function scalars(values: Record<string, number>): Variables {

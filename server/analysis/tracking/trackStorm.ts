@@ -50,7 +50,7 @@ export async function trackStorm(context: ImageryContext, request: TrackRequest)
   async function trackOneDirection(scansNearestFirst: Scan[]): Promise<{points: TrackPoint[]; loss: TrackLoss | null}> {
     const scans = selectTrackingScans(startScan, scansNearestFirst, requestedScans);
     // Matching is sequential, so the files' metadata is fetched concurrently first.
-    await Promise.allSettled(scans.map(scan => renderer.prefetchStructures(scan.images[0])));
+    await Promise.allSettled(scans.map(scan => renderer.prefetchMetadata(scan.images[0])));
     const {detections, lossReason} = await followColdTop(start, scans, matchScans);
     const requestedDetections = detections.filter(({scan}) => requestedScans.has(scan));
     const points = toTrackPoints(requestedDetections, viewpoint);

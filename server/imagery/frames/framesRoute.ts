@@ -5,10 +5,9 @@ import type {Api} from '@skyperch/server/http/api';
 import {listFrames, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
 import {loopWindow, windowQuerySchema} from '@skyperch/server/imagery/frames/loopWindow';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
-import {colorTableParameter, idParameter, productParameter, requireInSight, requireView, satelliteParameter} from '@skyperch/server/imagery/queries';
+import {colorTableParameter, flagParameter, idParameter, productParameter, requireInSight, requireView, satelliteParameter} from '@skyperch/server/imagery/queries';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {hash} from 'node:crypto';
-import {z} from 'zod';
 
 const framesQuerySchema = windowQuerySchema.safeExtend({
   sat: satelliteParameter,
@@ -16,7 +15,8 @@ const framesQuerySchema = windowQuerySchema.safeExtend({
   product: productParameter,
   bbox: bboxTextSchema.optional(),
   colorTable: colorTableParameter,
-  rapid: idParameter.pipe(z.stringbool()).optional(),
+  rapid: flagParameter,
+  parallax: flagParameter,
 });
 
 /** An open Viewer asks every few seconds, often on a weak signal, and mostly nothing has changed. */
@@ -33,13 +33,13 @@ export function addFramesRoute(api: Api, context: ImageryContext, onWatched: (ch
   const schema = {summary: 'The frames of a loop, oldest first', querystring: framesQuerySchema, response: {200: frameListSchema}};
 
   api.get('/frames', {schema, onSend: omitUnchangedBody}, async request => {
-    const {sat: satellite, product, colorTable, rapid, ...query} = request.query;
+    const {sat: satellite, product, colorTable, rapid, parallax, ...query} = request.query;
     const {tier} = await request.caller();
     const view = requireView(query.view, query.bbox);
     if (view.tier === 'pro' && tier !== 'pro') throw new ApiError('pro_required', `The ${view.name} view needs Skyperch Pro.`);
     requireInSight(view, satellite);
 
-    const choice = {satellite, view, product, colorTable, rapid};
+    const choice = {satellite, view, product, colorTable, rapid, parallax};
     if (query.to === undefined && query.after === undefined) onWatched(choice);
     const key = `${tier} ${request.url}`;
     const list = underWay.get(key) ?? listFrames(context, choice, loopWindow(query, tier, context.clock.now()), tier).finally(() => underWay.delete(key));

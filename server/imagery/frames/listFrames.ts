@@ -11,6 +11,7 @@ import type {FrameSubject} from '@skyperch/server/imagery/frames/frameTiles';
 import type {LoopWindow} from '@skyperch/server/imagery/frames/loopWindow';
 import type {PlacedLoop} from '@skyperch/server/imagery/frames/placeLoop';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
+import {findAtmosphereKeys} from '@skyperch/server/imagery/parallax';
 import {findScanNear, surveyScans, type ScanQuery} from '@skyperch/server/imagery/scans';
 import {findRapidSector, sectorsOfView, usualSector} from '@skyperch/server/imagery/sectors';
 import {gridOfView, isCoarseView} from '@skyperch/server/imagery/viewGeometry';
@@ -28,14 +29,19 @@ export interface LoopChoice {
   colorTable?: string;
   /** Whether a local view takes the scans of a mesoscale sector that covers it. */
   rapid?: boolean;
+  parallax?: boolean;
 }
 
-export function frameSubject({satellite, view, product, colorTable}: LoopChoice, sector: Sector): FrameSubject {
-  return [satellite, sector, product.id, effectiveColorTable(product, colorTable), view.grid.kind === 'local' ? view.grid.bbox : view.id];
+/** One subject for each of `scanTimes`. */
+export async function findFrameSubjects(context: ImageryContext, choice: LoopChoice, sector: Sector, scanTimes: number[]): Promise<FrameSubject[]> {
+  const {satellite, view, product, colorTable} = choice;
+  const subject = [satellite, sector, product.id, effectiveColorTable(product, colorTable), view.grid.kind === 'local' ? view.grid.bbox : view.id] satisfies FrameSubject;
+  if (!choice.parallax) return scanTimes.map(() => subject);
+  return (await findAtmosphereKeys(context, scanTimes)).map(parallaxKey => [...subject, parallaxKey]);
 }
 
-export function scanQuery({satellite, view, product}: LoopChoice, sector: Sector): ScanQuery {
-  return {satellite, sector, channels: recipeChannels(product.recipe), isCoarse: isCoarseView(view)};
+export function scanQuery({satellite, view, product, parallax}: LoopChoice, sector: Sector): ScanQuery {
+  return {satellite, sector, channels: recipeChannels(product.recipe), isCoarse: isCoarseView(view), parallax};
 }
 
 /** The best sector that is scanning at the loop's anchor, or failing that the best with any scan in its window. */
@@ -51,11 +57,16 @@ async function chooseSector(context: ImageryContext, choice: LoopChoice, window:
   return usualSector(satellite, view);
 }
 
-function toFrames({frameTiles}: ImageryContext, choice: LoopChoice, sector: Sector, {scans, footprint}: PlacedLoop, tier: Tier): Frame[] {
+async function toFrames(context: ImageryContext, choice: LoopChoice, sector: Sector, {scans, footprint}: PlacedLoop, tier: Tier): Promise<Frame[]> {
   const grid = gridOfView(choice.view, footprint);
   const shared = {satellite: choice.satellite, viewId: choice.view.id, productId: choice.product.id, width: grid.width, height: grid.height, ...describeGrid(grid)};
-  const subject = frameSubject(choice, sector);
-  return scans.map(({time}) => ({...shared, scanTime: toIsoTime(time), tileUrlTemplate: frameTiles.urlTemplate({subject, time, levels: shared.levels}, tier)}));
+  const scanTimes = scans.map(scan => scan.time);
+  const subjects = await findFrameSubjects(context, choice, sector, scanTimes);
+  return scanTimes.map((time, index) => ({
+    ...shared,
+    scanTime: toIsoTime(time),
+    tileUrlTemplate: context.frameTiles.urlTemplate({subject: subjects[index], time, levels: shared.levels}, tier),
+  }));
 }
 
 export async function listFrames(context: ImageryContext, choice: LoopChoice, window: LoopWindow, tier: Tier): Promise<FrameList> {
@@ -69,7 +80,7 @@ export async function listFrames(context: ImageryContext, choice: LoopChoice, wi
   const sector = choice.rapid && rapidSector ? rapidSector : steadySector;
   const {placed, gaps} = await findLoop(context, scanQuery(choice, sector), window);
   return {
-    frames: placed ? toFrames(context, choice, sector, placed, tier) : [],
+    frames: placed ? await toFrames(context, choice, sector, placed, tier) : [],
     gaps: gaps.map(toIsoTime),
     sectorMovedAt: placed?.movedAt === undefined ? undefined : toIsoTime(placed.movedAt),
     // Whole minutes keep an unchanged list's ETag the same.

@@ -1,7 +1,7 @@
 import {DEFAULT_PRODUCT} from '@skyperch/domain/products/catalog';
 import {MINUTE, SECOND} from '@skyperch/domain/time';
 import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
-import {frameSubject, listFrames, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
+import {findFrameSubjects, listFrames, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import {LRUCache} from 'lru-cache';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -21,7 +21,7 @@ export class RenderAhead {
   }
 
   readonly noteWatched = (choice: LoopChoice): void => {
-    this.watched.set(JSON.stringify([choice.satellite, choice.view.grid, choice.product.id, choice.colorTable, choice.rapid]), choice);
+    this.watched.set(JSON.stringify([choice.satellite, choice.view.grid, choice.product.id, choice.colorTable, choice.rapid, choice.parallax]), choice);
   };
 
   start(): void {
@@ -46,7 +46,9 @@ export class RenderAhead {
     const now = this.context.clock.now();
     const {frames, sector} = await listFrames(this.context, choice, {from: now - FRESH_FOR, to: now, count: 1, pick: 'newest'}, 'pro');
     for (const {scanTime, levels} of frames) {
-      await this.context.frameTiles.renderAhead({subject: frameSubject(choice, sector), time: Date.parse(scanTime), levels}, this.stopped.signal);
+      const time = Date.parse(scanTime);
+      const [subject] = await findFrameSubjects(this.context, choice, sector, [time]);
+      await this.context.frameTiles.renderAhead({subject, time, levels}, this.stopped.signal);
     }
   }
 }

@@ -5,27 +5,36 @@ import {instantSchema, toIsoTime} from '@skyperch/domain/time';
 import type {Api} from '@skyperch/server/http/api';
 import {requirePro} from '@skyperch/server/http/caller';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
+import {getScanImages, readBestAtmosphere} from '@skyperch/server/imagery/parallax';
 import {requireInArchive} from '@skyperch/server/imagery/queries';
-import {scanNear, type Scan, type ScanImage} from '@skyperch/server/imagery/scans';
+import {scanNear, type Scan} from '@skyperch/server/imagery/scans';
 import {placeQuerySchema, scansOfPlace} from '@skyperch/server/imagery/values/scansOfPlace';
+import type {ChannelFile} from '@skyperch/server/render/renderer';
 
-async function takeReading({renderer}: ImageryContext, image: ScanImage, place: LatLon): Promise<Probe['readings'][number]> {
-  const value = await renderer.probe(image, place);
+async function readChannel({renderer}: ImageryContext, image: ChannelFile, location: LatLon): Promise<Probe['readings'][number]> {
+  const value = await renderer.probe(image, location);
   if (value === null) throw new ApiError('not_found', `The satellite recorded nothing at this point on channel ${image.channel}.`);
   return {channel: image.channel, value, unit: channelUnit(image.channel)};
 }
 
+async function findCloudTop(context: ImageryContext, {heightImage, time}: Scan, location: LatLon, parallax: ChannelFile['parallax']): Promise<Probe['cloudTop']> {
+  if (!heightImage) return undefined;
+  const atmosphere = parallax?.atmosphere ?? (await readBestAtmosphere(context, time));
+  return context.renderer.estimateCloudTop({...heightImage, parallax}, location, atmosphere);
+}
+
 export function addProbeRoute(api: Api, context: ImageryContext): void {
   const querystring = placeQuerySchema.extend({time: instantSchema.optional()});
-  const schema = {summary: 'The nearest source pixel on each channel of a product (Pro)', querystring, response: {200: probeSchema}};
+  const schema = {summary: 'The nearest source pixel on each channel of a product, and the cloud-top height (Pro)', querystring, response: {200: probeSchema}};
 
   api.get('/probe', {schema, onRequest: requirePro}, ({query}) => {
-    const place = {lat: query.lat, lon: query.lon};
+    const location = {lat: query.lat, lon: query.lon};
     const time = requireInArchive(query.time, context.clock);
     return context.sources.avoidingDamage(async () => {
       const scan = scanNear(await scansOfPlace(context, query, [time]), time) as Scan;
-      const readings = await Promise.all(scan.images.map(image => takeReading(context, image, place)));
-      return {...place, scanTime: toIsoTime(scan.time), readings: readings.sort((a, b) => a.channel - b.channel)};
+      const images = await getScanImages(context, scan, query.parallax);
+      const [cloudTop, ...readings] = await Promise.all([findCloudTop(context, scan, location, images[0].parallax), ...images.map(image => readChannel(context, image, location))]);
+      return {...location, scanTime: toIsoTime(scan.time), readings: readings.sort((a, b) => a.channel - b.channel), cloudTop};
     });
   });
 }

@@ -5,13 +5,13 @@ import {recipeChannels} from '@skyperch/domain/products/recipe';
 import {SATELLITES, satelliteSchema, type Satellite, type Sector} from '@skyperch/domain/satellites';
 import {SECTORS, type ScanSource} from '@skyperch/server/imagery/abiProducts';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
-import {idParameter, productParameter, requireView, satelliteParameter} from '@skyperch/server/imagery/queries';
+import {flagParameter, idParameter, productParameter, requireView, satelliteParameter} from '@skyperch/server/imagery/queries';
 import {earliestNear, scanNear, surveyScans, type Scan} from '@skyperch/server/imagery/scans';
 import {usualSector} from '@skyperch/server/imagery/sectors';
 import {holdsPlace} from '@skyperch/server/imagery/viewGeometry';
 import type {z} from 'zod';
 
-export const placeQuerySchema = latLonQuerySchema.extend({product: productParameter, sat: satelliteParameter.optional(), view: idParameter.optional()});
+export const placeQuerySchema = latLonQuerySchema.extend({product: productParameter, sat: satelliteParameter.optional(), view: idParameter.optional(), parallax: flagParameter});
 type PlaceQuery = z.infer<typeof placeQuerySchema>;
 
 function satellitesSeeingPlace(place: LatLon, wanted: Satellite | undefined): Satellite[] {
@@ -43,7 +43,7 @@ export async function scansOfPlace(context: ImageryContext, query: PlaceQuery, t
   let isOutside = false;
 
   for (const source of sourcesToTry(query)) {
-    const {scans} = await surveyScans(context, {...source, channels, isCoarse: false}, earliestNear(source, Math.min(...times)), newestFirst[0]);
+    const {scans} = await surveyScans(context, {...source, channels, isCoarse: false, parallax: query.parallax}, earliestNear(source, Math.min(...times)), newestFirst[0]);
     const near = newestFirst.flatMap(time => scanNear(scans, time) ?? []);
     if (near.length === 0) continue;
     const isHeld = holdsPlace(await context.footprints.of(near[0].images[0]), query);

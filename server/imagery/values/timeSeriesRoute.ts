@@ -1,3 +1,4 @@
+import {getScanImages} from '@skyperch/server/imagery/parallax';
 import {positionListSchema} from '@skyperch/domain/geo/coordinates';
 import {archiveStart} from '@skyperch/domain/loop';
 import {numberTextSchema} from '@skyperch/domain/numbers';
@@ -38,7 +39,8 @@ export function addTimeSeriesRoute(api: Api, context: ImageryContext): void {
       const scan = time >= oldest ? findScanAt(scans, time) : undefined;
       if (!scan) return {scanTime: toIsoTime(time), value: null};
       const center = track?.[index] ?? {lat, lon};
-      return {scanTime: toIsoTime(scan.time), value: await skipDamagedFile(context.sources, context.renderer.minimumWithin(scan.images[0], center, radiusKm))};
+      const [image] = await getScanImages(context, scan, query.parallax);
+      return {scanTime: toIsoTime(scan.time), value: await skipDamagedFile(context.sources, context.renderer.minimumWithin(image, center, radiusKm))};
     });
     return {unit: channelUnit(recipeChannels(product.recipe)[0]), points: await Promise.all(points)};
   });

@@ -26,6 +26,7 @@ beforeAll(async () => {
 
 test('a probe reads each channel of the product, from L1b where that is listed', async () => {
   expect(await ask(`/probe?product=sandwich&${HERE}`)).toEqual({
+    cloudTop: expect.objectContaining({profileSource: 'standard'}),
     lat: 35.5,
     lon: -97.5,
     scanTime: toIsoTime(NEWEST),

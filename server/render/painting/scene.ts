@@ -4,45 +4,56 @@ import {subsolarPoint} from '@skyperch/domain/geo/sun';
 import type {Channel} from '@skyperch/domain/products/channels';
 import {openAbiImage, type AbiImage} from '@skyperch/server/abi/abiImage';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
+import type {Atmosphere} from '@skyperch/server/parallax/atmosphere';
+import {HEIGHT_CHANNEL} from '@skyperch/server/parallax/cloudHeight';
+import {ParallaxSampler} from '@skyperch/server/parallax/parallaxSampler';
 import type {Block, RowReader} from '@skyperch/server/render/sampling/block';
 import {fromPixel} from '@skyperch/server/render/sampling/layout';
 import {Mesh} from '@skyperch/server/render/sampling/mesh';
-import {Sampler} from '@skyperch/server/render/sampling/sampler';
-import {pixelToGround} from '@skyperch/server/render/viewGrid';
+import {Sampler, type Projection} from '@skyperch/server/render/sampling/sampler';
+import {pixelToGround, type ViewGrid} from '@skyperch/server/render/viewGrid';
 
-/** A view that covers more than this fraction of an image prefetches the whole file. */
+/** A view that covers more than this fraction of an image prefetches all of it, for the blocks that are still queued. */
 const FULL_PREFETCH_COVERAGE = 0.6;
 
-function createFixedGridSampler(block: Block, viewpoint: Viewpoint): Sampler {
-  const {grid} = block;
-  if ('viewpoint' in grid && grid.viewpoint.longitude === viewpoint.longitude) return new Sampler(block, (column, row) => fromPixel(grid, column, row));
-  return new Sampler(block, (column, row) => {
+function createFixedGridProjection(grid: ViewGrid, viewpoint: Viewpoint): Projection {
+  if ('viewpoint' in grid && grid.viewpoint.longitude === viewpoint.longitude) return (column, row) => fromPixel(grid, column, row);
+  return (column, row) => {
     const location = pixelToGround(grid, column, row);
     const angles = location && groundToAngles(viewpoint, location);
     return angles && {x: angles.x * viewpoint.height, y: angles.y * viewpoint.height};
-  });
+  };
 }
 
-/** One scan, sampled onto one block. Channels are read on demand. */
+function prefetchImage({layout, prefetch}: AbiImage, sampler: Sampler): void {
+  const isMostlyCovered = sampler.getCoverage(layout) > FULL_PREFETCH_COVERAGE;
+  prefetch(isMostlyCovered ? {left: 0, top: 0, width: layout.width, height: layout.height} : sampler.getWindow(layout));
+}
+
+/** One scan, sampled onto one block. Channels are read on demand. With `parallaxAtmosphere`, they are parallax-corrected. */
 export class Scene {
-  readonly block: Block;
   readonly subsolar: LatLon;
-  private readonly openChannelFile: (channel: Channel) => HdfFile;
   private sampler: Sampler | undefined;
+  private readonly images: Record<number, AbiImage> = {};
   private readonly readers: Record<number, RowReader> = {};
 
-  constructor(block: Block, scanTime: number, openChannelFile: (channel: Channel) => HdfFile) {
-    this.block = block;
+  constructor(
+    readonly block: Block,
+    scanTime: number,
+    private readonly openChannelFile: (channel: Channel) => HdfFile,
+    private readonly parallaxAtmosphere?: Atmosphere,
+  ) {
     this.subsolar = subsolarPoint(scanTime);
-    this.openChannelFile = openChannelFile;
   }
 
   /** Opens all files before it parses any, so that their metadata downloads concurrently. */
   open(channels: Channel[]): {images: AbiImage[]; sampler: Sampler} {
-    const images = channels.map(this.openChannelFile).map((file, index) => openAbiImage(file, channels[index]));
-    const sampler = (this.sampler ??= createFixedGridSampler(this.block, images[0].layout.viewpoint));
-    for (const image of images) if (sampler.getCoverage(image.layout) > FULL_PREFETCH_COVERAGE) image.prefetch();
-    return {images, sampler};
+    channels.forEach(this.openChannelFile);
+    if (this.parallaxAtmosphere) this.openChannelFile(HEIGHT_CHANNEL);
+    const images = channels.map(channel => this.getImage(channel));
+    this.sampler ??= this.createSampler(images[0].layout.viewpoint);
+    for (const image of images) prefetchImage(image, this.sampler);
+    return {images, sampler: this.sampler};
   }
 
   /** Returns readers of the block’s values in percent or kelvin, by channel. */
@@ -60,5 +71,15 @@ export class Scene {
       const location = pixelToGround(this.block.grid, column, row);
       return location && evaluate(location);
     });
+  }
+
+  private getImage(channel: Channel): AbiImage {
+    return (this.images[channel] ??= openAbiImage(this.openChannelFile(channel), channel));
+  }
+
+  private createSampler(viewpoint: Viewpoint): Sampler {
+    const project = createFixedGridProjection(this.block.grid, viewpoint);
+    if (!this.parallaxAtmosphere) return new Sampler(this.block, project);
+    return new ParallaxSampler(this.block, project, this.getImage(HEIGHT_CHANNEL), this.parallaxAtmosphere);
   }
 }

@@ -1,5 +1,6 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import type {CloudTop} from '@skyperch/domain/probe';
 import {findProduct} from '@skyperch/domain/products/catalog';
 import type {Channel} from '@skyperch/domain/products/channels';
 import {productRecipe} from '@skyperch/domain/products/product';
@@ -9,6 +10,10 @@ import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
 import {findColdTop, matchColdTop, type MatchRequest, type MatchResult} from '@skyperch/server/analysis/tracking/coldTop';
 import {GRID_TASKS} from '@skyperch/server/grids/gridTasks';
+import {HEIGHT_CHANNEL} from '@skyperch/server/parallax/cloudHeight';
+import {estimateCloudTop} from '@skyperch/server/parallax/cloudTop';
+import {correctImage} from '@skyperch/server/parallax/correctedImage';
+import {createAtmosphere, type AtmosphereData} from '@skyperch/server/parallax/modelAtmosphere';
 import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
 import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
@@ -19,18 +24,20 @@ import type {SourceFile} from '@skyperch/server/sources/sourceFile';
 /** The file stays open until the task ends. */
 export type OpenFile = (file: SourceFile) => HdfFile;
 
-function openImage({file, channel}: ChannelFile, open: OpenFile): AbiImage {
-  return openAbiImage(open(file), channel as Channel);
+function openImage({file, channel, parallax}: ChannelFile, open: OpenFile): AbiImage {
+  const image = openAbiImage(open(file), channel);
+  return parallax ? correctImage(image, openAbiImage(open(parallax.heightFile), HEIGHT_CHANNEL), createAtmosphere(parallax.atmosphere)) : image;
 }
 
 function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: PixelBox}, open: OpenFile): void {
   const product = findProduct(job.productId);
   if (!product) throw new Error(`There is no product ${job.productId}`);
-  const scene = new Scene({...box, grid: job.grid}, job.scanTime, channel => {
+  const openChannelFile = (channel: Channel): HdfFile => {
     const image = job.files.find(candidate => candidate.channel === channel);
     if (!image) throw new Error(`${product.name} needs a file for channel ${channel}`);
     return open(image.file);
-  });
+  };
+  const scene = new Scene({...box, grid: job.grid}, job.scanTime, openChannelFile, job.parallaxAtmosphere && createAtmosphere(job.parallaxAtmosphere));
   paintOnCanvas(canvas, box, createRecipePainter(scene, productRecipe(product, job.colorTable)));
 }
 
@@ -41,6 +48,8 @@ export const TASKS = {
     matchColdTop(openImage(reference, open), openImage(target, open), request),
   paintImagery,
   ...GRID_TASKS,
+  estimateCloudTop: ({image, location, atmosphere}: {image: ChannelFile; location: LatLon; atmosphere: AtmosphereData}, open: OpenFile): CloudTop | null =>
+    estimateCloudTop(openImage(image, open), location, createAtmosphere(atmosphere)),
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
   minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
     minimumWithin(openImage(image, open), place, radiusKm),

@@ -4,6 +4,9 @@ import type {TaskInput, TaskName, TaskResult} from '@skyperch/server/render/pool
 import {MessageChannel} from 'node:worker_threads';
 import {Piscina} from 'piscina';
 
+/** Tasks allocate few objects, so V8's default young generation would only add about 40 MB per thread. */
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 6};
+
 export interface WorkerPool {
   /** An abort fails the task's next read. That stops it within a row of chunks, without the cost of replacing its thread. */
   run: <Name extends TaskName>(name: Name, input: TaskInput<Name>, signal?: AbortSignal) => Promise<TaskResult<Name>>;
@@ -12,7 +15,7 @@ export interface WorkerPool {
 
 /** Threads start when they are first needed. */
 export function createWorkerPool(source: ByteSource, threads: number): WorkerPool {
-  const piscina = new Piscina({filename: new URL('workerEntry.js', import.meta.url).href, minThreads: 0, maxThreads: threads, idleTimeout: HOUR});
+  const piscina = new Piscina({filename: new URL('workerEntry.js', import.meta.url).href, minThreads: 0, maxThreads: threads, idleTimeout: HOUR, resourceLimits: RESOURCE_LIMITS});
 
   async function run<Name extends TaskName>(name: Name, input: TaskInput<Name>, signal?: AbortSignal): Promise<TaskResult<Name>> {
     signal?.throwIfAborted();

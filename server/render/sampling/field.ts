@@ -27,8 +27,8 @@ const MAX_WINDOW_WIDTH = 2 ** 15;
 // Module constants, for the reason given at `createFloatRows`.
 const valueOfCount = new Float32Array(2 ** 16);
 const counts = new Uint16Array(MAX_WINDOW_WIDTH);
-const columnSums = new Int32Array(MAX_WINDOW_WIDTH);
-const columnFillCounts = new Int32Array(MAX_WINDOW_WIDTH);
+const cellSums = new Int32Array(MAX_WINDOW_WIDTH);
+const cellValidCounts = new Int32Array(MAX_WINDOW_WIDTH);
 const values = new Float32Array(MAX_WINDOW_WIDTH);
 
 function unpackCounts(width: number): Float32Array {
@@ -36,27 +36,25 @@ function unpackCounts(width: number): Float32Array {
   return values.subarray(0, width);
 }
 
-function addCountsToColumns(width: number, fill: number): void {
-  for (let index = 0; index < width; index++) {
-    const count = counts[index];
-    if (count === fill) columnFillCounts[index] += 1;
-    else columnSums[index] += count;
+/** Adds the first `width` entries of `counts` to the cell accumulators, `cellWidth` entries per cell. */
+function accumulateCounts(width: number, cellWidth: number, fill: number): void {
+  for (let index = 0, cell = 0; index < width; cell++) {
+    const end = index + cellWidth < width ? index + cellWidth : width;
+    let validCount = end - index;
+    let sum = 0;
+    for (; index < end; index++) {
+      const count = counts[index];
+      if (count === fill) validCount--;
+      else sum = (sum + count) | 0;
+    }
+    cellSums[cell] += sum;
+    cellValidCounts[cell] += validCount;
   }
 }
 
-function averageColumns(width: number, cellWidth: number, rowCount: number): Float32Array {
-  let cell = 0;
-  for (let index = 0; index < width; cell++) {
-    const end = index + cellWidth < width ? index + cellWidth : width;
-    let validCount = (end - index) * rowCount;
-    let sum = 0;
-    for (; index < end; index++) {
-      sum += columnSums[index];
-      validCount -= columnFillCounts[index];
-    }
-    values[cell] = validCount > 0 ? valueOfCount[(sum / validCount + 0.5) | 0] : NaN;
-  }
-  return values.subarray(0, cell);
+function averageCells(cellCount: number): Float32Array {
+  for (let cell = 0; cell < cellCount; cell++) values[cell] = cellValidCounts[cell] > 0 ? valueOfCount[(cellSums[cell] / cellValidCounts[cell] + 0.5) | 0] : NaN;
+  return values.subarray(0, cellCount);
 }
 
 /** Reads `window`, averaging each `shrink.x` by `shrink.y` pixels into one. */
@@ -72,9 +70,9 @@ export function readRaster(field: Field, window: PixelBox, shrink: Point): Raste
     const rowsInCell = (rowsRead++ % shrink.y) + 1;
     counts.set(row);
     if (shrink.x === 1 && shrink.y === 1) return raster.values.set(unpackCounts(row.length), start);
-    if (rowsInCell === 1) for (const totals of [columnSums, columnFillCounts]) totals.fill(0, 0, row.length);
-    addCountsToColumns(row.length, field.fill);
-    if (rowsInCell === shrink.y || rowsRead === window.height) raster.values.set(averageColumns(row.length, shrink.x | 0, rowsInCell | 0), start);
+    if (rowsInCell === 1) for (const totals of [cellSums, cellValidCounts]) totals.fill(0, 0, width);
+    accumulateCounts(row.length, shrink.x | 0, field.fill);
+    if (rowsInCell === shrink.y || rowsRead === window.height) raster.values.set(averageCells(width | 0), start);
   });
   return raster;
 }

@@ -1,3 +1,4 @@
+import type {PixelBox} from '@skyperch/domain/frames';
 import {sampleBilinear} from '@skyperch/server/render/sampling/bilinear';
 import {memoizeRow, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
 import {readRaster, type Field, type Raster} from '@skyperch/server/render/sampling/field';
@@ -6,7 +7,7 @@ import {Mesh} from '@skyperch/server/render/sampling/mesh';
 import type {ViewGrid} from '@skyperch/server/render/viewGrid';
 
 /** Maps a position on the view grid to a field’s projection, or to null where the projection is undefined. */
-type Projection = (column: number, row: number) => Point | null;
+export type Projection = (column: number, row: number) => Point | null;
 
 /** Pixel centers within this distance, in pixels, are treated as equal. */
 const PIXEL_TOLERANCE = 0.02;
@@ -27,12 +28,12 @@ function getMedianPixelSpan({width, height}: ViewGrid, project: Projection): Poi
 
 /** Resamples fields of one projection onto a block: box averaging where the view is coarser than the field, bilinear interpolation where it is finer. */
 export class Sampler {
-  private readonly block: Block;
+  protected readonly block: Block;
   private readonly project: Projection;
-  private readonly mesh: Mesh;
+  protected readonly mesh: Mesh;
   private readonly span: Point;
-  private readonly xs: RowReader;
-  private readonly ys: RowReader;
+  protected readonly xs: RowReader;
+  protected readonly ys: RowReader;
 
   constructor(block: Block, project: Projection) {
     this.block = block;
@@ -62,33 +63,45 @@ export class Sampler {
     return this.resample(this.read(field));
   }
 
-  /** Reads the part of `field` under the block plus `margin` pixels, at about the view’s resolution. The window starts at a multiple of `margin`. */
+  /** Reads the window of `getWindow` at about the view’s resolution. */
   read(field: Field, margin: number = 0): Raster {
-    const shrink = this.getShrinkFactor(field.layout);
-    const [[west, east], [south, north]] = [this.mesh.getRange(0), this.mesh.getRange(1)];
-    const [first, last] = [toPixel(field.layout, {x: west, y: north}), toPixel(field.layout, {x: east, y: south})];
+    return readRaster(field, this.getWindow(field.layout, margin), this.getShrinkFactor(field.layout));
+  }
+
+  /** The pixels of `layout` under the block, plus `margin` averaged pixels on each side. The window starts at a multiple of `margin`. */
+  getWindow(layout: Layout, margin: number = 0): PixelBox {
+    const shrink = this.getShrinkFactor(layout);
+    const [[west, east], [south, north]] = [this.getSourceRange(0), this.getSourceRange(1)];
+    const [first, last] = [toPixel(layout, {x: west, y: north}), toPixel(layout, {x: east, y: south})];
     // Pixels between the last node and the limb lie outside the nodes' range.
     const padding = 0.5 - PIXEL_TOLERANCE + margin + (this.mesh.hasNullNodes ? 3 * this.mesh.step : 0);
     const alignment = Math.max(margin, 1);
     const getStart = (axis: keyof Point): number => Math.floor((first[axis] / shrink[axis] - padding) / alignment) * alignment * shrink[axis];
     const getEnd = (axis: keyof Point): number => Math.ceil(last[axis] / shrink[axis] + padding) * shrink[axis];
-    return readRaster(field, windowWithin(field.layout, getStart('x'), getStart('y'), getEnd('x'), getEnd('y')), shrink);
+    return windowWithin(layout, getStart('x'), getStart('y'), getEnd('x'), getEnd('y'));
   }
 
   resample(raster: Raster): RowReader {
-    const {width} = this.block;
-    if (this.isAlignedWithBlock(raster)) return row => raster.values.subarray(row * width, (row + 1) * width);
-    return memoizeRow(this.block, row => sampleBilinear(raster, this.mesh.knots, this.xs(row), this.ys(row)));
+    const offset = this.findAlignedOffset(raster);
+    if (offset === null) return memoizeRow(this.block, row => sampleBilinear(raster, this.mesh.knots, this.xs(row), this.ys(row)));
+    return row => raster.values.subarray(offset + row * raster.width, offset + row * raster.width + this.block.width);
   }
 
-  /** Whether the pixels of `raster` coincide with the block’s, as on the satellite’s own grid. */
-  private isAlignedWithBlock(raster: Raster): boolean {
+  /** The projected coordinates that the block samples, along x (`axisIndex` 0) or y (1). */
+  protected getSourceRange(axisIndex: number): [min: number, max: number] {
+    return this.mesh.getRange(axisIndex);
+  }
+
+  /** The index in `raster` of the block’s first pixel, if all of the block’s pixels coincide with pixels of `raster`, as on the satellite’s own grid. */
+  private findAlignedOffset(raster: Raster): number | null {
     const {left, top, width, height} = this.block;
-    const isAlignedAt = (fraction: number): boolean => {
-      const point = this.project(left + fraction * width, top + fraction * height);
-      const pixel = point && toPixel(raster, point);
-      return pixel !== null && Math.hypot(pixel.x - fraction * width, pixel.y - fraction * height) < PIXEL_TOLERANCE;
-    };
-    return raster.width === width && raster.height === height && SAMPLE_FRACTIONS.every(isAlignedAt);
+    const corners = SAMPLE_FRACTIONS.map(fraction => {
+      const pixel = toPixel(raster, this.project(left + fraction * width, top + fraction * height) ?? {x: NaN, y: NaN});
+      return {x: pixel.x - fraction * width, y: pixel.y - fraction * height};
+    });
+    const [column, row] = [Math.round(corners[0].x), Math.round(corners[0].y)];
+    const isAligned = corners.every(({x, y}) => Math.hypot(x - column, y - row) < PIXEL_TOLERANCE);
+    const isInside = column >= 0 && row >= 0 && column + width <= raster.width && row + height <= raster.height;
+    return isAligned && isInside ? row * raster.width + column : null;
   }
 }
