@@ -1,4 +1,3 @@
-import {getScanImages} from '@skyperch/server/imagery/parallax';
 import {positionListSchema} from '@skyperch/domain/geo/coordinates';
 import {archiveStart} from '@skyperch/domain/loop';
 import {numberTextSchema} from '@skyperch/domain/numbers';
@@ -8,6 +7,7 @@ import {toIsoTime} from '@skyperch/domain/time';
 import type {Api} from '@skyperch/server/http/api';
 import {requirePro} from '@skyperch/server/http/caller';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
+import {getScanImages} from '@skyperch/server/imagery/parallax';
 import {productParameter, requireInArchive} from '@skyperch/server/imagery/queries';
 import {placeQuerySchema, scansOfPlace} from '@skyperch/server/imagery/values/scansOfPlace';
 import {findScanAt, skipDamagedFile, timesParameter} from '@skyperch/server/imagery/values/seriesScans';
