@@ -11,6 +11,8 @@ const ORPHAN_AGE = TIER_LIMITS.pro.archiveHours * HOUR;
 
 /** Text kept on the device under a byte limit. No call fails: an entry that cannot be written or read is just absent. */
 export interface FileCache {
+  /** Reads only the in-memory index, which is built in the background after launch. */
+  has: (key: string) => boolean;
   get: (key: string) => Promise<string | null>;
   set: (key: string, text: string) => Promise<void>;
   remove: (key: string) => Promise<void>;
@@ -67,6 +69,7 @@ export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number 
 
   return {
     usage,
+    has: key => sizes.has(fileName(key)),
     get: async key => {
       const name = fileName(key);
       const content = await folder.read(name).catch(logFailure);

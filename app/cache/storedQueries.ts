@@ -3,55 +3,72 @@ import {MINUTE} from '@skyperch/domain/time';
 import type {Query, QueryClient, QueryState} from '@tanstack/react-query';
 import {z} from 'zod';
 
+interface StorageOptions {
+  /** Queries whose data can substitute for each other share a name. */
+  name: string;
+  schema: z.ZodType;
+  /** The cache keys that `data` refers to. The data is usable offline if at least one of them is cached. */
+  listDependencies?(data: unknown): string[];
+}
+
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: {
-      /** Keeps the query's newest data on the device. Queries that can stand in for each other share a name. */
-      stored?: {name: string; schema: z.ZodType};
-    };
+    queryMeta: {stored?: StorageOptions};
   }
 }
 
-type Copy = Pick<QueryState, 'data' | 'dataUpdatedAt'>;
+type Snapshot = Pick<QueryState, 'data' | 'dataUpdatedAt'>;
+
+const getCacheKey = ({name}: StorageOptions): string => `query/${name}`;
 
 /**
- * Saves the data of every query that has `meta.stored`. The saved copy stands in at launch and whenever a request fails or waits for a network.
- * While the server is answering it does not, so that old data never flashes up ahead of new.
+ * Persists the data of every query that has `meta.stored`. The snapshot is restored at launch and whenever a request fails or is paused.
+ * It is not restored while the server responds, so that stale data never shows briefly before fresh data.
  */
 export function storeQueries(queryClient: QueryClient, cache: FileCache): void {
-  const lastSaved = new WeakMap<Query, Copy>();
-  let serverHasAnswered = false;
+  const savedSnapshots = new WeakMap<Query, Snapshot>();
+  let hasServerResponded = false;
 
-  function save(query: Query, key: string): void {
-    const {data, dataUpdatedAt} = query.state;
-    const last = lastSaved.get(query);
-    if (last && last.data === data && dataUpdatedAt - last.dataUpdatedAt < MINUTE) return;
-    lastSaved.set(query, {data, dataUpdatedAt});
-    void cache.set(key, JSON.stringify({data, dataUpdatedAt}));
+  function isUsableOffline({state: {data}}: Query, options: StorageOptions): boolean {
+    return data !== undefined && (options.listDependencies?.(data).some(cache.has) ?? true);
   }
 
-  async function restore(query: Query, key: string, schema: z.ZodType): Promise<void> {
-    const text = query.state.data === undefined ? await cache.get(key) : null;
-    if (text === null || query.state.data !== undefined) return;
+  function isRecentlySaved(query: Query): boolean {
+    const snapshot = savedSnapshots.get(query);
+    return snapshot !== undefined && snapshot.data === query.state.data && query.state.dataUpdatedAt - snapshot.dataUpdatedAt < MINUTE;
+  }
+
+  function saveSnapshot(query: Query, options: StorageOptions): void {
+    // On a weak signal a frame list can arrive without any of its tiles. It must not replace a list whose tiles are cached.
+    if (cache.has(getCacheKey(options)) && (isRecentlySaved(query) || !isUsableOffline(query, options))) return;
+    const {data, dataUpdatedAt} = query.state;
+    savedSnapshots.set(query, {data, dataUpdatedAt});
+    void cache.set(getCacheKey(options), JSON.stringify({data, dataUpdatedAt}));
+  }
+
+  async function restoreSnapshot(query: Query, options: StorageOptions): Promise<void> {
+    if (isUsableOffline(query, options)) return;
+    const previousData = query.state.data;
+    const text = await cache.get(getCacheKey(options));
+    if (text === null || query.state.data !== previousData) return;
     try {
-      const copy = z.object({data: schema, dataUpdatedAt: z.number()}).parse(JSON.parse(text));
-      query.setState({...copy, isInvalidated: true, status: query.state.error ? 'error' : 'success'});
+      const snapshot = z.object({data: options.schema, dataUpdatedAt: z.number()}).parse(JSON.parse(text));
+      query.setState({...snapshot, isInvalidated: true, status: query.state.error ? 'error' : 'success'});
     } catch {
-      await cache.remove(key);
+      await cache.remove(getCacheKey(options));
     }
   }
 
   queryClient.getQueryCache().subscribe(event => {
     const query = event.query as Query;
-    const stored = query.meta?.stored;
-    if (!stored || event.type !== 'updated') return;
-    const key = `query/${stored.name}`;
+    const options = query.meta?.stored;
+    if (!options || event.type !== 'updated') return;
     const {type} = event.action;
     if (type === 'success') {
-      serverHasAnswered = true;
-      save(query, key);
-    } else if (type === 'failed' || type === 'error' || type === 'pause' || (type === 'fetch' && !serverHasAnswered)) {
-      void restore(query, key, stored.schema);
+      hasServerResponded = true;
+      saveSnapshot(query, options);
+    } else if (type === 'failed' || type === 'error' || type === 'pause' || (type === 'fetch' && !hasServerResponded)) {
+      void restoreSnapshot(query, options);
     }
   });
 }

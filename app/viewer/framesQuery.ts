@@ -2,7 +2,7 @@ import type {ApiClient} from '@skyperch/app/network/apiClient';
 import {isWorthRetrying} from '@skyperch/app/network/queryClient';
 import type {ArchivePage} from '@skyperch/app/stores/viewerSession';
 import type {AllowedChoices} from '@skyperch/app/viewer/allowedChoices';
-import {frameListSchema, type FrameList} from '@skyperch/domain/frames';
+import {frameListSchema, getSmallestTileUrl, type FrameList} from '@skyperch/domain/frames';
 import {MINUTE, SECOND} from '@skyperch/domain/time';
 import type {Pane} from '@skyperch/domain/viewerState';
 import type {UseQueryOptions} from '@tanstack/react-query';
@@ -25,6 +25,14 @@ export function framesQuery(api: ApiClient, choices: AllowedChoices, pane: Pane,
     retry: (failures, error) => failures < 1 && isWorthRetrying(error),
     // The old loop plays on while another of the same ground loads, which keeps the position.
     placeholderData: (previous, previousQuery) => (previousQuery?.queryKey[1] === areaKey ? previous : undefined),
-    meta: archivePage ? undefined : {stored: {name: `frames/${JSON.stringify(picture)}`, schema: frameListSchema}},
+    meta: archivePage
+      ? undefined
+      : {
+          stored: {
+            name: `frames/${JSON.stringify(picture)}`,
+            schema: frameListSchema,
+            listDependencies: ({frames}: FrameList) => frames.map(frame => getSmallestTileUrl(frame.tileUrlTemplate)),
+          },
+        },
   };
 }

@@ -18,6 +18,7 @@ async function openDevRuntime(): Promise<Runtime> {
   const services = {apiUrl, device, clock: clockStartingAt(Date.now() + setup.clockOffset), log: createLog('warn'), dataBadge: DATA_BADGES[setup.sky]};
   const runtime = await createRuntime({...services, createBilling: createMemoryBilling(createApiClient(services), services.clock), SignInFooter: TestLogins});
   if (setup.isReplay) await signInToTestAccount(runtime, 'pro');
+  if (setup.opening) runtime.viewer.restore({...runtime.viewer.choices.getState(), ...setup.opening, fitted: true});
   return runtime;
 }
 

@@ -20,3 +20,9 @@ export async function exportDevWebsite(): Promise<string> {
   await runInDevApp('npm', ['run', 'export:web']);
   return resolve(PROJECT_ROOT, 'dev/app/dist');
 }
+
+/** Runs the release build of the website. Resolves to the directory for WEBSITE_DIR. */
+export async function exportProductionWebsite(): Promise<string> {
+  await runInDevApp('npm', ['run', 'build'], {cwd: PROJECT_ROOT});
+  return resolve(PROJECT_ROOT, 'app/dist');
+}

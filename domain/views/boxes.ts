@@ -14,7 +14,8 @@ const LIMB_RADIANS = 0.1513;
 const HALF_EQUATOR_METERS = 20_037_508;
 const EDGE_FRACTIONS = Array.from({length: 9}, (_, step) => step / 8);
 
-const CONUS_HOME: Record<Satellite, Bbox> = {east: [-122, 24, -67, 49.5], west: [-161, 18, -104, 50]};
+// Meridians converge in the satellite's projection, so East's box spans both coasts at the latitude of its southern corners.
+const CONUS_HOME: Record<Satellite, Bbox> = {east: [-115, 24.5, -68.5, 49.5], west: [-161, 18, -104, 50]};
 const CONUS_BOUNDS: Record<Satellite, Bbox> = {east: [-153, 14, -52, 57], west: [175, 14, -89, 54]};
 
 function diskBox(satellite: Satellite, half?: 'north' | 'south'): Bbox {

@@ -9,6 +9,7 @@ export async function addWebsite(api: Api, folder: string): Promise<void> {
   await api.register(fastifyStatic, {
     root: folder,
     suppressWarning: true,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) => void reply.header('cache-control', CONTENT_HASH.test(path.slice(folder.length)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });

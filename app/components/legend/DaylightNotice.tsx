@@ -1,5 +1,4 @@
-import {Column, Icon, Tappable} from '@skyperch/app/components/core';
-import {HeavySmallText, SmallText} from '@skyperch/app/components/text';
+import {MapNotice} from '@skyperch/app/components/viewer/MapNotice';
 import type {Frame} from '@skyperch/domain/frames';
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {findProduct} from '@skyperch/domain/products/catalog';
@@ -26,13 +25,6 @@ export function DaylightNotice({frame, bbox, onSelectProduct}: DaylightNoticePro
 
   const isDark = counterpart.id === product.nightCounterpart;
   const select = (): void => onSelectProduct(counterpart.id);
-  return (
-    <Tappable aria-live="polite" onPress={select} flexDirection="row" alignItems="center" gap={12} maxWidth={400} px={16} py={8} radius="dialog" bg="page.floating">
-      <Icon name={isDark ? 'moon-outline' : 'sunny-outline'} size={20} color="warning" />
-      <Column flex={1}>
-        <SmallText>{isDark ? 'It’s dark here, and this product needs sun.' : 'The sun is up here, and this product needs darkness.'}</SmallText>
-        <HeavySmallText color="accent">Switch to {counterpart.name}</HeavySmallText>
-      </Column>
-    </Tappable>
-  );
+  const message = `${product.name} needs ${isDark ? 'daylight' : 'darkness'}. Try ${counterpart.name}.`;
+  return <MapNotice icon={isDark ? 'moon-outline' : 'sunny-outline'} message={message} action="Switch" onAction={select} closable />;
 }

@@ -15,13 +15,13 @@ function LoopSummary(): ReactNode {
   const {loopFrames, loopHours} = useAllowedChoices();
   const [fps] = useSetting('fps');
   const count = useLoops()[0].frames.length || loopFrames;
+  const countText = `${count} ${count === 1 ? 'frame' : 'frames'}`;
+  const paceText = loopHours > 0 ? `${loopHours} h · ${fps} fps` : `${fps} fps`;
   const open = (): void => openSheet('loop');
   return (
-    <Tappable aria-label={`Loop settings: ${count} ${count === 1 ? 'frame' : 'frames'}, ${fps} fps`} onPress={open} alignItems="center" pl={8} pr={12} radius="pill">
-      <HeavyCaptionText color="accent">
-        {count} · {fps} fps
-      </HeavyCaptionText>
-      {loopHours > 0 && <CaptionText color="text.secondary">over {loopHours} h</CaptionText>}
+    <Tappable aria-label={`Loop settings: ${countText}, ${paceText}`} onPress={open} alignItems="center" pl={8} pr={14} radius="pill">
+      <HeavyCaptionText color="accent">{countText}</HeavyCaptionText>
+      <CaptionText color="text.secondary">{paceText}</CaptionText>
     </Tappable>
   );
 }
@@ -35,7 +35,7 @@ export function LoopControls(): ReactNode {
   useEffect(() => (isFocused ? device.addShortcuts({' ': togglePlaying, ArrowLeft: stepBack, ArrowRight: stepForward}) : undefined));
 
   return (
-    <Row role="group" aria-label="Loop controls" radius="pill" bg="page.floating" borderWidth={1} borderColor="rule">
+    <Row role="group" aria-label="Loop controls" flex={1} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule">
       <IconButton icon="play-skip-back" size={18} label="Step back" onPress={stepBack} />
       <IconButton icon={playing ? 'pause' : 'play'} size={26} label={playing ? 'Pause' : 'Play'} onPress={togglePlaying} />
       <IconButton icon="play-skip-forward" size={18} label="Step forward" onPress={stepForward} />

@@ -11,6 +11,9 @@ import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useStore} from 'zustand';
 
+const MIN_HEIGHT_FOR_ART = 340;
+const MIN_HEIGHT_FOR_CARD = 230;
+
 interface Trouble {
   art: StatusArtName;
   headline: string;
@@ -25,7 +28,7 @@ function findTrouble({frames, list, error, isOffline}: PaneLoop, allFailed: bool
 }
 
 /** Stands in for a pane's picture while there is none. */
-export function LoopStatus({pane, hasRoomForArt}: {pane: number; hasRoomForArt: boolean}): ReactNode {
+export function LoopStatus({pane, paneHeight}: {pane: number; paneHeight: number}): ReactNode {
   const {map} = useViewer();
   const loop = useLoops()[pane];
   const hasPicture = useStore(map.status, ({loadStates, paneTimes}) =>
@@ -45,14 +48,23 @@ export function LoopStatus({pane, hasRoomForArt}: {pane: number; hasRoomForArt: 
       </Row>
     );
   }
+  const retryButton = trouble.art === 'failed' && <Button label="Retry" busy={retrying.isPending} onPress={retry} />;
+  if (paneHeight < MIN_HEIGHT_FOR_CARD) {
+    return (
+      <Row role="status" maxWidth={400} gap={8} px={12} py={8} radius="dialog" bg="surface" borderWidth={1} borderColor="rule">
+        <SmallText flexShrink={1}>{trouble.message}</SmallText>
+        {retryButton}
+      </Row>
+    );
+  }
   return (
-    <Centered role="status" maxWidth={300} gap={4} p={12} radius="dialog" bg="surface" borderWidth={1} borderColor="rule">
-      {hasRoomForArt && <StatusArt name={trouble.art} height={72} />}
+    <Centered role="status" maxWidth={300} gap={8} p={16} radius="dialog" bg="surface" borderWidth={1} borderColor="rule">
+      {paneHeight >= MIN_HEIGHT_FOR_ART && <StatusArt name={trouble.art} height={72} />}
       <HeavyBodyText role="heading">{trouble.headline}</HeavyBodyText>
       <SmallText color="text.secondary" align="center">
         {trouble.message}
       </SmallText>
-      {trouble.art === 'failed' && <Button label="Retry" busy={retrying.isPending} onPress={retry} mt={4} />}
+      {retryButton}
     </Centered>
   );
 }

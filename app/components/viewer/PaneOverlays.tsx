@@ -1,6 +1,6 @@
 import {Centered, Column, Row} from '@skyperch/app/components/core';
 import {LayersButton} from '@skyperch/app/components/layers/LayersButton';
-import {LegendPill} from '@skyperch/app/components/legend/LegendPill';
+import {LegendButton, LegendPill} from '@skyperch/app/components/legend/LegendPill';
 import {HeavyCaptionText} from '@skyperch/app/components/text';
 import {LoopStatus} from '@skyperch/app/components/viewer/LoopStatus';
 import {ProductPill} from '@skyperch/app/components/viewer/Pills';
@@ -15,7 +15,8 @@ import {useStore} from 'zustand';
 
 type Size = Pick<PixelBox, 'width' | 'height'>;
 
-const FITS_ART = 320;
+const MIN_WIDTH_FOR_INLINE_LEGEND = 540;
+const MIN_HEIGHT_FOR_LEGEND_ROW = 360;
 
 /** Dates a pane whose product has no scan for the loop's time, and shows an earlier one. */
 function LateScanLabel({pane}: {pane: number}): ReactNode {
@@ -29,15 +30,23 @@ function LateScanLabel({pane}: {pane: number}): ReactNode {
   );
 }
 
-function PaneHeader({pane}: {pane: number}): ReactNode {
+function getLegendPosition({width, height}: Size): 'inline' | 'secondRow' | 'dialog' {
+  if (width >= MIN_WIDTH_FOR_INLINE_LEGEND) return 'inline';
+  return height >= MIN_HEIGHT_FOR_LEGEND_ROW ? 'secondRow' : 'dialog';
+}
+
+function PaneHeader({pane, size}: {pane: number; size: Size}): ReactNode {
   const {productId, colorTable} = useAllowedChoices().panes[pane];
+  const legendPosition = getLegendPosition(size);
   return (
     <Column pointerEvents="box-none" gap={4}>
-      <Row pointerEvents="box-none" flexWrap="wrap" gap={4}>
+      <Row pointerEvents="box-none" gap={4}>
         <ProductPill pane={pane} />
         <LayersButton paneIndex={pane} />
-        <LegendPill productId={productId} colorTable={colorTable} width={260} flexGrow={1} />
+        {legendPosition === 'inline' && <LegendPill productId={productId} colorTable={colorTable} />}
+        {legendPosition === 'dialog' && <LegendButton productId={productId} colorTable={colorTable} bg="page.floating" borderWidth={1} borderColor="rule" />}
       </Row>
+      {legendPosition === 'secondRow' && <LegendPill productId={productId} colorTable={colorTable} maxWidth="100%" />}
       <LateScanLabel pane={pane} />
     </Column>
   );
@@ -53,11 +62,12 @@ export function PaneOverlays({size, padding}: {size: Size; padding: Padding}): R
       right: Math.max(size.width - box.left - box.width + 8, padding.right),
       bottom: Math.max(size.height - box.top - box.height + 8, padding.bottom),
     };
+    const freeSize = {width: size.width - edges.left - edges.right, height: size.height - edges.top - edges.bottom};
     return (
       <Column key={pane} pointerEvents="box-none" position="absolute" {...edges}>
-        {count > 1 && <PaneHeader pane={pane} />}
+        {count > 1 && <PaneHeader pane={pane} size={freeSize} />}
         <Centered pointerEvents="box-none" flex={1}>
-          <LoopStatus pane={pane} hasRoomForArt={size.height - edges.top - edges.bottom >= FITS_ART} />
+          <LoopStatus pane={pane} paneHeight={freeSize.height} />
         </Centered>
       </Column>
     );

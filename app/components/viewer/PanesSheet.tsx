@@ -1,26 +1,17 @@
 import {useProGate} from '@skyperch/app/accounts/useTier';
-import {Segments, type Choice} from '@skyperch/app/components/content/Choices';
 import {Sheet} from '@skyperch/app/components/content/Sheet';
 import {Centered, Column, Icon} from '@skyperch/app/components/core';
 import {SmallText} from '@skyperch/app/components/text';
+import {PaneLayoutChoices} from '@skyperch/app/components/viewer/PaneLayoutChoices';
 import {RailButton} from '@skyperch/app/components/viewer/RailButton';
 import {useAllowedChoices, useFitsFourPanes, useViewer} from '@skyperch/app/viewer/useViewer';
-import type {ViewerState} from '@skyperch/domain/viewerState';
 import type {ReactNode} from 'react';
-
-type PaneLayout = ViewerState['paneLayout'];
-
-const LAYOUTS: Choice<PaneLayout>[] = [
-  {value: 1, label: 'Single'},
-  {value: 2, label: 'Dual'},
-  {value: 4, label: 'Quad'},
-];
 
 export function PanesButton(): ReactNode {
   const {openSheet} = useViewer();
   const withPro = useProGate();
   const isLocked = useAllowedChoices().tier !== 'pro';
-  const open = (): void => withPro(() => openSheet('panes'));
+  const open = (): void => withPro(() => openSheet('panes'), 'Comparing products side by side needs Pro.');
   return (
     <RailButton icon="grid-outline" label={isLocked ? 'Panes, needs Pro' : 'Panes'} onPress={open}>
       {isLocked && (
@@ -33,13 +24,12 @@ export function PanesButton(): ReactNode {
 }
 
 export function PanesSheet(): ReactNode {
-  const {choosePaneLayout, closeSheet} = useViewer();
-  const layout = useAllowedChoices().panes.length as PaneLayout;
+  const {closeSheet} = useViewer();
   const fitsFourPanes = useFitsFourPanes();
   return (
     <Sheet title="Panes" onClose={closeSheet}>
       <Column gap={12} p={16}>
-        <Segments label="Layout" choices={fitsFourPanes ? LAYOUTS : LAYOUTS.slice(0, -1)} value={layout} onChange={choosePaneLayout} />
+        <PaneLayoutChoices />
         <SmallText color="text.secondary">
           Each pane has its own product and layers. Time and map position are shared.{!fitsFourPanes && ' Four panes need a tablet or a desktop.'}
         </SmallText>

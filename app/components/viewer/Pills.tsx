@@ -3,10 +3,12 @@ import {Segments} from '@skyperch/app/components/content/Choices';
 import {notify} from '@skyperch/app/components/content/Notices';
 import {Icon, Tappable} from '@skyperch/app/components/core';
 import {HeavySmallText} from '@skyperch/app/components/text';
+import {useCustomRegions} from '@skyperch/app/sync/useCustomRegions';
 import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
 import {DEFAULT_PRODUCT, findProduct} from '@skyperch/domain/products/catalog';
 import {SATELLITES, satelliteSchema, type Satellite} from '@skyperch/domain/satellites';
 import type {ReactNode} from 'react';
+import {shallow} from 'zustand/shallow';
 
 const SATELLITE_CHOICES = satelliteSchema.options.map(value => ({value, label: SATELLITES[value].name}));
 
@@ -54,7 +56,9 @@ export function SatellitePill(): ReactNode {
 export function ViewPill(): ReactNode {
   const navigation = useNavigation();
   const openPicker = (): void => navigation.navigate('viewPicker');
-  return <PickerPill subject="View" value={useAllowedChoices().view.name} onPress={openPicker} />;
+  const {view, bbox} = useAllowedChoices();
+  const region = useCustomRegions().find(candidate => shallow(candidate.bbox, bbox));
+  return <PickerPill subject="View" value={region?.name ?? view.name} onPress={openPicker} />;
 }
 
 export function ProductPill({pane}: {pane: number}): ReactNode {

@@ -42,7 +42,7 @@ function ShownTime(): ReactNode {
 
 export function TimeLine(props: BoxProps): ReactNode {
   return (
-    <Row minHeight={28} pl={16} pr={12} radius="pill" bg="page.floating" {...props}>
+    <Row minHeight={28} pl={16} pr={12} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
       <ShownTime />
     </Row>
   );

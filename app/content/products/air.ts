@@ -30,7 +30,7 @@ export const AIR_TEXTS: ProductTexts = {
     goodFor: 'Moisture by layer, and atmospheric rivers',
     about: 'Moisture high up is green and moisture lower down is blue, so you can see how deep a plume is. It says little about the air nearest the ground.',
     key: [
-      ['#28be96', 'Moist high', 'Moisture at upper levels'],
+      ['#1eb464', 'Moist high', 'Moisture at upper levels'],
       ['#1e5ad2', 'Moist low', 'Moisture at middle and lower levels'],
       ['#0a1428', 'Dry', 'Dry air through a deep layer'],
       ['#f5f5fa', 'Cloud', 'Thick high cloud'],

@@ -1,9 +1,10 @@
-import type {CachedFile, CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {CACHE_NAME, type CachedFile, type CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {mapInBatches} from '@skyperch/app/utils/mapInBatches';
 
 const PATH = '/saved-data/';
 
 async function withCache<Result>(work: (cache: Cache) => Promise<Result>): Promise<Result> {
-  return work(await caches.open('skyperch-saved-data'));
+  return work(await caches.open(CACHE_NAME));
 }
 
 async function describeEntry(cache: Cache, request: Request): Promise<CachedFile> {
@@ -12,7 +13,8 @@ async function describeEntry(cache: Cache, request: Request): Promise<CachedFile
 }
 
 export const browserCacheFolder: CacheFolder = {
-  list: () => withCache(async cache => Promise.all((await cache.keys()).map(request => describeEntry(cache, request)))),
+  // Cache Storage runs operations in order, so matching every entry at once would delay the first frame's read.
+  list: () => withCache(async cache => mapInBatches([...(await cache.keys())], request => describeEntry(cache, request))),
   read: name => withCache(async cache => (await cache.match(PATH + name))?.text() ?? null),
   write: (name, text) => withCache(cache => cache.put(PATH + name, new Response(text, {headers: {'content-length': String(text.length), 'saved-at': String(Date.now())}}))),
   remove: name => withCache(async cache => void (await cache.delete(PATH + name))),

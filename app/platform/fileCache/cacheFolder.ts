@@ -1,3 +1,6 @@
+/** The suffix is the version of the entry format. */
+export const CACHE_NAME = 'skyperch-data-v1';
+
 export interface CachedFile {
   name: string;
   bytes: number;

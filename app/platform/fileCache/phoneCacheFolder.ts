@@ -1,30 +1,36 @@
-import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {CACHE_NAME, type CachedFile, type CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {mapInBatches} from '@skyperch/app/utils/mapInBatches';
 import {Directory, File, Paths} from 'expo-file-system';
 
-/** Turns the library's throws into rejections. */
-const attempt = <Result>(work: () => Result | Promise<Result>): Promise<Result> => Promise.resolve().then(work);
+/** Converts the synchronous exceptions of expo-file-system into rejections. */
+function runAsync<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
+  return Promise.resolve().then(operation);
+}
+
+function statFile(file: File): CachedFile {
+  return {name: file.name, bytes: file.size, savedAt: file.lastModified ?? 0};
+}
 
 export function openPhoneCacheFolder(): CacheFolder {
-  const folder = new Directory(Paths.cache, 'saved-data');
+  const directory = new Directory(Paths.cache, CACHE_NAME);
+  const listFiles = (): File[] => (directory.exists ? directory.list().filter(entry => entry instanceof File) : []);
   return {
-    list: () =>
-      attempt(() =>
-        (folder.exists ? folder.list() : []).filter(entry => entry instanceof File).map(file => ({name: file.name, bytes: file.size, savedAt: file.lastModified ?? 0})),
-      ),
+    // Each stat is a synchronous native call, and a full cache holds thousands of files.
+    list: () => runAsync(() => mapInBatches(listFiles(), statFile)),
     read: name =>
-      attempt(() => {
-        const file = new File(folder, name);
+      runAsync(() => {
+        const file = new File(directory, name);
         return file.exists ? file.text() : null;
       }),
     write: (name, text) =>
-      attempt(() => {
-        // The system can remove the folder at any time.
-        folder.create({idempotent: true});
-        new File(folder, name).write(text);
+      runAsync(() => {
+        // The operating system can delete the directory at any time.
+        directory.create({idempotent: true});
+        new File(directory, name).write(text);
       }),
     remove: name =>
-      attempt(() => {
-        const file = new File(folder, name);
+      runAsync(() => {
+        const file = new File(directory, name);
         if (file.exists) file.delete();
       }),
   };

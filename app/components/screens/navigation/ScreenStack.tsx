@@ -15,8 +15,8 @@ export function ScreenStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{...HEADER_OPTIONS, headerBackButtonDisplayMode: 'minimal', headerBackTitle: 'Back'}}>
       <Stack.Screen name="tabs" component={Tabs} options={{headerShown: false}} />
-      <Stack.Screen name="viewPicker" component={ViewPickerScreen} options={{title: 'Views'}} />
-      <Stack.Screen name="productPicker" component={ProductPickerScreen} options={{title: 'Products'}} />
+      <Stack.Screen name="viewPicker" component={ViewPickerScreen} options={{title: 'Views', headerShadowVisible: false}} />
+      <Stack.Screen name="productPicker" component={ProductPickerScreen} options={{title: 'Products', headerShadowVisible: false}} />
       <Stack.Screen name="regionEditor" component={RegionEditorScreen} options={{title: 'Custom region'}} />
       <Stack.Screen name="signIn" component={SignInScreen} options={{title: 'Sign in'}} />
       <Stack.Screen name="paywall" component={PaywallScreen} options={{title: 'Skyperch Pro'}} />

@@ -1,0 +1,59 @@
+import {Box, Row, Tappable} from '@skyperch/app/components/core';
+import {BoldSmallText} from '@skyperch/app/components/text';
+import {useAllowedChoices, useFitsFourPanes, useViewer} from '@skyperch/app/viewer/useViewer';
+import type {ViewerState} from '@skyperch/domain/viewerState';
+import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
+import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
+
+type PaneLayout = ViewerState['paneLayout'];
+
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
+function LayoutDiagram({layout, isSelected}: {layout: PaneLayout; isSelected: boolean}): ReactNode {
+  const {width, height} = useWindowDimensions();
+  const size = width > height ? {width: 60, height: 44} : {width: 40, height: 56};
+  return (
+    <Box {...size}>
+      {paneBoxes(layout, size, NO_PADDING).map((box, index) => (
+        <Box key={index} position="absolute" p={1} {...box}>
+          <Box flex={1} radius="input" bg={isSelected ? 'accent' : 'border'} />
+        </Box>
+      ))}
+    </Box>
+  );
+}
+
+function LayoutCard({layout, label}: {layout: PaneLayout; label: string}): ReactNode {
+  const {choosePaneLayout} = useViewer();
+  const isSelected = useAllowedChoices().panes.length === layout;
+  const selectLayout = (): void => choosePaneLayout(layout);
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={selectLayout}
+      flex={1}
+      alignItems="center"
+      gap={8}
+      p={12}
+      radius="card"
+      borderWidth={2}
+      borderColor={isSelected ? 'accent' : 'surface.raised'}
+      bg="surface.raised">
+      <LayoutDiagram layout={layout} isSelected={isSelected} />
+      <BoldSmallText color={isSelected ? 'accent' : 'text'}>{label}</BoldSmallText>
+    </Tappable>
+  );
+}
+
+export function PaneLayoutChoices(): ReactNode {
+  const fitsFourPanes = useFitsFourPanes();
+  return (
+    <Row role="radiogroup" aria-label="Layout" gap={8}>
+      <LayoutCard layout={1} label="Single" />
+      <LayoutCard layout={2} label="Dual" />
+      {fitsFourPanes && <LayoutCard layout={4} label="Quad" />}
+    </Row>
+  );
+}
