@@ -14,7 +14,7 @@ import {TileStore} from '@skyperch/map/pictures/TileStore';
 import {createProjection, type MapProjection} from '@skyperch/map/projection/projection';
 import {ShareJobs} from '@skyperch/map/share/ShareJobs';
 
-const MAX_DECODED_BYTES = 96 * 2 ** 20;
+const MAX_DECODED_BYTES = 80 * 2 ** 20;
 
 const INITIAL_STATE: PageState = {
   satellite: 'east',
@@ -37,7 +37,7 @@ const INITIAL_STATE: PageState = {
   markers: [],
 };
 
-/** Joins the page's parts, and hands each of the app's messages to the one that it concerns. */
+/** Creates the page's components and dispatches the app's messages to them. */
 export class MapPage {
   private state = INITIAL_STATE;
   private readonly tiles: TileStore;
@@ -51,10 +51,15 @@ export class MapPage {
     const bitmaps = new BitmapCache(this.tiles, MAX_DECODED_BYTES);
     const layout = this.getLayout(createProjection(this.state.satellite));
     this.paneGrid = new PaneGrid(document.body, layout, bitmaps, {onNewPane: pane => addGestures(pane, send), onMove: () => this.camera.handleMove()});
-    this.loop = new Loop(this.tiles, bitmaps, {getViewports: () => this.paneGrid.getViewports(), show: step => this.showStep(step)}, send);
+    this.loop = new Loop(
+      this.tiles,
+      bitmaps,
+      {getViewports: () => this.paneGrid.getViewports(), isCameraMoving: () => this.paneGrid.isMoving(), show: step => this.showStep(step)},
+      send,
+    );
     this.camera = new Camera(this.paneGrid, {onIdle: () => this.loop.updateTilePlan(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
     this.shares = new ShareJobs(send);
-    // Until the app speaks, the map might be the wrong satellite's.
+    // The satellite is unknown until the first `state` message.
     document.body.hidden = true;
     window.addEventListener('resize', () => this.arrange(this.paneGrid.projection));
   }
@@ -69,6 +74,8 @@ export class MapPage {
         return this.camera.moveTo(message.center, message.zoom, message.animate);
       case 'fit':
         return this.camera.fit(message.bbox);
+      case 'reveal':
+        return this.camera.reveal(message.pane, message.position, message.maxY);
       case 'seek':
         return this.loop.seek(message.scanTime);
       case 'tile':
@@ -90,7 +97,7 @@ export class MapPage {
     const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest, state.forceMercator);
     document.body.hidden = false;
     this.state = state;
-    // The frame on screen may wait for its successor, but not on another projection's map.
+    // The displayed frame stays until its replacement is decoded, unless the projection changes.
     if (projection.key !== this.paneGrid.projection.key) this.loop.update({...state, loops: [[]]});
     this.arrange(projection);
     if (newest) this.camera.setNewestFrame(newest);
@@ -119,7 +126,7 @@ export class MapPage {
 
   private arrange(projection: MapProjection): void {
     const layout = this.getLayout(projection);
-    // Behind another screen the page has no size. It keeps its last, so that the camera stays put.
+    // A hidden page has zero size. Keeping the previous size preserves the camera.
     const {width, height} = layout.width * layout.height > 0 ? layout : this.paneGrid.layout;
     if (this.paneGrid.arrange({...layout, width, height})) this.camera.applyTarget();
   }

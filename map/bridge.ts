@@ -24,7 +24,7 @@ export function listenToApp(receive: (message: ToPage) => void): void {
   window.addEventListener('message', handleMessage, {capture: true});
 }
 
-/** Leaves out a message that is the same as the last of its type. */
+/** Drops a message that equals the previous message of the same type. */
 export function deduplicateMessages(send: Send): Send {
   const lastSent = new Map<string, string>();
   return message => {

@@ -1,4 +1,4 @@
-/** A file that the build put in the page as inert text, which costs nothing until it is read. */
+/** Reads a file that the build embedded in the page as unparsed text. */
 export function readEmbedded(name: string): string {
   const element = document.getElementById(name);
   if (!element) throw new Error(`The map page was built without ${name}.`);

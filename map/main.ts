@@ -5,7 +5,7 @@ import {getFont} from '@skyperch/map/theme';
 window.addEventListener('error', ({message}) => sendToApp({type: 'error', message}));
 window.addEventListener('unhandledrejection', ({reason}) => sendToApp({type: 'error', message: String(reason)}));
 
-// A canvas does not wait for a font.
+// Canvas text does not wait for its font to load.
 void document.fonts.load(getFont(12)).finally(() => {
   const page = new MapPage(sendToApp);
   listenToApp(message => page.receive(message));

@@ -13,7 +13,7 @@ export const COLORS = {
   secondaryText: '#B8C4D6',
   accent: '#40A9FF',
   location: '#096DD9',
-  /** Under light lines, so that they show on white cloud. */
+  /** Drawn under light lines to keep them visible on white cloud. */
   casing: 'rgba(4, 8, 16, 0.55)',
   lightCasing: 'rgba(255, 255, 255, 0.7)',
 };
@@ -25,7 +25,7 @@ export function getFont(size: number): string {
 }
 
 export function getCasingWidth(lineWidth: number): number {
-  return lineWidth + Math.min(lineWidth * 1.4, 2);
+  return lineWidth + Math.min(lineWidth, 2);
 }
 
 /** A light line over a dark one, which is legible on any imagery. */

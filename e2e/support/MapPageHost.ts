@@ -1,38 +1,56 @@
-import type {Page} from '@playwright/test';
+import type {Frame, Page} from '@playwright/test';
 import {fromPageSchema, type FromPage} from '@skyperch/map/messages/fromPage';
 import type {ToPage} from '@skyperch/map/messages/toPage';
+import {buildPage} from '@skyperch/map/scripts/buildPage';
 
-type TileSource = (url: string) => Promise<Buffer | null>;
+/** Resolves to null for a failed download. */
+export type TileLoader = (url: string) => Promise<Buffer | null>;
 
-/** Plays the app's part for the map page alone: holds it in a sandboxed frame, answers for its tiles and keeps what it says. */
+/** Hosts the map page in a sandboxed iframe without the app. It serves the page's tile requests and records its messages. */
 export class MapPageHost {
+  sentTileBytes = 0;
   private readonly messages: FromPage[] = [];
 
-  private constructor(private readonly page: Page) {}
+  private constructor(
+    readonly page: Page,
+    private readonly loadTile: TileLoader,
+  ) {}
 
-  static async open(page: Page, html: string, tiles: TileSource): Promise<MapPageHost> {
-    const host = new MapPageHost(page);
-    await page.exposeFunction('receiveMessage', (text: string) => host.receiveMessage(fromPageSchema.parse(JSON.parse(text)), tiles));
+  static async open(page: Page, loadTile: TileLoader): Promise<MapPageHost> {
+    const host = new MapPageHost(page, loadTile);
+    await page.exposeFunction('receiveMessage', (text: string) => host.receiveMessage(fromPageSchema.parse(JSON.parse(text))));
     await page.setContent('<iframe sandbox="allow-scripts" style="position: fixed; inset: 0; width: 100%; height: 100%; border: 0"></iframe>');
     await page.addScriptTag({content: "addEventListener('message', event => receiveMessage(event.data))"});
-    await page.locator('iframe').evaluate(async (frame, document) => {
-      frame.setAttribute('srcdoc', document);
-      await new Promise(resolve => addEventListener('message', resolve, {once: true}));
-    }, html);
+    await page.locator('iframe').evaluate(
+      async (iframe, html) => {
+        iframe.setAttribute('srcdoc', html);
+        await new Promise(resolve => addEventListener('message', resolve, {once: true}));
+      },
+      await buildPage(),
+    );
     return host;
   }
 
+  get mapFrame(): Frame {
+    return this.page.mainFrame().childFrames()[0];
+  }
+
   async send(...messages: ToPage[]): Promise<void> {
-    const texts = messages.map(message => JSON.stringify(message));
-    await this.page.evaluate(all => all.forEach(text => frames[0].postMessage(text, '*')), texts);
+    await this.page.evaluate(
+      texts => texts.forEach(text => frames[0].postMessage(text, '*')),
+      messages.map(message => JSON.stringify(message)),
+    );
   }
 
   getMessages<Type extends FromPage['type']>(type: Type): Extract<FromPage, {type: Type}>[] {
     return this.messages.filter((message): message is Extract<FromPage, {type: Type}> => message.type === type);
   }
 
-  private async receiveMessage(message: FromPage, tiles: TileSource): Promise<void> {
+  private async receiveMessage(message: FromPage): Promise<void> {
     this.messages.push(message);
-    if (message.type === 'requestTile') await this.send({type: 'tile', url: message.url, data: (await tiles(message.url))?.toString('base64') ?? null});
+    if (message.type !== 'requestTile') return;
+    const tile = await this.loadTile(message.url);
+    this.sentTileBytes += tile?.length ?? 0;
+    await this.send({type: 'tile', url: message.url, data: tile?.toString('base64') ?? null});
   }
 }

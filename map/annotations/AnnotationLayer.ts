@@ -12,7 +12,7 @@ export function createStyledFeature(geometry: Geometry, style: StyleLike): Featu
   return feature;
 }
 
-/** Draws a list that the app replaces whole: its drawings, or its markers. */
+/** Draws the app's drawings or markers. */
 export class AnnotationLayer<Item> {
   items: Item[] = [];
   private readonly source = new VectorSource({wrapX: false, useSpatialIndex: false});
@@ -28,7 +28,7 @@ export class AnnotationLayer<Item> {
     this.draw();
   }
 
-  /** Overrides what the app last sent, so that a dragged marker keeps up with the finger. */
+  /** Applies `override` to every item, so that a dragged marker moves without a round trip to the app. */
   setOverride(override: ((item: Item) => Item) | undefined): void {
     this.override = override;
     if (override) this.draw();

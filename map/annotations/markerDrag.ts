@@ -9,7 +9,7 @@ const HIT_RADIUS = 24;
 interface DragState {
   id: string;
   position: LatLon;
-  /** From the finger to the marker, which keeps it from jumping under the finger. */
+  /** From the pointer to the marker at the start of the drag. */
   offset: Pixel;
   hasMoved?: boolean;
 }
@@ -20,7 +20,7 @@ function findDraggableMarker(pane: Pane, [x, y]: Pixel): DragState | undefined {
     const pixel = pane.toPixel(marker.position);
     return pixel ? [{id: marker.id, position: marker.position, offset: [pixel[0] - x, pixel[1] - y]}] : [];
   });
-  return candidates.sort((one, other) => Math.hypot(...one.offset) - Math.hypot(...other.offset)).find(({offset}) => Math.hypot(...offset) <= HIT_RADIUS);
+  return candidates.sort((first, second) => Math.hypot(...first.offset) - Math.hypot(...second.offset)).find(({offset}) => Math.hypot(...offset) <= HIT_RADIUS);
 }
 
 export function createMarkerDrag(pane: Pane, send: Send): PointerInteraction {

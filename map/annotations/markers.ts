@@ -15,10 +15,10 @@ import type {StyleLike} from 'ol/style/Style.js';
 type PointMarker = Exclude<Extract<Marker, {position: LatLon}>, {kind: 'anchor'}>;
 type LineMarker = Extract<Marker, {kind: 'line'}>;
 
-// Odd, so that one point is the middle.
+// Odd, so that one point is the midpoint.
 const LEG_POINTS = 65;
 const CIRCLE_SIDES = 72;
-const CROSSHAIR = {gap: 5, radius: 13, reach: 21};
+const CROSSHAIR = {gap: 5, radius: 13, armLength: 21};
 const LABEL_OFFSETS = {handle: 27, crosshair: 38, dot: 21, location: 30, leg: 18};
 
 function createTranslucentFill(color: string): Fill {
@@ -26,10 +26,10 @@ function createTranslucentFill(color: string): Fill {
 }
 
 function createDiscStyle(radius: number, color: string): Style[] {
-  const rim = radius / 3;
+  const borderWidth = radius / 3;
   return [
-    new Style({image: new Circle({radius: radius + rim / 2 + 1.25, fill: new Fill({color: COLORS.casing})}), zIndex: 2}),
-    new Style({image: new Circle({radius, fill: new Fill({color}), stroke: new Stroke({color: COLORS.text, width: rim})}), zIndex: 2}),
+    new Style({image: new Circle({radius: radius + borderWidth / 2 + 1.25, fill: new Fill({color: COLORS.casing})}), zIndex: 2}),
+    new Style({image: new Circle({radius, fill: new Fill({color}), stroke: new Stroke({color: COLORS.text, width: borderWidth})}), zIndex: 2}),
   ];
 }
 
@@ -37,7 +37,7 @@ function createDiscStyle(radius: number, color: string): Style[] {
 function createCrosshair([x, y]: Coordinate, color: string, resolution: number): Style[] {
   const arms = [0, 0.5, 1, 1.5].map(halfTurns => {
     const [east, north] = [Math.cos(halfTurns * Math.PI) * resolution, Math.sin(halfTurns * Math.PI) * resolution];
-    return new LineString([CROSSHAIR.gap, CROSSHAIR.reach].map(points => [x + east * points, y + north * points]));
+    return new LineString([CROSSHAIR.gap, CROSSHAIR.armLength].map(points => [x + east * points, y + north * points]));
   });
   return createCasedLine(color, 2, {geometry: new GeometryCollection([new CircleGeometry([x, y], CROSSHAIR.radius * resolution), ...arms])});
 }

@@ -4,6 +4,7 @@ import {getZoom} from '@skyperch/map/camera/viewState';
 import type {PaneContext} from '@skyperch/map/panes/paneContext';
 import {intersectsExtent, isPoint} from '@skyperch/map/projection/geometry';
 import {CanvasLayer} from '@skyperch/map/rendering/CanvasLayer';
+import type {PathGeometry} from '@skyperch/map/rendering/paths';
 import type {Surface} from '@skyperch/map/rendering/Surface';
 import {COLORS} from '@skyperch/map/theme';
 import type {Pixel} from 'ol/pixel.js';
@@ -19,6 +20,9 @@ function queueGridLabel(surface: Surface, text: string, [x, y]: Pixel): void {
 const LABEL_WRITERS = {city: queueCityLabel, grid: queueGridLabel};
 
 export class BoundaryLayer extends CanvasLayer {
+  /** Wider than the default, because boundaries are slow to paint and do not change between steps. */
+  protected override readonly movingMargin = 128;
+
   constructor(
     pane: PaneContext,
     private readonly levels: DetailLevel[],
@@ -36,13 +40,13 @@ export class BoundaryLayer extends CanvasLayer {
 
   private paintLevel(surface: Surface, {read, line, fill, label}: DetailLevel): void {
     const visibleFeatures = getProjectedFeatures(read, this.pane.projection).filter(({geometry}) => intersectsExtent(geometry, surface.extent));
-    const paths: Path2D[] = [];
+    const geometries: PathGeometry[] = [];
     // Reversed so that the most populous city is queued last and wins a label collision.
     for (const {geometry, name} of visibleFeatures.reverse()) {
-      if (!isPoint(geometry)) paths.push(surface.toPath(geometry));
+      if (!isPoint(geometry)) geometries.push(geometry);
       else if (label && name) LABEL_WRITERS[label](surface, name, surface.toPixel(geometry));
     }
-    if (fill) for (const path of paths) surface.fillPath(path, fill);
-    if (line) surface.strokePaths(paths, line);
+    if (fill) surface.fillGeometries(geometries, fill);
+    if (line) surface.strokeGeometries(geometries, line);
   }
 }

@@ -32,7 +32,7 @@ const readMajorRoads = createTopologyReader('roads', 'major');
 
 function createGridLevels(lineDegrees: number, labelDegrees: number, zoomRange: ZoomRange): DetailLevel[] {
   return [
-    {read: createGridLineReader(lineDegrees), line: {color: COLORS.secondaryText, width: 0.5}, ...zoomRange},
+    {read: createGridLineReader(lineDegrees), line: {color: BORDER_COLOR, width: 0.5}, ...zoomRange},
     {read: createGridLabelReader(labelDegrees), label: 'grid', ...zoomRange},
   ];
 }
@@ -45,32 +45,33 @@ export const BASE_MAP_LEVELS: DetailLevel[] = [
 
 export const BOUNDARY_LEVELS: Record<BoundaryId, DetailLevel[]> = {
   states: [
-    {read: readStates, line: {color: BORDER_COLOR, width: 0.4}, maxZoom: REGIONAL_ZOOM},
-    {read: readStates, line: {color: BORDER_COLOR, width: 0.7}, minZoom: REGIONAL_ZOOM, maxZoom: COUNTY_ZOOM},
-    {read: readStates, line: {color: BORDER_COLOR, width: 1.1}, minZoom: COUNTY_ZOOM},
+    {read: readStates, line: {color: BORDER_COLOR, width: 0.5}, maxZoom: REGIONAL_ZOOM},
+    {read: readStates, line: {color: BORDER_COLOR, width: 0.9}, minZoom: REGIONAL_ZOOM, maxZoom: COUNTY_ZOOM},
+    {read: readStates, line: {color: BORDER_COLOR, width: 1.4}, minZoom: COUNTY_ZOOM},
   ],
-  counties: [{read: createTopologyReader('counties', 'counties'), line: {color: COLORS.secondaryText, width: 0.4}, minZoom: COUNTY_ZOOM}],
+  counties: [{read: createTopologyReader('counties', 'counties'), line: {color: BORDER_COLOR, width: 0.7}, minZoom: COUNTY_ZOOM}],
   coasts: [
-    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.4}, maxZoom: REGIONAL_ZOOM},
-    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.7}, minZoom: REGIONAL_ZOOM, maxZoom: DETAILED_COAST_ZOOM},
-    {read: createTopologyReader('shores', 'coasts'), line: {color: BORDER_COLOR, width: 0.8}, minZoom: DETAILED_COAST_ZOOM},
+    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.5}, maxZoom: REGIONAL_ZOOM},
+    {read: readCoarseCoasts, line: {color: BORDER_COLOR, width: 0.9}, minZoom: REGIONAL_ZOOM, maxZoom: DETAILED_COAST_ZOOM},
+    {read: createTopologyReader('shores', 'coasts'), line: {color: BORDER_COLOR, width: 1}, minZoom: DETAILED_COAST_ZOOM},
   ],
   roads: [
-    {read: createTopologyReader('roads', 'minor'), line: {color: ROAD_COLOR, width: 0.4}, minZoom: 6.8},
-    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 0.4}, minZoom: 3, maxZoom: 5.5},
-    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 0.9}, minZoom: 5.5},
+    {read: createTopologyReader('roads', 'minor'), line: {color: ROAD_COLOR, width: 0.7}, minZoom: 6.8},
+    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 0.7}, minZoom: 3, maxZoom: 5.5},
+    {read: readMajorRoads, line: {color: ROAD_COLOR, width: 1.25}, minZoom: 5.5},
   ],
   rivers: [
-    {read: createTopologyReader('rivers', 'minor'), line: {color: RIVER_COLOR, width: 0.4}, minZoom: 5.5},
-    {read: createTopologyReader('rivers', 'major'), line: {color: RIVER_COLOR, width: 0.7}},
+    {read: createTopologyReader('rivers', 'minor'), line: {color: RIVER_COLOR, width: 0.8}, minZoom: 5.5},
+    {read: createTopologyReader('rivers', 'major'), line: {color: RIVER_COLOR, width: 1.1}},
   ],
   // Reversed because a later level wins a label collision.
   cities: CITY_ZOOMS.map((zoom): DetailLevel => ({read: createCityReader(zoom), label: 'city', minZoom: zoom})).reverse(),
   grid: [
     ...createGridLevels(10, 30, {maxZoom: 3.3}),
-    ...createGridLevels(10, 10, {minZoom: 3.3, maxZoom: 5}),
-    ...createGridLevels(5, 5, {minZoom: 5, maxZoom: 7}),
-    ...createGridLevels(1, 1, {minZoom: 7}),
+    ...createGridLevels(10, 20, {minZoom: 3.3, maxZoom: 5}),
+    ...createGridLevels(5, 10, {minZoom: 5, maxZoom: 7}),
+    ...createGridLevels(1, 2, {minZoom: 7, maxZoom: 8}),
+    ...createGridLevels(1, 1, {minZoom: 8}),
   ],
 };
 

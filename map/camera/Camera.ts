@@ -9,13 +9,15 @@ import {boundingExtent} from 'ol/extent.js';
 
 const IDLE_DELAY = 150;
 const ANIMATION_DURATION = 400;
+/** The minimum distance in points between a revealed position and the top padding. */
+const REVEAL_MARGIN = 24;
 const SECTOR_MOVE_METERS = 5000;
 
-/** What the camera was last told to show. It is worked out afresh for each projection and page size. */
+/** The last requested fit or position. It is resolved again for each projection and page size. */
 type CameraTarget = {bbox: Bbox | null} | CameraPosition;
 
 interface CameraListener {
-  /** The map holds still, though a finger may be down. */
+  /** The camera has not moved for IDLE_DELAY. A gesture may still be active. */
   onIdle: () => void;
   onMoveEnd: (position: CameraPosition, byUser: boolean) => void;
 }
@@ -23,7 +25,7 @@ interface CameraListener {
 export class Camera {
   private target: CameraTarget = {bbox: null};
   private newest?: Frame;
-  private movedBy: 'nobody' | 'app' | 'user' = 'nobody';
+  private movedBy: 'none' | 'app' | 'user' = 'none';
   private animationCount = 0;
   private idleTimer?: ReturnType<typeof setTimeout>;
 
@@ -46,6 +48,17 @@ export class Camera {
     this.paneGrid.panes[0].view.animate({...this.getViewState(), duration: ANIMATION_DURATION}, () => this.animationCount--);
   }
 
+  reveal(paneIndex: number, position: LatLon, maxY: number): void {
+    const pane = this.paneGrid.panes.at(paneIndex);
+    const pixel = pane?.toPixel(position);
+    if (!pane || !pixel) return;
+    const offsetY = pixel[1] - Math.max(maxY - pane.box.top, pane.padding.top + REVEAL_MARGIN);
+    if (offsetY <= 0) return;
+    const {center, resolution} = pane.viewState;
+    const target = toCameraPosition({center: [center[0], center[1] - offsetY * resolution], resolution}, this.paneGrid.projection);
+    this.moveTo(target.center, target.zoom, true);
+  }
+
   /** Centers on a tracked position at the current resolution. It does nothing during a gesture. */
   centerOn(position: LatLon): void {
     const {projection, panes} = this.paneGrid;
@@ -57,7 +70,7 @@ export class Camera {
     this.restartIdleTimer();
   }
 
-  /** Keeps a fit on the picture, and goes after a mesoscale sector that has moved. */
+  /** Reapplies the target when the extent changes, and fits a mesoscale sector that has moved. */
   setNewestFrame(newest: Frame): void {
     const last = this.newest;
     this.newest = newest;
@@ -73,7 +86,7 @@ export class Camera {
     this.restartIdleTimer();
   }
 
-  /** To be called whenever a gesture or a glide has moved the panes. */
+  /** Call whenever a gesture or an animation moves the panes. */
   handleMove(): void {
     if (this.animationCount === 0) {
       this.target = this.getPosition();
@@ -98,7 +111,7 @@ export class Camera {
     this.idleTimer = setTimeout(() => {
       this.listener.onIdle();
       if (this.paneGrid.isMoving()) this.restartIdleTimer();
-      else if (this.movedBy !== 'nobody') this.listener.onMoveEnd(this.getPosition(), this.movedBy === 'user');
+      else if (this.movedBy !== 'none') this.listener.onMoveEnd(this.getPosition(), this.movedBy === 'user');
     }, IDLE_DELAY);
   }
 }

@@ -5,13 +5,13 @@ import type {Coordinate} from 'ol/coordinate.js';
 import {getCenter, getHeight, getWidth, type Extent} from 'ol/extent.js';
 import type {Size} from 'ol/size.js';
 
-/** The camera in one projection's own terms. */
+/** The camera in the map units of one projection. */
 export interface ViewState {
   center: Coordinate;
   resolution: number;
 }
 
-/** The camera in terms that hold in every projection. */
+/** The camera, independent of projection. */
 export interface CameraPosition {
   center: LatLon;
   zoom: number;
@@ -28,18 +28,18 @@ export function getZoom(groundResolution: number): number {
   return Math.log2(GROUND_METERS_AT_ZOOM_ZERO / groundResolution);
 }
 
-/** Map meters to a meter of ground: the geometric mean of the scales across and up the screen. */
+/** Map meters per ground meter: the geometric mean of the x and y scales. */
 function getScaleFactor(position: LatLon, projection: MapProjection): number {
   const [x, y] = projection.projectNearest(position);
-  // Probing toward the middle of the disk stays on the Earth.
-  const across = projection.unproject([x + (x > 0 ? -PROBE_METERS : PROBE_METERS), y]) as LatLon;
-  const up = projection.unproject([x, y + (y > 0 ? -PROBE_METERS : PROBE_METERS)]) as LatLon;
-  return PROBE_METERS / (1000 * Math.sqrt(distanceKm(position, across) * distanceKm(position, up)));
+  // Offsets toward the center of the disk stay inside the limb.
+  const xNeighbor = projection.unproject([x + (x > 0 ? -PROBE_METERS : PROBE_METERS), y]) as LatLon;
+  const yNeighbor = projection.unproject([x, y + (y > 0 ? -PROBE_METERS : PROBE_METERS)]) as LatLon;
+  return PROBE_METERS / (1000 * Math.sqrt(distanceKm(position, xNeighbor) * distanceKm(position, yNeighbor)));
 }
 
 function findNearestPosition([x, y]: Coordinate, {unproject, horizon}: MapProjection): LatLon {
-  const distance = (point: Coordinate): number => Math.hypot(point[0] - x, point[1] - y);
-  return unproject([x, y]) ?? (unproject(horizon.reduce((nearest, point) => (distance(point) < distance(nearest) ? point : nearest))) as LatLon);
+  const getDistance = (point: Coordinate): number => Math.hypot(point[0] - x, point[1] - y);
+  return unproject([x, y]) ?? (unproject(horizon.reduce((nearest, point) => (getDistance(point) < getDistance(nearest) ? point : nearest))) as LatLon);
 }
 
 export function toCameraPosition(viewState: ViewState, projection: MapProjection): CameraPosition {

@@ -12,12 +12,13 @@ import type {TileStore} from '@skyperch/map/pictures/TileStore';
 
 interface LoopDisplay {
   getViewports: () => Viewport[];
+  isCameraMoving: () => boolean;
   show: (step: Step | undefined) => void;
 }
 
 const getBaseTileUrls = memoizeWeakly((picture: TiledPicture) => getTileUrls(picture, 0));
 
-/** Keeps the player supplied with tiles and bitmaps, and tells the app how the loop stands. */
+/** Loads and decodes tiles for the player, and reports the displayed frame and the load states to the app. */
 export class Loop implements StepSource {
   steps: Step[] = [];
   private state?: MapState;
@@ -56,7 +57,7 @@ export class Loop implements StepSource {
       this.player.setSteps(this.steps);
     }
     this.player.setPlayback(state.playing, state.fps);
-    if (hasNewSteps || state.levelCap !== previous.levelCap || state.wholeView !== previous.wholeView) this.updateTilePlan();
+    if (hasNewSteps || state.levelCap !== previous.levelCap || state.wholeView !== previous.wholeView || state.playing !== previous.playing) this.updateTilePlan();
   }
 
   seek(scanTime: string | null): void {
@@ -91,7 +92,9 @@ export class Loop implements StepSource {
 
   decode(required: Step[], ahead: Step[]): void {
     const viewports = this.display.getViewports();
-    for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports))) {
+    // While a playing loop is panned, decoding again for each new crop would delay the next steps.
+    const keepOutdated = this.state?.playing && this.display.isCameraMoving();
+    for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports), {keepOutdated})) {
       void decoding.then(() => {
         this.player.refresh();
         this.showCurrentStep();

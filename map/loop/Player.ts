@@ -1,7 +1,7 @@
 import {findNearestStep, getStepDuration, type Step} from '@skyperch/map/loop/steps';
 import type {LoadState} from '@skyperch/map/messages/fromPage';
 
-const STEPS_AHEAD = 3;
+const STEPS_AHEAD = 2;
 
 export interface StepSource {
   getLoadState: (step: Step) => LoadState;
@@ -9,11 +9,11 @@ export interface StepSource {
   decode: (required: Step[], ahead: Step[]) => void;
 }
 
-/** Decides which step shows, and when. A step replaces the last only once it is decoded, so nothing flashes. */
+/** Schedules the steps. A step replaces the previous one only after it is decoded, so the map never goes blank. */
 export class Player {
   shown?: Step;
   private steps: Step[] = [];
-  /** An instant, not an index, so that it outlasts a change of frames. Null is the newest. */
+  /** An instant instead of an index, so that it stays valid when the steps change. Null means the newest. */
   private position: number | null = null;
   private isPlaying = false;
   private fps = 1;
@@ -40,23 +40,23 @@ export class Player {
 
   seek(instant: number | null): void {
     this.position = instant;
-    this.waitUntil(performance.now() + getStepDuration(this.fps, false));
+    this.scheduleAdvance(performance.now() + getStepDuration(this.fps, false));
   }
 
   setPlayback(isPlaying: boolean, fps: number): void {
     if (isPlaying === this.isPlaying && fps === this.fps) return;
     this.isPlaying = isPlaying;
     this.fps = fps;
-    this.waitUntil(performance.now() + getStepDuration(fps, false));
+    this.scheduleAdvance(performance.now() + getStepDuration(fps, false));
   }
 
-  /** To be called after any change: to the steps, the position, or what is loaded or decoded. */
+  /** Call after any change to the steps, the position, or the loaded or decoded tiles. */
   refresh(): void {
     const states = this.steps.map(this.source.getLoadState);
     const loaded = this.steps.filter((_, index) => states[index] === 'loaded');
-    const possible = this.steps.filter((_, index) => states[index] !== 'failed');
-    // A playing loop starts with whatever it has, rather than stay blank for one slow frame.
-    const current = findNearestStep(this.isPlaying && !this.shown ? loaded : possible, this.position);
+    const candidates = this.steps.filter((_, index) => states[index] !== 'failed');
+    // A playing loop starts on any loaded step, without waiting for the target.
+    const current = findNearestStep(this.isPlaying && !this.shown ? loaded : candidates, this.position);
     if (!current) return this.show(undefined);
 
     const upcoming = [...loaded.filter(step => step.instant > current.instant), ...loaded.filter(step => step.instant < current.instant)];
@@ -72,10 +72,10 @@ export class Player {
   }
 
   private advance(step: Step, isLast: boolean): void {
-    // Counting from when the step was due keeps the rate exact. After a stall, that would rush the next ones.
+    // Scheduling from `dueAt` prevents drift. After a stall, scheduling from `now` prevents a burst.
     const now = performance.now();
     const start = now - this.dueAt < getStepDuration(this.fps, false) ? this.dueAt : now;
-    this.waitUntil(start + getStepDuration(this.fps, isLast));
+    this.scheduleAdvance(start + getStepDuration(this.fps, isLast));
     this.show(step);
   }
 
@@ -87,7 +87,7 @@ export class Player {
     this.refresh();
   }
 
-  private waitUntil(dueAt: number): void {
+  private scheduleAdvance(dueAt: number): void {
     clearTimeout(this.timer);
     this.isDue = false;
     this.dueAt = dueAt;

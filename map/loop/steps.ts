@@ -4,14 +4,14 @@ import type {MapState} from '@skyperch/map/messages/state';
 
 export const LAST_STEP_DELAY = SECOND;
 
-/** One moment of the loop, in every pane. */
+/** The content of every pane at one scan time. */
 export interface Step {
   scanTime: string;
   instant: number;
   /** Undefined for the first step. */
   previousInstant?: number;
   isNewest: boolean;
-  /** `pictures` holds the picture layers', by layer id. */
+  /** `pictures` is keyed by layer id. */
   panes: {frame: Frame | null; pictures: Record<string, TiledPicture>}[];
 }
 
@@ -39,7 +39,7 @@ export function findNearestStep(steps: Step[], instant: number | null): Step | u
   return steps.reduce((nearest, step) => (Math.abs(step.instant - instant) < Math.abs(nearest.instant - instant) ? step : nearest));
 }
 
-/** How long a frame shows. The last one lingers, so that the eye finds the end of the loop. */
+/** In milliseconds. The last step is longer, which marks the end of the loop. */
 export function getStepDuration(fps: number, isLast: boolean): number {
   return SECOND / fps + (isLast ? LAST_STEP_DELAY : 0);
 }

@@ -2,20 +2,20 @@ import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {shareResultSchema} from '@skyperch/map/messages/share';
 import {z} from 'zod';
 
-/** A frame is loaded once every pane can show it, however softly. */
+/** A frame is loaded once every pane has its smallest level. */
 const loadStateSchema = z.enum(['loading', 'loaded', 'failed']);
 export type LoadState = z.infer<typeof loadStateSchema>;
 
 /** What the page sends to the app, as JSON text. */
 export const fromPageSchema = z.discriminatedUnion('type', [
-  /** The page has started, or restarted, and knows nothing. */
+  /** The page has started or restarted, and has no state. */
   z.object({type: z.literal('ready')}),
   z.object({type: z.literal('error'), message: z.string()}),
 
-  /** `url` is a filled-in `tileUrlTemplate`. The page orders its requests and keeps only a few open, so each needs an answer unless it is cancelled. */
+  /** `url` is an expanded `tileUrlTemplate`. The page limits concurrent requests, so each needs a response unless it is cancelled. */
   z.object({type: z.literal('requestTile'), url: z.string()}),
   z.object({type: z.literal('cancelTile'), url: z.string()}),
-  /** The bytes were not a picture, so the app should drop its copy. */
+  /** The tile could not be decoded, so the app should evict it from its cache. */
   z.object({type: z.literal('tileCorrupt'), url: z.string()}),
 
   /** `paneTimes` holds the scan that each pane shows. */
@@ -25,7 +25,7 @@ export const fromPageSchema = z.discriminatedUnion('type', [
 
   /** Sent when the camera comes to rest. `visibleMarkers` holds the ids of the point markers that are on screen. */
   z.object({type: z.literal('cameraMoved'), center: latLonSchema, zoom: z.number(), byUser: z.boolean(), visibleMarkers: z.array(z.string())}),
-  /** `position` is null in space. `features` holds the overlay features under the finger, topmost first. */
+  /** `position` is null in space. `features` lists the overlay features at the tap, topmost first. */
   z.object({type: z.literal('tap'), position: latLonSchema.nullable(), pane: z.int(), features: z.array(z.object({layerId: z.string(), id: z.string()}))}),
   z.object({type: z.literal('markerDragged'), id: z.string(), position: latLonSchema, done: z.boolean()}),
 

@@ -6,7 +6,7 @@ const baseSchema = z.object({id: z.string(), color: z.string().optional(), scanT
 
 /** What tools put on the map. Every pane shows every marker. */
 export const markerSchema = z.discriminatedUnion('kind', [
-  /** The user can drag a handle or a crosshair. A dot only marks a place, and a location is the device's. */
+  /** A handle and a crosshair are draggable. A location is the device's position. */
   baseSchema.extend({kind: z.enum(['handle', 'crosshair', 'dot', 'location']), position: latLonSchema, label: z.string().optional()}),
   /** Not drawn. It only appears in the `visibleMarkers` of `cameraMoved`. */
   baseSchema.extend({kind: z.literal('anchor'), position: latLonSchema}),

@@ -6,7 +6,7 @@ interface Size {
   height: number;
 }
 
-/** Where each pane lies on the page, in reading order. Panes share equally the space that the padding leaves, and two split the page's longer side. */
+/** Returns each pane's box in row-major order. Panes divide the area inside `padding` equally, and two panes split the longer side. */
 export function paneBoxes(count: number, {width, height}: Size, padding: Padding): PixelBox[] {
   const freeWidth = width - padding.left - padding.right;
   const freeHeight = height - padding.top - padding.bottom;

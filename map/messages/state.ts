@@ -7,9 +7,9 @@ import {viewerStateSchema} from '@skyperch/domain/viewerState';
 import {markerSchema} from '@skyperch/map/messages/markers';
 import {z} from 'zod';
 
-/** All that the page shows. The app sends the fields that changed, and all of them to a page that says `ready`. */
+/** The page's whole state. The app sends the changed fields, and all fields after `ready`. */
 export const mapStateSchema = z.object({
-  /** Whose view of the Earth to draw until there are frames, which bring their own projection. */
+  /** Sets the projection while there are no frames. */
   satellite: satelliteSchema,
   /** If true, a page without frames uses north-up Mercator instead of the satellite's projection. */
   forceMercator: z.boolean(),
@@ -29,9 +29,9 @@ export const mapStateSchema = z.object({
   cameraTrack: z.record(z.string(), latLonSchema).nullable(),
   playing: z.boolean(),
   fps: z.number().min(1).max(10),
-  /** The sharpest level to ask for, as an index into a picture's levels. Null sets no cap. */
+  /** The highest level to request, as an index into a picture's `levels`. Null sets no limit. */
   levelCap: z.int().min(0).nullable(),
-  /** Asks for every tile of a level, so that requests say nothing of where the map is centered. */
+  /** Requests every tile of a level, so that requests do not reveal the map's center. */
   wholeView: z.boolean(),
   /** The points that the app's controls cover along each edge of the page. */
   padding: z.object({top: z.number(), right: z.number(), bottom: z.number(), left: z.number()}),

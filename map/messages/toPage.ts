@@ -10,20 +10,22 @@ export const toPageSchema = z.discriminatedUnion('type', [
   /** Stores one layer's features for the whole loop under `key`; null deletes them. The app has validated them, so the page skips that cost. */
   z.object({type: z.literal('setOverlay'), key: z.string(), features: z.array(z.custom<OverlayFeature>()).nullable()}),
 
-  /** Zoom is a ground scale at the center, the same in every projection: 156,543 m to the point at 0, halved by each step. Without one, the scale stays. */
+  /** `zoom` is the ground scale at the center in any projection: 156,543 m per point at 0, halved by each step. It defaults to the current zoom. */
   z.object({type: z.literal('moveCamera'), center: latLonSchema, zoom: z.number().optional(), animate: z.boolean().optional()}),
-  /** Fits a box, or the picture if there is none, inside the padding. The fit holds through new frames and new page sizes until the camera is moved. */
+  /** Fits `bbox`, or the picture if it is null, inside the padding. The fit is reapplied on new frames and resizes until the camera moves. */
   z.object({type: z.literal('fit'), bbox: bboxSchema.nullable()}),
+  /** If `position` is displayed below page coordinate `maxY` in `pane`, pans it up to `maxY`, or as near as the pane allows. */
+  z.object({type: z.literal('reveal'), pane: z.int().min(0), position: latLonSchema, maxY: z.number()}),
 
   /** Shows the frame nearest to a time, or with null the newest. A loop paused on its newest frame follows new scans. */
   z.object({type: z.literal('seek'), scanTime: z.string().nullable()}),
 
-  /** Answers `requestTile` with the file in base64, or with null once the app has given up on it. */
+  /** The response to `requestTile`. `data` is base64, or null if the download failed. */
   z.object({type: z.literal('tile'), url: z.string(), data: z.string().nullable()}),
-  /** Has the page ask again for the tiles that failed. */
+  /** Makes the page request its failed tiles again. */
   z.object({type: z.literal('retryTiles')}),
 
-  /** Points are x and y from the page's top left. All are read in the pane that holds the first. */
+  /** `points` are x and y from the page's top left. All are unprojected in the pane that contains the first. */
   z.object({type: z.literal('unproject'), requestId: z.string(), points: z.array(z.tuple([z.number(), z.number()]))}),
   z.object({type: z.literal('share'), requestId: z.string(), options: shareOptionsSchema}),
   /** A cancelled share sends nothing more. */

@@ -1,6 +1,5 @@
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
-import {memoizeWeakly} from '@skyperch/map/memoize';
-import {getSeriesId, selectFrameFeatures, type FrameFeature, type FrameTime} from '@skyperch/map/overlays/frameFeatures';
+import {getSeriesId, selectFrameFeatures, toTimedFeatures, type FrameFeature, type FrameTime, type TimedFeature} from '@skyperch/map/overlays/frameFeatures';
 import {getDrawPriority} from '@skyperch/map/overlays/priority';
 
 function areEqual(first: FrameFeature[], second: FrameFeature[]): boolean {
@@ -9,15 +8,22 @@ function areEqual(first: FrameFeature[], second: FrameFeature[]): boolean {
   return first.length === second.length && first.every((item, index) => matches(item, second[index]));
 }
 
+/** Ties are broken by series id, so that thinning keeps the same stations on every frame. */
+function sortByPriority(features: TimedFeature[]): TimedFeature[] {
+  return features
+    .map(item => ({item, priority: getDrawPriority(item.feature), seriesId: getSeriesId(item.feature)}))
+    .sort((first, second) => first.priority - second.priority || Number(first.seriesId > second.seriesId) - Number(first.seriesId < second.seriesId))
+    .map(({item}) => item);
+}
+
 /** One layer's features for a whole loop. Panes that show the same layer share it. */
 export class OverlayDataset {
-  private readonly features: OverlayFeature[];
+  private readonly features: TimedFeature[];
   private frameKey = '';
   private frameFeatures: FrameFeature[] = [];
 
   constructor(features: OverlayFeature[]) {
-    const getPriority = memoizeWeakly(getDrawPriority);
-    this.features = [...features].sort((first, second) => getPriority(first) - getPriority(second));
+    this.features = sortByPriority(toTimedFeatures(features));
   }
 
   /** Returns the features in draw order. The array keeps its identity while its content is unchanged, so callers can skip a repaint. */
@@ -31,7 +37,7 @@ export class OverlayDataset {
   }
 
   findSeriesId(featureId: string): string {
-    const feature = this.features.find(({id}) => id === featureId);
-    return feature ? getSeriesId(feature) : featureId;
+    const item = this.features.find(({feature}) => feature.id === featureId);
+    return item ? getSeriesId(item.feature) : featureId;
   }
 }

@@ -77,7 +77,7 @@ function drawLineOrArea(surface: Surface, geometry: PathGeometry, {feature: {lay
 }
 
 function drawSelection(surface: Surface, {shape}: ProjectedFeature): void {
-  if (!isPoint(shape)) return surface.strokePaths([surface.toPath(shape)], SELECTION_OUTLINE);
+  if (!isPoint(shape)) return surface.strokeGeometries([shape], SELECTION_OUTLINE);
   const [x, y] = surface.toPixel(shape);
   const ring = new Path2D();
   ring.arc(x, y, SELECTION_RING_RADIUS, 0, 2 * Math.PI);

@@ -17,7 +17,21 @@ export interface FrameFeature {
   age?: number;
 }
 
-const unpackFeature = memoizeWeakly((feature: OverlayFeature) => unpackFeatures([feature]));
+/** A feature with its validity parsed. Parsing tens of thousands of dates on every step would drop frames. */
+export interface TimedFeature {
+  feature: OverlayFeature;
+  startTime: number;
+  endTime: number;
+}
+
+// A long loop has a batch for each model hour, so each is unpacked only when it is first shown.
+const unpackWindBatch = memoizeWeakly((batch: OverlayFeature): FrameFeature[] => unpackFeatures([batch]).map(feature => ({feature})));
+
+export function toTimedFeatures(features: OverlayFeature[]): TimedFeature[] {
+  return features
+    .flatMap(feature => (feature.properties.kind === 'flash-batch' ? unpackFeatures([feature]) : feature))
+    .map(feature => ({feature, startTime: Date.parse(feature.validFrom), endTime: feature.validTo === null ? Infinity : Date.parse(feature.validTo)}));
+}
 
 /** Returns an id that all versions of one warning, storm or station share. */
 export function getSeriesId({id, properties}: OverlayFeature): string {
@@ -33,38 +47,38 @@ export function getSeriesId({id, properties}: OverlayFeature): string {
   }
 }
 
-function isFlash({properties}: OverlayFeature): boolean {
-  return properties.kind === 'flash' || properties.kind === 'flash-batch';
-}
-
 /** The window reaches back at least to the previous frame, so every flash appears on some frame, even across a gap. */
-function selectFlashes(features: OverlayFeature[], time: FrameTime): FrameFeature[] {
+function selectFlashes(flashes: TimedFeature[], time: FrameTime): FrameFeature[] {
   const windowEnd = overlayInstant(time);
   const windowStart = Math.min(time.previousScanTime ?? time.scanTime - FLASH_LIFETIME, windowEnd - FLASH_LIFETIME);
-  return features
-    .flatMap(unpackFeature)
-    .map(feature => ({feature, age: (windowEnd - Date.parse(feature.validFrom)) / (windowEnd - windowStart)}))
-    .filter(({age}) => age >= 0 && age < 1);
+  return flashes
+    .filter(({startTime}) => startTime > windowStart && startTime <= windowEnd)
+    .map(({feature, startTime}) => ({feature, age: (windowEnd - startTime) / (windowEnd - windowStart)}));
 }
 
-function selectByValidity(features: OverlayFeature[], time: FrameTime): FrameFeature[] {
-  const inForce: FrameFeature[] = [];
-  const issuedLater: FrameFeature[] = [];
-  for (const feature of features) {
-    const presence = presenceOnFrame(feature, time);
-    if (presence === 'issued-since') issuedLater.push({feature, isIssuedLater: true});
-    if (presence !== 'in-force') continue;
-    if (feature.properties.kind === 'wind-batch') inForce.push(...unpackFeature(feature).map(barb => ({feature: barb})));
-    else inForce.push({feature});
-  }
-  if (issuedLater.length === 0) return inForce;
-
+function selectWarnings(warnings: TimedFeature[], time: FrameTime): FrameFeature[] {
+  const inForce = warnings.filter(({feature}) => presenceOnFrame(feature, time) === 'in-force');
   // A later update of a warning that the frame already shows needs no dashed outline.
   const seriesInForce = new Set(inForce.map(({feature}) => getSeriesId(feature)));
-  return [...inForce, ...issuedLater.filter(({feature}) => !seriesInForce.has(getSeriesId(feature)))];
+  const issuedLater = warnings.filter(({feature}) => !seriesInForce.has(getSeriesId(feature)) && presenceOnFrame(feature, time) === 'issued-since');
+  return [...inForce, ...issuedLater.map(({feature}) => ({feature, isIssuedLater: true}))];
 }
 
-/** Returns the features of a loop that one frame shows, in their original order. */
-export function selectFrameFeatures(features: OverlayFeature[], time: FrameTime): FrameFeature[] {
-  return features.length > 0 && isFlash(features[0]) ? selectFlashes(features, time) : selectByValidity(features, time);
+function selectInForce(features: TimedFeature[], time: FrameTime): FrameFeature[] {
+  const instant = overlayInstant(time);
+  return features.filter(({startTime, endTime}) => startTime <= instant && instant < endTime);
+}
+
+/** Returns those of one layer's `features` that the frame at `time` shows. */
+export function selectFrameFeatures(features: TimedFeature[], time: FrameTime): FrameFeature[] {
+  switch (features.at(0)?.feature.layerId) {
+    case 'lightning-flashes':
+      return selectFlashes(features, time);
+    case 'warnings':
+      return selectWarnings(features, time);
+    case 'model-wind':
+      return selectInForce(features, time).flatMap(({feature}) => unpackWindBatch(feature));
+    default:
+      return selectInForce(features, time);
+  }
 }

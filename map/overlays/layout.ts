@@ -19,7 +19,7 @@ export interface LayoutOptions {
 }
 
 /** The minimum distance between two symbols, in points. Other layers are not thinned. */
-const MIN_SPACING: Partial<Record<string, number>> = {stations: 68, 'flight-categories': 13, pireps: 16, fires: 6, 'model-wind': 34};
+const MIN_SPACING: Partial<Record<string, number>> = {stations: 68, 'flight-categories': 13, pireps: 16, fires: 6, 'model-wind': 40};
 
 const FRONT_SMOOTHING_ITERATIONS = 3;
 
@@ -38,7 +38,7 @@ function computeLayout(frameFeatures: FrameFeature[], {layerId, projection, reso
   const minSpacing = MIN_SPACING[layerId];
   const hasSpace = minSpacing ? createSpacingFilter(minSpacing * resolution) : () => true;
   const isSelected = ({feature}: FrameFeature): boolean => getSeriesId(feature) === selectedSeriesId;
-  const inDrawOrder = [...frameFeatures.filter(item => !isSelected(item)), ...frameFeatures.filter(isSelected)];
+  const inDrawOrder = selectedSeriesId === undefined ? [...frameFeatures] : [...frameFeatures.filter(item => !isSelected(item)), ...frameFeatures.filter(isSelected)];
 
   const features: ProjectedFeature[] = [];
   for (const item of inDrawOrder.reverse()) {

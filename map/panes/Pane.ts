@@ -40,7 +40,7 @@ export class Pane {
   readonly imagery: PictureLayer;
   readonly markers: AnnotationLayer<Marker>;
   box: PixelBox = {left: 0, top: 0, width: 0, height: 0};
-  private padding: Padding = {top: 0, right: 0, bottom: 0, left: 0};
+  padding: Padding = {top: 0, right: 0, bottom: 0, left: 0};
   private readonly baseMap: BaseMapLayer;
   private readonly drawings: AnnotationLayer<Drawing>;
   /** The visible layers by id, in draw order. */
@@ -59,7 +59,7 @@ export class Pane {
     this.map = new OpenLayersMap({target: this.element, view: this.view, layers, controls: [], interactions: [], moveTolerance: 4});
   }
 
-  /** Its center is that of the space inside the padding. */
+  /** `center` is the center of the area inside the padding. */
   get viewState(): ViewState {
     return {center: this.view.getCenter(), resolution: this.view.getResolution()} as ViewState;
   }
@@ -118,7 +118,9 @@ export class Pane {
   show(step: Step | undefined, state: PageState): void {
     const content = step?.panes.at(this.context.index);
     this.updateLayers(state.layers.at(this.context.index) ?? []);
-    this.imagery.show(content?.frame ?? null);
+    const frame = content?.frame ?? null;
+    this.imagery.show(frame);
+    this.baseMap.setImageryExtent(frame && this.context.bitmaps.get(frame) ? frame.extent : undefined);
     for (const [layerId, paneLayer] of this.layers) {
       if (paneLayer instanceof PictureLayer) paneLayer.show(content?.pictures[layerId] ?? null);
       if (paneLayer instanceof OverlayLayer) paneLayer.show(step, state);

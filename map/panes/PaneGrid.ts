@@ -28,7 +28,7 @@ function getLayoutKey(layout: Layout): string {
   return JSON.stringify({...layout, projection: layout.projection.key});
 }
 
-/** Panes side by side, which move as one. */
+/** Lays out the panes and keeps their views synchronized. */
 export class PaneGrid {
   readonly panes: Pane[] = [];
   private isArranging = false;
@@ -54,7 +54,7 @@ export class PaneGrid {
     return this.panes.map(pane => pane.viewport);
   }
 
-  /** Tells whether anything changed, in which case the panes need viewState again. */
+  /** Returns true if `layout` differs from the current one. The caller must then set the view state again. */
   arrange(layout: Layout): boolean {
     if (getLayoutKey(layout) === getLayoutKey(this.layout)) return false;
     const keepsProjection = layout.projection.key === this.projection.key;
@@ -74,7 +74,7 @@ export class PaneGrid {
     for (const pane of this.panes) pane.show(step, state);
   }
 
-  /** Reads points of the page in the pane that holds the first, so that a stroke across a divider stays whole. */
+  /** Unprojects all `points` in the pane that contains the first, so that a stroke across a divider stays continuous. */
   toPositions(points: Pixel[]): (LatLon | null)[] {
     const toPanePixel = ({box}: Pane, [x, y]: Pixel): Pixel => [x - box.left, y - box.top];
     const pane = this.panes.find(candidate => points.length > 0 && candidate.containsPixel(toPanePixel(candidate, points[0]))) ?? this.panes[0];

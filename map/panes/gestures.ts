@@ -19,7 +19,7 @@ function readTap(pane: Pane, pixel: Pixel, coordinate: Coordinate): Tap {
   return {type: 'tap', position: pane.toPosition(pixel), pane: pane.context.index, features};
 }
 
-/** OpenLayers takes any two quick taps for a double tap, however far apart, which would swallow a quick measurement. */
+/** OpenLayers treats any two quick taps as a double tap, whatever their distance, which would drop the points of a quick measurement. */
 function listenForTaps(pane: Pane, send: Send): void {
   let last: {pixel: Pixel; time: number; timer: ReturnType<typeof setTimeout>} | undefined;
   pane.map.on('click', ({pixel, coordinate}) => {
@@ -29,7 +29,7 @@ function listenForTaps(pane: Pane, send: Send): void {
       last = undefined;
       pane.view.animate({resolution: pane.viewState.resolution / 2, anchor: coordinate, duration: ZOOM_DURATION});
     } else {
-      // Read now, since the loop will have moved on by the time that it is sent.
+      // Hit-test now: the loop may advance before the timer fires.
       const tap = readTap(pane, pixel, coordinate);
       last = {pixel, time, timer: setTimeout(() => send(tap), DOUBLE_TAP.delay)};
     }
@@ -39,8 +39,8 @@ function listenForTaps(pane: Pane, send: Send): void {
 export function addGestures(pane: Pane, send: Send): void {
   pane.map.getInteractions().extend([new DragPan({kinetic: new Kinetic(-0.005, 0.05, 100)}), new PinchZoom(), new MouseWheelZoom(), createMarkerDrag(pane, send)]);
   listenForTaps(pane, send);
-  // The keyboard's focus stays with the app, whose shortcuts would otherwise die at the first click on the map.
+  // Keeps keyboard focus in the app, so that its shortcuts still work after a click on the map.
   pane.element.addEventListener('mousedown', event => event.preventDefault());
-  // A drag goes on under the app's floating controls.
+  // Pointer capture continues a drag under the app's floating controls.
   pane.element.addEventListener('pointerdown', event => pane.map.getViewport()?.setPointerCapture(event.pointerId));
 }

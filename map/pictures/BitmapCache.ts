@@ -9,9 +9,9 @@ export interface GeoreferencedBitmap {
 }
 
 export interface DecodedPicture extends RegionSelection<GeoreferencedBitmap> {
-  /** Tells whether the same regions would be chosen again. */
+  /** Identifies the region selection that was decoded. */
   signature: string;
-  bytes: number;
+  byteCount: number;
 }
 
 export interface VisiblePicture {
@@ -23,8 +23,8 @@ export interface VisiblePicture {
 export class BitmapCache {
   private readonly decoded = new Map<string, DecodedPicture>();
   private readonly decoding = new Set<string>();
-  private needed = new Set<string>();
-  private bytes = 0;
+  private requiredKeys = new Set<string>();
+  private byteCount = 0;
 
   constructor(
     private readonly tiles: TileStore,
@@ -35,46 +35,50 @@ export class BitmapCache {
     return this.decoded.get(picture.tileUrlTemplate);
   }
 
-  /** Starts decoding all that is `required`, and as much of what lies `ahead` as the budget allows. Gives a promise for each decode that it started. */
-  prepare(required: VisiblePicture[], ahead: VisiblePicture[] = []): Promise<void>[] {
-    const started: Promise<void>[] = [];
-    let bytes = 0;
-    this.needed = new Set();
+  /** Starts decoding all of `required`, and as much of `ahead` as fits the budget. Returns a promise for each decode that it started. */
+  prepare(required: VisiblePicture[], ahead: VisiblePicture[] = [], {keepOutdated = false}: {keepOutdated?: boolean} = {}): Promise<void>[] {
+    const decodePromises: Promise<void>[] = [];
+    let byteCount = 0;
+    this.requiredKeys = new Set();
     for (const [index, {picture, viewport}] of [...required, ...ahead].entries()) {
       const key = picture.tileUrlTemplate;
-      if (this.needed.has(key)) continue;
-      const choice = selectRegions(picture, viewport, this.tiles.isLoaded);
-      bytes += getDecodedBytes(choice);
-      if (index >= required.length && bytes > this.budgetBytes) break;
+      if (this.requiredKeys.has(key)) continue;
+      const selection = selectRegions(picture, viewport, this.tiles.isLoaded);
+      byteCount += getDecodedBytes(selection);
+      if (index >= required.length && byteCount > this.budgetBytes) break;
 
-      this.needed.add(key);
-      const signature = JSON.stringify(choice);
-      const isOutdated = this.decoded.get(key)?.signature !== signature;
-      if (isOutdated && !this.decoding.has(key) && choice.base.every(({url}) => this.tiles.isLoaded(url))) started.push(this.decode(key, choice, signature));
+      this.requiredKeys.add(key);
+      const signature = JSON.stringify(selection);
+      const cached = this.decoded.get(key);
+      const needsDecode = !cached || (!keepOutdated && cached.signature !== signature);
+      if (needsDecode && !this.decoding.has(key) && selection.base.every(({url}) => this.tiles.isLoaded(url))) decodePromises.push(this.decode(key, selection, signature));
     }
-    return started;
+    return decodePromises;
   }
 
   retainOnly(pictures: TiledPicture[]): void {
-    const kept = new Set(pictures.map(picture => picture.tileUrlTemplate));
-    for (const key of this.decoded.keys()) if (!kept.has(key)) this.drop(key);
+    const retainedKeys = new Set(pictures.map(picture => picture.tileUrlTemplate));
+    for (const key of this.decoded.keys()) if (!retainedKeys.has(key)) this.evict(key);
   }
 
-  private async decode(key: string, choice: RegionSelection, signature: string): Promise<void> {
+  private async decode(key: string, selection: RegionSelection, signature: string): Promise<void> {
+    // Evicting before the decode keeps the peak within the budget.
+    const byteCount = getDecodedBytes(selection);
+    this.byteCount += byteCount;
+    this.enforceBudget();
     this.decoding.add(key);
-    const [base, detail] = await Promise.all([this.decodeRegions(choice.base), this.decodeRegions(choice.detail)]);
+    const [base, detail] = await Promise.all([this.decodeRegions(selection.base), this.decodeRegions(selection.detail)]);
     this.decoding.delete(key);
-    this.drop(key);
-    const bytes = getDecodedBytes(choice);
-    this.decoded.set(key, {base, detail, signature, bytes});
-    this.bytes += bytes;
-    if (base.length < choice.base.length) this.drop(key);
-    this.trim();
+    this.evict(key);
+    this.decoded.set(key, {base, detail, signature, byteCount});
+    // A corrupt tile is now marked as failed, so the next selection falls back to another level.
+    if (base.length + detail.length < selection.base.length + selection.detail.length) this.evict(key);
+    this.enforceBudget();
   }
 
   private async decodeRegions(regions: TileRegion[]): Promise<GeoreferencedBitmap[]> {
-    const placed = await Promise.all(regions.map(region => this.decodeRegion(region)));
-    return placed.filter(region => region !== null);
+    const bitmaps = await Promise.all(regions.map(region => this.decodeRegion(region)));
+    return bitmaps.filter(region => region !== null);
   }
 
   private async decodeRegion({url, crop, width, height, extent}: TileRegion): Promise<GeoreferencedBitmap | null> {
@@ -87,19 +91,19 @@ export class BitmapCache {
     }
   }
 
-  /** In a loop, the picture that was just shown is the one needed last, so the latest go first. */
-  private trim(): void {
+  /** Evicts the most recently decoded first: in a loop, it is the last to be needed again. */
+  private enforceBudget(): void {
     for (const key of [...this.decoded.keys()].reverse()) {
-      if (this.bytes <= this.budgetBytes) return;
-      if (!this.needed.has(key)) this.drop(key);
+      if (this.byteCount <= this.budgetBytes) return;
+      if (!this.requiredKeys.has(key)) this.evict(key);
     }
   }
 
-  private drop(key: string): void {
+  private evict(key: string): void {
     const picture = this.decoded.get(key);
     if (!picture) return;
     for (const {bitmap} of [...picture.base, ...picture.detail]) bitmap.close();
-    this.bytes -= picture.bytes;
+    this.byteCount -= picture.byteCount;
     this.decoded.delete(key);
   }
 }

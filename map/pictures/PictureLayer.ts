@@ -1,5 +1,6 @@
 import type {TiledPicture} from '@skyperch/domain/frames';
 import type {DecodedPicture, GeoreferencedBitmap} from '@skyperch/map/pictures/BitmapCache';
+import {isInsideHorizon} from '@skyperch/map/projection/geometry';
 import {CanvasLayer} from '@skyperch/map/rendering/CanvasLayer';
 import {createPolylinePath} from '@skyperch/map/rendering/paths';
 import type {Surface} from '@skyperch/map/rendering/Surface';
@@ -32,14 +33,15 @@ export class PictureLayer extends CanvasLayer {
     if (!this.picture || !this.paintedPicture) return;
 
     const {base, detail} = this.paintedPicture;
+    const visibleExtent = getIntersection(surface.extent, this.picture.extent);
     const detailExtent = detail.reduce((union, {extent}) => extend(union, extent), createEmpty());
-    if (!containsExtent(detailExtent, getIntersection(surface.extent, this.picture.extent))) {
+    if (base.length > 0 && !containsExtent(detailExtent, visibleExtent)) {
       drawBitmaps(surface, base);
       // The base level must not show through the transparent parts of the detail level.
       if (detail.length > 0) surface.context.clearRect(...toRectangle(surface, detailExtent));
     }
     drawBitmaps(surface, detail);
-    this.eraseBeyondHorizon(surface);
+    if (!isInsideHorizon(visibleExtent, this.pane.projection)) this.eraseBeyondHorizon(surface);
   }
 
   private getDecodedPicture(): DecodedPicture | undefined {

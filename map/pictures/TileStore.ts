@@ -6,7 +6,7 @@ const MAX_CONCURRENT_REQUESTS = 4;
 const PRIORITY_TIMEOUT = 2 * SECOND;
 const MAX_UNUSED_BYTES = 32 * 2 ** 20;
 
-/** Asks the app for tiles, a few at a time, and holds them undecoded. It fires `change` when one arrives or fails, and when other tiles are required. */
+/** Requests tiles from the app and stores them encoded. Dispatches `change` when a tile loads or fails, or the required set changes. */
 export class TileStore extends EventTarget {
   private readonly blobs = new Map<string, Blob>();
   private readonly inFlight = new Set<string>();
@@ -19,7 +19,7 @@ export class TileStore extends EventTarget {
     super();
   }
 
-  /** Replaces the list of required tiles. The urgent ones get a weak connection to themselves for a moment; the rest follow in order. */
+  /** Replaces the required tiles. `rest` is requested in order, once `urgent` has settled or PRIORITY_TIMEOUT has passed. */
   setRequired(urgent: string[], rest: string[]): void {
     this.urgent = urgent;
     this.required = new Set([...urgent, ...rest]);
@@ -28,14 +28,15 @@ export class TileStore extends EventTarget {
       this.inFlight.delete(url);
       this.send({type: 'cancelTile', url});
     }
+    for (const url of this.failed) if (!this.required.has(url)) this.failed.delete(url);
     this.evictUnused();
     this.processQueue();
   }
 
   receive(url: string, base64: string | null): void {
-    const wasOpen = this.inFlight.delete(url);
+    const wasInFlight = this.inFlight.delete(url);
     if (base64 !== null) this.blobs.set(url, new Blob([toByteArray(base64) as Uint8Array<ArrayBuffer>]));
-    else if (wasOpen) this.failed.add(url);
+    else if (wasInFlight) this.failed.add(url);
     this.processQueue();
   }
 
@@ -66,9 +67,9 @@ export class TileStore extends EventTarget {
   }
 
   private requestUrgent(): void {
-    const openBefore = this.inFlight.size;
+    const previousCount = this.inFlight.size;
     for (const url of this.urgent) this.request(url);
-    if (this.inFlight.size === openBefore) return;
+    if (this.inFlight.size === previousCount) return;
     clearTimeout(this.priorityTimer);
     this.priorityTimer = setTimeout(() => {
       this.priorityTimer = undefined;
@@ -89,7 +90,7 @@ export class TileStore extends EventTarget {
     this.send({type: 'requestTile', url});
   }
 
-  /** The latest tiles that are no longer required stay, for a pan back or a switch back. */
+  /** Keeps the most recently loaded unused tiles, up to MAX_UNUSED_BYTES. */
   private evictUnused(): void {
     let bytes = 0;
     for (const [url, blob] of [...this.blobs].reverse()) {

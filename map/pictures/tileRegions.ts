@@ -1,13 +1,13 @@
 import {tileBox, type Level, type PixelBox, type TiledPicture} from '@skyperch/domain/frames';
 import {getHeight, getWidth, type Extent} from 'ol/extent.js';
 
-/** What a pane shows: an extent of the map, and the map units that one of its pixels spans. */
+/** A pane's visible extent, and its resolution in map units per canvas pixel. */
 export interface Viewport {
   extent: Extent;
   resolution: number;
 }
 
-/** The part of a tile that is worth decoding. */
+/** The part of a tile to decode. */
 export interface TileRegion {
   url: string;
   /** In the tile's own pixels. */
@@ -18,23 +18,26 @@ export interface TileRegion {
   extent: Extent;
 }
 
-// A level may be stretched this much before the next, at four times the bytes, is worth loading.
+// A level is upscaled by up to this factor before the next, with four times the bytes, is loaded.
 const MAX_UPSCALE_FACTOR = 1.25;
-// Crops and scales move in steps, so that a small pan or zoom decodes nothing again.
+// Crops are quantized, so that a small pan needs no new decode.
 const CROP_STEP = 128;
-const SCALE_STEP = 1 / 8;
 
 export function selectLevel({levels, extent}: TiledPicture, {resolution}: Viewport, levelCap: number | null): number {
   const sharpEnough = levels.findIndex(({width}) => width * MAX_UPSCALE_FACTOR >= getWidth(extent) / resolution);
   return Math.min(sharpEnough < 0 ? levels.length - 1 : sharpEnough, levelCap ?? Infinity);
 }
 
+function isSingleTile({columns, rows}: Level): boolean {
+  return columns * rows === 1;
+}
+
 function getVisiblePixels({extent}: TiledPicture, level: Level, [west, south, east, north]: Extent): PixelBox {
-  const stepsAcross = level.width / getWidth(extent) / CROP_STEP;
-  const stepsDown = level.height / getHeight(extent) / CROP_STEP;
-  const left = Math.floor((west - extent[0]) * stepsAcross) * CROP_STEP;
-  const top = Math.floor((extent[3] - north) * stepsDown) * CROP_STEP;
-  return {left, top, width: Math.ceil((east - extent[0]) * stepsAcross) * CROP_STEP - left, height: Math.ceil((extent[3] - south) * stepsDown) * CROP_STEP - top};
+  const stepsPerUnitX = level.width / getWidth(extent) / CROP_STEP;
+  const stepsPerUnitY = level.height / getHeight(extent) / CROP_STEP;
+  const left = Math.floor((west - extent[0]) * stepsPerUnitX) * CROP_STEP;
+  const top = Math.floor((extent[3] - north) * stepsPerUnitY) * CROP_STEP;
+  return {left, top, width: Math.ceil((east - extent[0]) * stepsPerUnitX) * CROP_STEP - left, height: Math.ceil((extent[3] - south) * stepsPerUnitY) * CROP_STEP - top};
 }
 
 function intersectBoxes(first: PixelBox, second: PixelBox): PixelBox {
@@ -44,16 +47,17 @@ function intersectBoxes(first: PixelBox, second: PixelBox): PixelBox {
 }
 
 function getBoxExtent({extent}: TiledPicture, level: Level, {left, top, width, height}: PixelBox): Extent {
-  const across = getWidth(extent) / level.width;
-  const down = getHeight(extent) / level.height;
-  return [extent[0] + left * across, extent[3] - (top + height) * down, extent[0] + (left + width) * across, extent[3] - top * down];
+  const pixelWidth = getWidth(extent) / level.width;
+  const pixelHeight = getHeight(extent) / level.height;
+  return [extent[0] + left * pixelWidth, extent[3] - (top + height) * pixelHeight, extent[0] + (left + width) * pixelWidth, extent[3] - top * pixelHeight];
 }
 
-/** The regions of one level that lie in viewport, no sharper than the screen. */
+/** Returns the regions of a level that intersect `viewport`, halved in size while they exceed twice its resolution. */
 function getRegions(picture: TiledPicture, levelIndex: number, viewport: Viewport): TileRegion[] {
   const level = picture.levels[levelIndex];
-  const visible = getVisiblePixels(picture, level, viewport.extent);
-  const scale = Math.min(1, Math.ceil(getWidth(picture.extent) / viewport.resolution / level.width / SCALE_STEP) * SCALE_STEP);
+  // A decoder reads the whole file anyway, so a single-tile level is not cropped and stays valid through any pan.
+  const visible = getVisiblePixels(picture, level, isSingleTile(level) ? picture.extent : viewport.extent);
+  const scale = Math.min(1, 2 ** Math.ceil(Math.log2(getWidth(picture.extent) / viewport.resolution / level.width)));
   const regions: TileRegion[] = [];
   for (let row = 0; row < level.rows; row++) {
     for (let column = 0; column < level.columns; column++) {
@@ -72,18 +76,18 @@ function getRegions(picture: TiledPicture, levelIndex: number, viewport: Viewpor
   return regions;
 }
 
-/** The tiles of one level that reach into an extent, which by default is the whole picture. */
+/** Returns the URLs of the level's tiles that intersect `extent`. */
 export function getTileUrls(picture: TiledPicture, levelIndex: number, extent: Extent = picture.extent): string[] {
   return getRegions(picture, levelIndex, {extent, resolution: 1}).map(({url}) => url);
 }
 
-/** `base` is the whole smallest level, which shows wherever a pan outruns the `detail` regions. */
+/** `base` is the whole of level 0. It is drawn wherever `detail` does not cover the viewport, and is empty if `detail` is a whole level. */
 export interface RegionSelection<Part = TileRegion> {
   base: Part[];
   detail: Part[];
 }
 
-/** Picks the level nearest to the screen's need whose tiles are all at hand, so that a zoom never falls back to the blurriest. */
+/** Selects the fully loaded level nearest to the target level, preferring higher ones. */
 export function selectRegions(picture: TiledPicture, viewport: Viewport, isLoaded: (url: string) => boolean): RegionSelection {
   const base = getRegions(picture, 0, {...viewport, extent: picture.extent});
   const targetLevel = selectLevel(picture, viewport, null);
@@ -92,7 +96,7 @@ export function selectRegions(picture: TiledPicture, viewport: Viewport, isLoade
   const indexes = [...picture.levels.keys()];
   for (const index of [...indexes.slice(targetLevel), ...indexes.slice(1, targetLevel).reverse()]) {
     const detail = getRegions(picture, index, viewport);
-    if (detail.every(({url}) => isLoaded(url))) return {base, detail};
+    if (detail.every(({url}) => isLoaded(url))) return {base: isSingleTile(picture.levels[index]) ? [] : base, detail};
   }
   return {base, detail: []};
 }

@@ -5,7 +5,7 @@ import type {MapProjection} from '@skyperch/map/projection/projection';
 import type {Position} from 'geojson';
 import type {Coordinate} from 'ol/coordinate.js';
 import {containsCoordinate, intersects, type Extent} from 'ol/extent.js';
-import {MultiLineString, MultiPolygon} from 'ol/geom.js';
+import {MultiLineString, MultiPolygon, Polygon} from 'ol/geom.js';
 
 /** A point is a plain coordinate, which takes far less memory than an OpenLayers Point. */
 export type ProjectedShape = Coordinate | MultiLineString | MultiPolygon;
@@ -13,7 +13,7 @@ export type ProjectedShape = Coordinate | MultiLineString | MultiPolygon;
 const MAX_SEGMENT_DEGREES = 0.5;
 const SEAM_JUMP_METERS = 20_000_000;
 
-/** Adds points to long segments, which are straight in latitude and longitude but curved on the map. Each goes the short way round. */
+/** Subdivides long segments, which are straight in latitude and longitude but curved on the map. No segment spans more than 180° of longitude. */
 function densify(positions: Position[]): LatLon[] {
   const points: LatLon[] = [];
   for (const [lon, lat] of positions) {
@@ -26,7 +26,7 @@ function densify(positions: Position[]): LatLon[] {
   return points;
 }
 
-/** The parts of a line that are on the map: it breaks at the limb, and where a flat map's two ends meet. */
+/** Projects `points`, splitting the line at the limb and at the Mercator seam. */
 export function projectLine(points: LatLon[], projection: MapProjection): Coordinate[][] {
   const parts: Coordinate[][] = [];
   let last: Coordinate | null = null;
@@ -73,10 +73,15 @@ export function intersectsExtent(shape: ProjectedShape, extent: Extent): boolean
   return isPoint(shape) ? containsCoordinate(extent, shape) : intersects(extent, shape.getExtent());
 }
 
-/** A box's edge as a closed ring, following the limb where the box reaches past it. */
+export function isInsideHorizon([minX, minY, maxX, maxY]: Extent, {horizon}: MapProjection): boolean {
+  const disk = new Polygon([horizon]);
+  return [minX, maxX].every(x => [minY, maxY].every(y => disk.intersectsCoordinate([x, y])));
+}
+
+/** Returns the outline of `bbox` as a closed ring, clamped to the limb. */
 export function projectBox(bbox: Bbox, projection: MapProjection): Coordinate[] {
   const [west, south, , north] = bbox;
-  // In thirds, so that even the widest box is never taken the short way round.
+  // Each third spans less than 180°, so `densify` keeps its direction.
   const longitudes = [0, 1, 2, 3].map(third => west + (bboxWidth(bbox) * third) / 3);
   return densify([...longitudes.map(lon => [lon, south]), ...longitudes.map(lon => [lon, north]).reverse(), [west, south]]).map(projection.projectNearest);
 }

@@ -8,25 +8,25 @@ import type {Coordinate} from 'ol/coordinate.js';
 import {getCenter} from 'ol/extent.js';
 import {fromLonLat, toLonLat} from 'ol/proj.js';
 
-/** Between the ground and the meters that a picture's extent is given in. */
+/** Converts between latitude/longitude and the map meters of a picture's extent. */
 export interface MapProjection {
-  /** Equal for projections that place everything alike. */
+  /** Equal for equivalent projections. */
   key: string;
   /** Null for a point beyond the limb. */
   project: (position: LatLon) => Coordinate | null;
-  /** Puts a point beyond the limb on the limb. */
+  /** Clamps a point beyond the limb to the limb. */
   projectNearest: (position: LatLon) => Coordinate;
   /** Null for a point in space. */
   unproject: (coordinate: Coordinate) => LatLon | null;
-  /** The edge of what the satellite sees. */
+  /** The limb, as a closed ring. */
   horizon: Coordinate[];
   /** The edge of the map. */
   outline: Coordinate[];
-  /** Map meters to a meter of ground, over the United States. */
+  /** Map meters per ground meter over the United States. */
   typicalScale: number;
 }
 
-// A hair short of the true horizon, which lies 81.3° from the point below the satellite.
+// Just inside the true horizon, which is 81.3° from nadir.
 const HORIZON_KM = 81.1 * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
 const HORIZON_SIDES = 360;
 const METERS_PER_DEGREE = fromLonLat([1, 0])[0];
@@ -48,7 +48,7 @@ function createGeostationary(viewpoint: Viewpoint): MapProjection {
   return {key: JSON.stringify(viewpoint), project, projectNearest, unproject, horizon, outline: horizon, typicalScale: 0.8};
 }
 
-/** The world is cut behind the satellite, not at 180°, and `pictureX` picks the copy of it that holds the picture. */
+/** The seam is opposite the satellite, not at 180°. `pictureX` selects the world copy that contains the picture. */
 function createMercator(origin: number, satelliteLongitude: number, pictureX: number): MapProjection {
   const pictureOffset = pictureX / METERS_PER_DEGREE;
   const nadirOffset = pictureOffset + wrapLongitude(satelliteLongitude - origin - pictureOffset);
@@ -59,11 +59,11 @@ function createMercator(origin: number, satelliteLongitude: number, pictureX: nu
     const [offset, lat] = toLonLat(coordinate);
     return {lat, lon: wrapLongitude(origin + offset)};
   }
-  function corner(east: number, north: number): Coordinate {
+  function projectCorner(east: number, north: number): Coordinate {
     return project({lat: north * MERCATOR_LIMITS.north, lon: satelliteLongitude + east * MERCATOR_LIMITS.east});
   }
   const horizon = ringAround({lat: 0, lon: satelliteLongitude}, HORIZON_KM, HORIZON_SIDES).map(project);
-  const outline = [corner(-1, -1), corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+  const outline = [projectCorner(-1, -1), projectCorner(-1, 1), projectCorner(1, 1), projectCorner(1, -1), projectCorner(-1, -1)];
   return {key: `${origin} ${nadirOffset.toFixed(3)}`, project, projectNearest: project, unproject, horizon, outline, typicalScale: 1.25};
 }
 
@@ -80,6 +80,6 @@ export function createProjection(satellite: Satellite, picture?: Pick<TiledPictu
     case 'merc':
       return createMercator(longitude, nominal.longitude, getCenter(picture.extent)[0]);
     default:
-      throw new Error(`The map cannot draw the projection "${picture.projection}".`);
+      throw new Error(`Unsupported picture.projection "${picture.projection}": expected +proj=geos or +proj=merc.`);
   }
 }

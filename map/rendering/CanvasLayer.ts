@@ -7,11 +7,14 @@ import type {FrameState} from 'ol/Map.js';
 
 /** A ratio of 3 would take 2.25 times the canvas memory for a barely visible gain. */
 export const MAX_PIXEL_RATIO = 2;
-/** Points painted beyond each edge of the pane while the camera moves. */
-const MOVING_MARGIN = 96;
+/** In points. A smaller remaining margin makes a repaint due. */
+const MIN_MARGIN = 12;
+/** In points. A wider unpainted strip along an edge makes a repaint urgent. */
+const MAX_UNPAINTED_WIDTH = 32;
 const MAX_MOVING_UPSCALE = 1.4;
-/** Milliseconds into a pane's render after which optional repaints wait for the next animation frame. */
-const OPTIONAL_REPAINT_DEADLINE = 2;
+
+/** Each pane does one non-urgent repaint per animation frame, so that they do not add up to a late loop step. */
+const framesWithDeferrableRepaint = new WeakSet<FrameState>();
 
 /**
  * A layer with its own canvas, so that a loop step repaints only the layers whose content changed.
@@ -19,11 +22,17 @@ const OPTIONAL_REPAINT_DEADLINE = 2;
  */
 export abstract class CanvasLayer {
   readonly layer: Layer = new Layer({render: frameState => this.render(frameState)});
+  /** Points painted beyond each edge of the pane while the camera moves. */
+  protected readonly movingMargin: number = 48;
   private readonly canvasContext = createContext(1, 1);
+  /** Given a bare canvas, OpenLayers would draw the next vector layer into it. */
+  private readonly container = document.createElement('div');
   private paintedSurface?: Surface;
+  private wasPaintedMoving = false;
 
   constructor(protected readonly pane: PaneContext) {
     this.canvas.className = 'canvas-layer';
+    this.container.append(this.canvas);
   }
 
   get canvas(): HTMLCanvasElement {
@@ -47,29 +56,42 @@ export abstract class CanvasLayer {
   private render(frameState: FrameState): HTMLElement {
     const extent = frameState.extent as Extent;
     const {resolution} = frameState.viewState;
-    const surface = this.paintedSurface && this.isReusable(this.paintedSurface, frameState) ? this.paintedSurface : this.repaint(frameState);
+    const surface = this.updateSurface(frameState);
     const left = Math.round((surface.extent[0] - extent[0]) / resolution);
     const top = Math.round((extent[3] - surface.extent[3]) / resolution);
     this.canvas.style.transform = `translate(${left}px, ${top}px) scale(${surface.resolution / resolution})`;
     this.canvas.style.opacity = `${this.layer.getOpacity()}`;
-    return this.canvas;
+    return this.container;
   }
 
-  private isReusable(surface: Surface, frameState: FrameState): boolean {
-    const extent = frameState.extent as Extent;
-    const {resolution} = frameState.viewState;
-    if (!this.pane.isCameraMoving()) return equals(surface.extent, extent) && surface.resolution === resolution;
-    if (!containsExtent(surface.extent, extent)) return false;
+  private updateSurface(frameState: FrameState): Surface {
+    const surface = this.paintedSurface;
+    if (!surface) return this.repaint(frameState);
+    if (this.isUpToDate(surface, frameState)) return surface;
+    if (!this.canDeferRepaint(surface, frameState)) return this.repaint(frameState);
+    if (framesWithDeferrableRepaint.has(frameState)) {
+      frameState.animate = true;
+      return surface;
+    }
+    framesWithDeferrableRepaint.add(frameState);
+    return this.repaint(frameState);
+  }
 
-    const isMarginLow = !containsExtent(surface.extent, buffer(extent, (MOVING_MARGIN / 3) * resolution));
-    const isBlurred = surface.resolution > resolution * MAX_MOVING_UPSCALE;
-    return !(isMarginLow || isBlurred) || Date.now() - frameState.time > OPTIONAL_REPAINT_DEADLINE;
+  private isUpToDate(surface: Surface, {extent, viewState: {resolution}}: FrameState): boolean {
+    if (!this.pane.isCameraMoving()) return equals(surface.extent, extent as Extent) && surface.resolution === resolution;
+    return containsExtent(surface.extent, buffer(extent as Extent, MIN_MARGIN * resolution)) && surface.resolution <= resolution * MAX_MOVING_UPSCALE;
+  }
+
+  private canDeferRepaint(surface: Surface, {extent, viewState: {resolution}}: FrameState): boolean {
+    const isInGesture = this.pane.isCameraMoving() || this.wasPaintedMoving;
+    return isInGesture && containsExtent(buffer(surface.extent, MAX_UNPAINTED_WIDTH * resolution), extent as Extent);
   }
 
   private repaint(frameState: FrameState): Surface {
     const {canvas, canvasContext} = this;
     const {resolution} = frameState.viewState;
-    const extent = buffer(frameState.extent as Extent, this.pane.isCameraMoving() ? MOVING_MARGIN * resolution : 0);
+    this.wasPaintedMoving = this.pane.isCameraMoving();
+    const extent = buffer(frameState.extent as Extent, this.wasPaintedMoving ? this.movingMargin * resolution : 0);
     const size = [getWidth(extent), getHeight(extent)].map(length => Math.round(length / resolution));
     const pixelRatio = Math.min(frameState.pixelRatio, MAX_PIXEL_RATIO);
     const [width, height] = size.map(length => Math.round(length * pixelRatio));

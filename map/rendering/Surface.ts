@@ -47,32 +47,35 @@ export class Surface {
     return x >= -margin && y >= -margin && x <= getWidth(this.extent) / this.resolution + margin && y <= getHeight(this.extent) / this.resolution + margin;
   }
 
-  toPath(geometry: PathGeometry): Path2D {
-    const scaled = getScaledPath(geometry, this.resolution);
-    const scale = scaled.resolution / this.resolution;
-    const [originX, originY] = this.toPixel([0, 0]);
-    const path = new Path2D();
-    path.addPath(scaled.path, {a: scale, d: scale, e: originX, f: originY});
-    return path;
+  fillGeometries(geometries: PathGeometry[], color: string, opacity: number = 1): void {
+    this.withGeometryTransform(geometries, paths => paths.forEach(path => this.fillPath(path, color, opacity)));
   }
 
-  fillPath(path: Path2D, style: string | CanvasPattern, opacity: number = 1): void {
+  strokeGeometries(geometries: PathGeometry[], style: LineStyle): void {
+    this.withGeometryTransform(geometries, (paths, scale) => this.strokePaths(paths, style, scale));
+  }
+
+  clipToGeometry(geometry: PathGeometry): void {
+    this.withGeometryTransform([geometry], ([path]) => this.context.clip(path, 'evenodd'));
+  }
+
+  fillPath(path: Path2D, color: string, opacity: number = 1): void {
     const {context} = this;
     context.globalAlpha = opacity;
-    context.fillStyle = style;
+    context.fillStyle = color;
     context.fill(path, 'evenodd');
     context.globalAlpha = 1;
   }
 
-  /** Draws all casings first, so that none covers a neighboring line. */
-  strokePaths(paths: Path2D[], {color, width, dash = [], casing = COLORS.casing}: LineStyle): void {
+  /** Draws all casings first, so that none covers a neighboring line. `scale` is the number of points per path unit. */
+  strokePaths(paths: Path2D[], {color, width, dash = [], casing = COLORS.casing}: LineStyle, scale: number = 1): void {
     const {context} = this;
-    if (casing) this.strokePaths(paths, {color: casing, width: getCasingWidth(width), dash, casing: null});
-    context.setLineDash(dash);
+    if (casing) this.strokePaths(paths, {color: casing, width: getCasingWidth(width), dash, casing: null}, scale);
+    context.setLineDash(dash.map(length => length / scale));
     // Round joins are slow to rasterize and cannot be seen on a thin line.
     context.lineJoin = width > 2 ? 'round' : 'bevel';
     context.strokeStyle = color;
-    context.lineWidth = width;
+    context.lineWidth = width / scale;
     for (const path of paths) context.stroke(path);
     context.setLineDash([]);
   }
@@ -109,7 +112,7 @@ export class Surface {
     this.setTextStyle(style);
     context.lineJoin = 'round';
     context.lineWidth = 3;
-    context.strokeStyle = COLORS.backing;
+    context.strokeStyle = COLORS.page;
     context.strokeText(text, Math.round(x), Math.round(y));
     context.fillText(text, Math.round(x), Math.round(y));
   }
@@ -128,6 +131,19 @@ export class Surface {
       label.onDraw?.();
       this.drawHaloText(label.text, label.pixel, label.style);
     }
+  }
+
+  /** Transforms the context instead of the cached paths, which avoids copying them on every repaint. */
+  private withGeometryTransform(geometries: PathGeometry[], draw: (paths: Path2D[], scale: number) => void): void {
+    const {context, pixelRatio} = this;
+    // Paths are rebuilt only when the resolution crosses a power of two.
+    const pathResolution = 2 ** Math.floor(Math.log2(this.resolution));
+    const paths = geometries.map(geometry => getScaledPath(geometry, pathResolution));
+    const scale = pathResolution / this.resolution;
+    const [originX, originY] = this.toPixel([0, 0]);
+    context.transform(scale, 0, 0, scale, originX, originY);
+    draw(paths, scale);
+    context.setTransform(pixelRatio, 0, 0, pixelRatio, 0, 0);
   }
 
   private measureLabel({text, pixel: [x, y], style}: Label): Extent {

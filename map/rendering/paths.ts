@@ -1,19 +1,13 @@
 import type {Coordinate} from 'ol/coordinate.js';
-import {MultiPolygon, type MultiLineString} from 'ol/geom.js';
+import {LineString, MultiPolygon, type MultiLineString} from 'ol/geom.js';
 import type {Pixel} from 'ol/pixel.js';
 
 export type PathGeometry = MultiLineString | MultiPolygon;
 
-interface ScaledPath {
-  /** In map units divided by `resolution`, with y pointing down. */
-  path: Path2D;
-  resolution: number;
-}
-
 /** In points. */
-const SIMPLIFY_TOLERANCE = 0.4;
+const SIMPLIFY_TOLERANCE = 0.5;
 
-const scaledPaths = new WeakMap<PathGeometry, ScaledPath>();
+const scaledPaths = new WeakMap<PathGeometry, {path: Path2D; resolution: number}>();
 
 export function createPolylinePath(pixels: Pixel[]): Path2D {
   const path = new Path2D();
@@ -25,22 +19,23 @@ export function getLines(geometry: PathGeometry): Coordinate[][] {
   return geometry instanceof MultiPolygon ? geometry.getCoordinates().flat() : geometry.getCoordinates();
 }
 
-function createScaledPath(geometry: PathGeometry, resolution: number): ScaledPath {
+function createScaledPath(geometry: PathGeometry, resolution: number): Path2D {
   const path = new Path2D();
-  for (const line of getLines(geometry.simplify(SIMPLIFY_TOLERANCE * resolution) as PathGeometry)) {
-    const part = createPolylinePath(line.map(([x, y]) => [x / resolution, -y / resolution]));
+  for (const line of getLines(geometry)) {
+    // A LineString simplifies with Douglas-Peucker, which keeps far fewer vertices than a polygon's grid snapping.
+    const simplified = new LineString(line).simplify(SIMPLIFY_TOLERANCE * resolution) as LineString;
+    const part = createPolylinePath(simplified.getCoordinates().map(([x, y]) => [x / resolution, -y / resolution]));
     if (geometry instanceof MultiPolygon) part.closePath();
     path.addPath(part);
   }
-  return {path, resolution};
+  return path;
 }
 
-/** Returns `geometry` simplified for `resolution`. It is rebuilt only when the resolution crosses a power of two. */
-export function getScaledPath(geometry: PathGeometry, resolution: number): ScaledPath {
-  const pathResolution = 2 ** Math.floor(Math.log2(resolution));
+/** Returns `geometry` simplified, in map units divided by `resolution`, with y pointing down. The last result is cached. */
+export function getScaledPath(geometry: PathGeometry, resolution: number): Path2D {
   const cached = scaledPaths.get(geometry);
-  if (cached?.resolution === pathResolution) return cached;
-  const scaledPath = createScaledPath(geometry, pathResolution);
-  scaledPaths.set(geometry, scaledPath);
-  return scaledPath;
+  if (cached?.resolution === resolution) return cached.path;
+  const path = createScaledPath(geometry, resolution);
+  scaledPaths.set(geometry, {path, resolution});
+  return path;
 }

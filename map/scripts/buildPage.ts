@@ -5,7 +5,7 @@ import {join} from 'node:path';
 
 const ROOT = join(import.meta.dirname, '..');
 const BROWSERS = ['safari16.4', 'chrome100', 'firefox115'];
-/** No source names a host, so the page cannot reach the network. */
+/** No directive allows a host, so the page cannot reach the network. */
 const POLICY = "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; img-src data: blob:; worker-src blob:";
 
 async function bundle(entry: string): Promise<string> {

@@ -22,7 +22,7 @@ interface Attributes {
 type Row = Feature<Geometry, Attributes>;
 
 const directory = process.argv.at(2);
-if (!directory) throw new Error("Name the directory that holds Natural Earth's shapefiles.");
+if (!directory) throw new Error("Missing argument DIR: the directory of Natural Earth's shapefiles.");
 
 async function readNaturalEarth(name: string): Promise<Row[]> {
   const {features} = await read(`${directory}/${name}.shp`);

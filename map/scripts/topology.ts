@@ -10,7 +10,7 @@ import type {Objects, Topology} from 'topojson-specification';
 const KM_PER_DEGREE = 111;
 const CELL_DEGREES = 3;
 const QUANTUM_DEGREES = 0.002;
-/** Where state and metro views are, and detail isSignificant most. */
+/** The areas that have state and metro views. */
 const HIGH_DETAIL_BOXES: Bbox[] = [
   [-161, 12, -59, 51],
   [-155, 56, -132, 66],
@@ -20,7 +20,7 @@ function isCovered([lon]: Position): boolean {
   return lon >= COVERAGE.west && lon <= COVERAGE.east;
 }
 
-/** Asia and Oceania are wanted a turn further west than their longitudes say. */
+/** COVERAGE includes Asia and Oceania at their longitude minus 360°. */
 function getWorldCopies(line: Position[]): Position[][] {
   return [line, line.map(([lon, lat]) => [lon - 360, lat])];
 }
@@ -35,7 +35,7 @@ function getLines(geometry: Geometry): Position[][] {
   return geometry.type === 'MultiLineString' ? geometry.coordinates : getPolygons(geometry).flat();
 }
 
-/** Natural Earth cuts land along 180° and at the pole, and those edges are no coast. */
+/** Natural Earth splits land at 180° and at the pole. Those edges are not coastline. */
 function isCut(from: Position, to: Position): boolean {
   return [from, to].every(([lon]) => Math.abs(lon + 180) < 1e-6) || to[1] < COVERAGE.south;
 }
@@ -52,7 +52,7 @@ export function clipLines(geometry: Geometry): Position[][] {
   return parts.filter(part => part.length > 1);
 }
 
-/** What reaches outside the coverage is pressed onto its edge. */
+/** Clamps vertices to COVERAGE. */
 export function clampPolygons(geometry: Geometry): Polygon[] {
   const clampPosition = ([lon, lat]: Position): Position => [clamp(lon, COVERAGE.west, COVERAGE.east), clamp(lat, COVERAGE.south, COVERAGE.north)];
   return getPolygons(geometry)
@@ -61,7 +61,7 @@ export function clampPolygons(geometry: Geometry): Polygon[] {
     .map(rings => ({type: 'Polygon', coordinates: rings.map(ring => ring.map(clampPosition))}));
 }
 
-/** Neighboring lines become one shape, since the map pays for each shape that it draws. */
+/** Groups lines by grid cell, which reduces the number of draw calls. */
 export function bundleLines(lines: Position[][]): MultiLineString[] {
   const cells = new Map<string, Position[][]>();
   for (const line of lines) {
@@ -71,13 +71,13 @@ export function bundleLines(lines: Position[][]): MultiLineString[] {
   return [...cells.values()].map(coordinates => ({type: 'MultiLineString', coordinates}));
 }
 
-/** Drops bends that are smaller than the given sizes, around the United States and elsewhere. */
+/** Simplifies with a tolerance of `highDetailKm` inside HIGH_DETAIL_BOXES and `defaultKm` elsewhere. */
 export function toTopology(objects: Record<string, Geometry[]>, highDetailKm: number, defaultKm: number = highDetailKm): Topology {
   const collections = Object.entries(objects).map(([name, geometries]): [string, Geometry] => [name, {type: 'GeometryCollection', geometries}]);
   const weighted = presimplify(topology(Object.fromEntries(collections)) as Topology<Objects>);
   function isSignificant([lon, lat, area]: Position): boolean {
     const kilometers = HIGH_DETAIL_BOXES.some(box => bboxContains(box, {lat, lon})) ? highDetailKm : defaultKm;
-    // Antarctica's straight southern edge keeps its points, or it would be taken the short way round.
+    // Antarctica's clamped southern edge keeps its vertices, so that no segment spans more than 180°.
     return lat === COVERAGE.south || area >= (kilometers / KM_PER_DEGREE) ** 2;
   }
   const arcs = weighted.arcs.map(arc => arc.filter(isSignificant).map(([lon, lat]) => [lon, lat]));

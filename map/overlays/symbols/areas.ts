@@ -1,7 +1,6 @@
 import {AVIATION_HAZARD_STYLES, getFeatureColor} from '@skyperch/domain/layers/symbolColors';
 import type {PropertiesOf} from '@skyperch/domain/overlays/overlay';
-import type {PathGeometry} from '@skyperch/map/rendering/paths';
-import {getLines} from '@skyperch/map/rendering/paths';
+import {getLines, type PathGeometry} from '@skyperch/map/rendering/paths';
 import type {LineStyle, Surface} from '@skyperch/map/rendering/Surface';
 import {COLORS} from '@skyperch/map/theme';
 import {asArray} from 'ol/color.js';
@@ -20,40 +19,40 @@ function isSmall(surface: Surface, geometry: PathGeometry): boolean {
 }
 
 /** Official colors such as the flash flood warning's dark red need a light casing on dark imagery. */
-function getCasingColor(color: string): string {
+function isDark(color: string): boolean {
   const [red, green, blue] = asArray(color);
-  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_LUMA_LIMIT ? COLORS.lightCasing : COLORS.casing;
+  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_LUMA_LIMIT;
 }
 
 export function drawArea(surface: Surface, geometry: PathGeometry, line: LineStyle, fillOpacity: number): void {
-  const path = surface.toPath(geometry);
-  if (geometry instanceof MultiPolygon && fillOpacity > 0) surface.fillPath(path, line.color, fillOpacity);
-  surface.strokePaths([path], line);
+  if (geometry instanceof MultiPolygon && fillOpacity > 0) surface.fillGeometries([geometry], line.color, fillOpacity);
+  surface.strokeGeometries([geometry], line);
 }
 
 /** Places the label above the topmost vertex, where it does not cover the weather inside the area. */
-export function queueAreaLabel(surface: Surface, geometry: PathGeometry, text: string, color: string): void {
+export function queueAreaLabel(surface: Surface, geometry: PathGeometry, text: string, color: string = COLORS.text): void {
   const vertices = getLines(geometry).flat();
   const [x, y] = surface.toPixel(vertices.reduce((topmost, vertex) => (vertex[1] > topmost[1] ? vertex : topmost)));
-  surface.queueLabel({text, pixel: [x, y - LABEL_OFFSET], style: {size: 11, color}});
+  surface.queueLabel({text, pixel: [x, y - LABEL_OFFSET], style: {size: 12, color}});
 }
 
 export function drawAlert(surface: Surface, geometry: PathGeometry, alert: PropertiesOf<'alert'>, {isWarning, isIssuedLater}: {isWarning: boolean; isIssuedLater: boolean}): void {
   const color = getFeatureColor(alert);
-  const line = {color, casing: getCasingColor(color), dash: isIssuedLater ? ISSUED_LATER_DASH : []};
-  if (!isWarning) return drawArea(surface, geometry, {...line, width: 1}, 0.25);
+  const lightCasing = isDark(color) ? COLORS.lightCasing : null;
+  if (!isWarning) return drawArea(surface, geometry, {color, width: 1, casing: lightCasing}, 0.2);
 
+  const line = {color, casing: lightCasing ?? COLORS.casing, dash: isIssuedLater ? ISSUED_LATER_DASH : []};
   const fillOpacity = isIssuedLater ? 0 : 0.14;
   if (!alert.emergency) return drawArea(surface, geometry, {...line, width: isSmall(surface, geometry) ? 1.5 : 2.25}, fillOpacity);
 
   drawArea(surface, geometry, {...line, width: isSmall(surface, geometry) ? 3.5 : 5.5, casing: COLORS.text}, fillOpacity);
   drawArea(surface, geometry, {...line, color: COLORS.space, width: 1.25, casing: null}, 0);
-  queueAreaLabel(surface, geometry, alert.event.replace('Warning', 'Emergency').toUpperCase(), COLORS.text);
+  queueAreaLabel(surface, geometry, alert.event.replace('Warning', 'Emergency').toUpperCase());
 }
 
 export function drawDiscussion(surface: Surface, geometry: PathGeometry, discussion: PropertiesOf<'discussion'>): void {
   drawArea(surface, geometry, {color: getFeatureColor(discussion), width: 2}, 0.08);
-  if (!isSmall(surface, geometry)) queueAreaLabel(surface, geometry, `MD ${discussion.number}`, COLORS.text);
+  if (!isSmall(surface, geometry)) queueAreaLabel(surface, geometry, `MD ${discussion.number}`);
 }
 
 export function drawProbSevere(surface: Surface, geometry: PathGeometry, storm: PropertiesOf<'probsevere'>): void {
@@ -67,7 +66,7 @@ export function drawAviationHazard(surface: Surface, geometry: PathGeometry, {ha
   const isFreezingLevel = hazard === 'freezing-level';
   const label = isFreezingLevel && baseFeet !== undefined ? `${abbreviation} ${formatFlightLevel(baseFeet)}` : abbreviation;
   drawArea(surface, geometry, {color, width: 1.5, dash: isFreezingLevel ? [8, 5] : []}, 0.12);
-  if (!isSmall(surface, geometry)) queueAreaLabel(surface, geometry, label, color);
+  if (!isSmall(surface, geometry)) queueAreaLabel(surface, geometry, label);
 }
 
 /** Hundreds of feet in three digits, as on aviation charts. */

@@ -11,7 +11,7 @@ const LABEL_SIZE = 11;
 
 export function drawContour(surface: Surface, geometry: PathGeometry, contour: PropertiesOf<'contour'>): void {
   const color = getFeatureColor(contour);
-  surface.strokePaths([surface.toPath(geometry)], {color, width: 1.1, dash: contour.dashed ? [6, 4] : []});
+  surface.strokeGeometries([geometry], {color, width: 1.3, dash: contour.dashed ? [6, 4] : []});
   for (const coordinates of getLines(geometry)) {
     const pixels = coordinates.map(coordinate => surface.toPixel(coordinate));
     for (const {pixel} of samplePolyline(pixels, LABEL_SPACING, FIRST_LABEL_DISTANCE)) {

@@ -40,13 +40,12 @@ function drawFrontSymbols(surface: Surface, pixels: Pixel[], front: keyof typeof
 
 export function drawFront(surface: Surface, geometry: PathGeometry, properties: PropertiesOf<'front'>): void {
   const {front} = properties;
-  const path = surface.toPath(geometry);
   const line = {color: getFeatureColor(properties), width: LINE_WIDTH};
-  if (front === 'trough') return surface.strokePaths([path], {...line, dash: [10, 7]});
+  if (front === 'trough') return surface.strokeGeometries([geometry], {...line, dash: [10, 7]});
 
-  surface.strokePaths([path], line);
+  surface.strokeGeometries([geometry], line);
   // The dashes recolor every second segment, under the warm symbols.
-  if (front === 'stationary') surface.strokePaths([path], {...line, color: FRONT_COLORS.warm, dash: [0, SYMBOL_SPACING, SYMBOL_SPACING, 0], casing: null});
+  if (front === 'stationary') surface.strokeGeometries([geometry], {...line, color: FRONT_COLORS.warm, dash: [0, SYMBOL_SPACING, SYMBOL_SPACING, 0], casing: null});
   for (const coordinates of getLines(geometry)) {
     const pixels = coordinates.map(coordinate => surface.toPixel(coordinate));
     drawFrontSymbols(surface, pixels, front);

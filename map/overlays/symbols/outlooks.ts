@@ -31,14 +31,13 @@ function createHatchPath(surface: Surface, geometry: PathGeometry, slope: 1 | -1
 
 /** Group 1 has dashed diagonals, group 2 solid diagonals and group 3 cross-hatching. Each pattern covers that of the group around it. */
 function drawIntensityGroup(surface: Surface, geometry: PathGeometry, group: number): void {
-  const outline = surface.toPath(geometry);
   const hatchPaths = [createHatchPath(surface, geometry, -1)];
   if (group === 3) hatchPaths.push(createHatchPath(surface, geometry, 1));
   surface.context.save();
-  surface.context.clip(outline, 'evenodd');
+  surface.clipToGeometry(geometry);
   surface.strokePaths(hatchPaths, {...HATCH_LINE, dash: group === 1 ? [6, 5] : []});
   surface.context.restore();
-  surface.strokePaths([outline], {...HATCH_LINE, width: 1.75});
+  surface.strokeGeometries([geometry], {...HATCH_LINE, width: 1.75});
 }
 
 export function drawOutlook(surface: Surface, geometry: PathGeometry, outlook: PropertiesOf<'outlook'>): void {
@@ -46,12 +45,11 @@ export function drawOutlook(surface: Surface, geometry: PathGeometry, outlook: P
 
   const fill = getFeatureColor(outlook);
   const stroke = outlookLevels(outlook.variable).find(({label}) => label === outlook.label)?.stroke ?? fill;
-  const path = surface.toPath(geometry);
   // Risk areas are nested. Erasing the lower level first keeps the translucent fills from mixing.
   surface.context.globalCompositeOperation = 'destination-out';
-  surface.fillPath(path, fill);
+  surface.fillGeometries([geometry], fill);
   surface.context.globalCompositeOperation = 'source-over';
-  surface.fillPath(path, fill, FILL_OPACITY);
-  surface.strokePaths([path], {color: stroke, width: 1.25, casing: fill});
-  queueAreaLabel(surface, geometry, outlook.label, fill);
+  surface.fillGeometries([geometry], fill, FILL_OPACITY);
+  surface.strokeGeometries([geometry], {color: stroke, width: 1.25, casing: fill});
+  queueAreaLabel(surface, geometry, outlook.label);
 }

@@ -30,7 +30,7 @@ export function drawFlash(surface: Surface, pixel: Pixel, age: number): void {
 }
 
 export function drawFire(surface: Surface, pixel: Pixel, fire: PropertiesOf<'fire'>): void {
-  const radius = clamp(1.3 * Math.cbrt(fire.megawatts ?? 0), 2, 10);
+  const radius = clamp(1.2 * Math.cbrt(fire.megawatts ?? 0), 2, 8);
   surface.drawDot(pixel, radius, getFeatureColor(fire));
 }
 
