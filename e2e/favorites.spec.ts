@@ -84,11 +84,13 @@ test('a favorite saved offline is uploaded on reconnect', async ({page, context}
 
 test('dragging a handle reorders favorites', async ({page}) => {
   await openWithProFavorites(page, ['Plains', 'Gulf', 'Rockies']);
+  await expect(getCards(page).locator('img')).toHaveCount(3);
   const firstHandle = (await page.getByTestId('drag-handle').first().boundingBox())!;
 
   await page.getByTestId('drag-handle').last().hover();
   await page.mouse.down();
-  await page.mouse.move(firstHandle.x + firstHandle.width / 2, firstHandle.y, {steps: 60});
+  await page.mouse.move(firstHandle.x + firstHandle.width / 2, firstHandle.y, {steps: 20});
+  await expect.poll(async () => (await getCards(page).first().boundingBox())!.y).toBeGreaterThan(firstHandle.y);
   await page.mouse.up();
 
   await expect(getCards(page)).toContainText(['Rockies', 'Plains', 'Gulf']);

@@ -6,7 +6,7 @@ import {TIER_LIMITS, type Tier} from '@skyperch/domain/tiers';
 const MAX_REGION_COUNT = 200;
 
 const FAVORITE_LIMIT_MESSAGES: Record<Tier, string> = {
-  free: `The free plan keeps ${TIER_LIMITS.free.favorites} favorite. Skyperch Pro keeps ${TIER_LIMITS.pro.favorites}.`,
+  free: `The free plan keeps ${TIER_LIMITS.free.favorites} favorite. Pro keeps ${TIER_LIMITS.pro.favorites}.`,
   pro: `You have ${TIER_LIMITS.pro.favorites} favorites, which is the limit. Delete one to add another.`,
 };
 

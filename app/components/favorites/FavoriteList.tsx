@@ -49,6 +49,8 @@ export function FavoriteList({countedItems, deviceOnlyItems}: FavoriteItems): Re
           rowGap={8}
           customHandle
           dragActivationDelay={0}
+          // With the default of 5 pt, a fast drag is cancelled before the first frame activates it.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           overDrag="vertical"
           scrollableRef={scrollViewRef}

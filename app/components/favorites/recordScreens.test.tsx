@@ -101,7 +101,7 @@ describe('Favorites', () => {
   test('Add resumes after the user subscribes on the Paywall', async () => {
     const app = await launchWithFavorites('free', ['Plains']);
     await pressText('Add');
-    await screen.findByText('The free plan keeps 1 favorite. Skyperch Pro keeps 25.');
+    await screen.findByText('The free plan keeps 1 favorite. Pro keeps 25.');
 
     await app.setTier('pro');
 

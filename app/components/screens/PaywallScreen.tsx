@@ -17,11 +17,11 @@ import {useStore} from 'zustand';
 const TWO_COLUMN_WIDTH = 880;
 const PURCHASE_COLUMN_WIDTH = 340;
 const MIN_HEIGHT_FOR_ART = 800;
-const ART_SIZE = 56;
+const ART_SIZE = 60;
 
 function ToolArtRow(): ReactNode {
   return (
-    <Row gap={8} mb={12}>
+    <Row justifyContent="space-between" maxWidth={360} mb={12}>
       {TOOL_NAMES.map(tool => (
         <Box key={tool} radius="card" borderWidth={1} borderColor="rule" overflow="hidden">
           <ToolArt tool={tool} size={ART_SIZE} />
