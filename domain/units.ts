@@ -30,9 +30,11 @@ export function formatDistance(kilometers: number, units: UnitSystem | 'nautical
   return `${formatNumber(distance, distance < 10 ? 1 : 0)} ${unit}`;
 }
 
-export function formatSpeed(knots: number, units: UnitSystem): string {
+/** Rounds the converted speed to a multiple of `step`. */
+export function formatSpeed(knots: number, units: UnitSystem, step: number = 1): string {
   const kilometersPerHour = knots * KILOMETERS_PER_NAUTICAL_MILE;
-  return units === 'metric' ? `${formatNumber(kilometersPerHour)} km/h` : `${formatNumber(kilometersPerHour / KILOMETERS_PER_MILE)} mph`;
+  const [speed, unit] = units === 'metric' ? [kilometersPerHour, 'km/h'] : [kilometersPerHour / KILOMETERS_PER_MILE, 'mph'];
+  return `${formatNumber(Math.round(speed / step) * step)} ${unit}`;
 }
 
 export function formatHeight(meters: number, units: UnitSystem): string {

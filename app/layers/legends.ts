@@ -38,7 +38,9 @@ export type LegendSymbolName =
   | 'halfBarb'
   | 'fullBarb'
   | 'pennant'
-  | 'skyCover';
+  | 'skyCover'
+  | 'turbulence'
+  | 'icing';
 
 export interface LegendEntry {
   symbol: LegendSymbolName;
@@ -64,6 +66,7 @@ const WIND_BARB_ENTRIES: LegendEntry[] = [
 const STATIC_ENTRIES: Partial<Record<string, LegendEntry[]>> = {
   'radar-reflectivity': [NO_COVERAGE_ENTRY],
   'radar-hail': [NO_COVERAGE_ENTRY],
+  'radar-rotation': [NO_COVERAGE_ENTRY],
   'lightning-flashes': toEntries('plus', FLASH_AGE_CLASSES),
   warnings: [
     {symbol: 'emergency', name: 'Emergency'},
@@ -93,13 +96,17 @@ const STATIC_ENTRIES: Partial<Record<string, LegendEntry[]>> = {
     ...WIND_BARB_ENTRIES,
   ],
   'flight-categories': Object.entries(FLIGHT_CATEGORY_COLORS).map(([name, color]) => ({symbol: 'circle', name, color})),
-  pireps: Object.entries(PILOT_REPORT_COLORS).map(([intensity, color]) => ({symbol: 'circle', name: capitalize(intensity), color})),
+  pireps: [
+    {symbol: 'turbulence', name: 'Turbulence'},
+    {symbol: 'icing', name: 'Icing'},
+    ...Object.entries(PILOT_REPORT_COLORS).map(([intensity, color]): LegendEntry => ({symbol: 'circle', name: capitalize(intensity), color})),
+  ],
   fires: toEntries('circle', FIRE_CLASSES),
   tropical: [
     ...toEntries('circle', CYCLONE_CLASSES),
     {symbol: 'area', name: 'Forecast cone'},
     ...COASTAL_EVENTS.map((name): LegendEntry => ({symbol: 'line', name, color: hazardColor(name)})),
-    ...DISTURBANCE_CLASSES.map(({name, color}): LegendEntry => ({symbol: 'hatch', name: `${name} chance to form`, color})),
+    ...DISTURBANCE_CLASSES.map(({name, color}): LegendEntry => ({symbol: 'area', name: `${name} chance to form`, color})),
   ],
 };
 
@@ -122,7 +129,8 @@ function listOutlookEntries(variableId: string): LegendEntry[] {
 function listContourEntries(variableId: string, level = 0): LegendEntry[] {
   if (!isModelVariableId(variableId)) return [];
   const {contourColor, getContourInterval, unit} = MODEL_VARIABLES[variableId];
-  return [{symbol: 'line', name: `Every ${getContourInterval(level)} ${unit}`, color: contourColor}];
+  const labelNote = variableId === 'height' ? ', labeled in decameters' : '';
+  return [{symbol: 'line', name: `Every ${getContourInterval(level)} ${unit}${labelNote}`, color: contourColor}];
 }
 
 export function listLegendEntries({layer, variable, level}: ActiveLayer, features: OverlayFeature[]): LegendEntry[] {

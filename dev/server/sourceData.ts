@@ -1,15 +1,25 @@
 import pg from 'pg';
 
-/** Empties what the server learned from an earlier sky, whose files and clock are gone. Accounts and favorites stay. */
-export async function forgetSourceData(databaseUrl: string): Promise<void> {
+async function runQuery<Row extends pg.QueryResultRow>(databaseUrl: string, query: string): Promise<Row[]> {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
-    const {rows} = await client.query<{name: string}>(
-      `select quote_ident(tablename) as name from pg_tables where schemaname = current_schema() and (starts_with(tablename, 'source_') or tablename = 'job_schedule')`,
-    );
-    await client.query(`truncate ${rows.map(row => row.name).join(', ')}`);
+    return (await client.query<Row>(query)).rows;
   } finally {
     await client.end();
   }
+}
+
+/** Empties what the server learned from an earlier sky, whose files and clock are gone. Accounts and favorites stay. */
+export async function forgetSourceData(databaseUrl: string): Promise<void> {
+  const tables = await runQuery<{name: string}>(
+    databaseUrl,
+    `select quote_ident(tablename) as name from pg_tables where schemaname = current_schema() and (starts_with(tablename, 'source_') or tablename = 'job_schedule')`,
+  );
+  await runQuery(databaseUrl, `truncate ${tables.map(table => table.name).join(', ')}`);
+}
+
+/** Makes every feed's polling job due now. */
+export async function scheduleFeedPolls(databaseUrl: string): Promise<void> {
+  await runQuery(databaseUrl, `delete from job_schedule where starts_with(name, 'poll-')`);
 }

@@ -1,5 +1,6 @@
 import {openSky} from '@skyperch/dev/noaa/openSky';
 import {startNoaa, type Noaa} from '@skyperch/dev/noaa/startNoaa';
+import {scheduleFeedPolls} from '@skyperch/dev/server/sourceData';
 import type {DevSetup} from '@skyperch/dev/setup';
 import {systemClock, type Clock} from '@skyperch/domain/time';
 import type {Api} from '@skyperch/server/http/api';
@@ -31,11 +32,13 @@ export async function openSources(choice: SourceChoice): Promise<DevSources> {
 }
 
 /** `POST /dev/outage {source}` fails every address that contains the text, until it is posted again without one. */
-export function addOutageRoute(api: Api, noaa: Noaa): void {
+export function addOutageRoute(api: Api, noaa: Noaa, databaseUrl: string): void {
   let endOutage: (() => void) | undefined;
-  api.post('/dev/outage', {schema: {body: z.object({source: z.string().optional()})}}, ({body: {source}}, reply) => {
+  api.post('/dev/outage', {schema: {body: z.object({source: z.string().optional()})}}, async ({body: {source}}, reply) => {
     endOutage?.();
     endOutage = source === undefined ? undefined : noaa.addFault(source, {status: 503});
+    // Otherwise the outage would show only at the feed's next poll, up to 30 minutes later.
+    if (source !== undefined) await scheduleFeedPolls(databaseUrl);
     return reply.status(204).send();
   });
 }

@@ -49,7 +49,7 @@ async function startParts({environment = {}, onSignInCode, ...choice}: DevServer
   cleanUps.push(server.stop);
   server.api.get('/dev/setup', () => setup);
   accounts.addRoutes(server.api, settings);
-  if (noaa) addOutageRoute(server.api, noaa);
+  if (noaa) addOutageRoute(server.api, noaa, settings.DATABASE_URL);
 
   await forgetSourceData(settings.DATABASE_URL);
   await server.start();

@@ -11,9 +11,12 @@ import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {clamp} from '@skyperch/domain/numbers';
 import type {Marker} from '@skyperch/map/messages/markers';
 import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
-import {ScrollView, useWindowDimensions, type LayoutChangeEvent, type NativeScrollEvent, type NativeSyntheticEvent} from 'react-native';
+import {ScrollView, useWindowDimensions, type LayoutChangeEvent, type NativeScrollEvent, type NativeSyntheticEvent, type View} from 'react-native';
 
 const CARD_GAP = 8;
+/** The minimum distance between the tapped position and the top of the strip. */
+const REVEAL_MARGIN = 80;
+const MIN_WIDE_CARD_WIDTH = 520;
 /** Leaves the edge of the next card visible. */
 const CARD_WIDTH_FRACTION = 0.94;
 
@@ -47,23 +50,32 @@ function useMapHighlight({feature}: CardSubject, position: LatLon): void {
   useEffect(() => () => map.state.setState({selectedFeature: null}), [map]);
 }
 
-export function CardStrip({selection: {subjects, position}, onClose}: {selection: Selection; onClose: () => void}): ReactNode {
+export function CardStrip({selection: {subjects, position, paneIndex}, onClose}: {selection: Selection; onClose: () => void}): ReactNode {
+  const {map} = useViewer();
+  const container = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
   const [scrollIndex, setScrollIndex] = useState(0);
   const hasMultiple = subjects.length > 1;
-  const pageWidth = hasMultiple ? Math.round(stripWidth * CARD_WIDTH_FRACTION) : stripWidth;
+  const isWide = stripWidth >= MIN_WIDE_CARD_WIDTH;
+  const pageWidth = hasMultiple && !isWide ? Math.round(stripWidth * CARD_WIDTH_FRACTION) : stripWidth;
   useMapHighlight(subjects[clamp(scrollIndex, 0, subjects.length - 1)], position);
   useBackAction(onClose);
 
-  const handleLayout = ({nativeEvent}: LayoutChangeEvent): void => setStripWidth(nativeEvent.layout.width || stripWidth);
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    // A browser reports zero width while another screen covers the Viewer.
+    if (layout.width === 0) return;
+    setStripWidth(layout.width);
+    container.current?.measureInWindow((_left, top) => map.send({type: 'reveal', pane: paneIndex, position, maxY: top - REVEAL_MARGIN}));
+  }
+
   const handleScroll = ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>): void => setScrollIndex(Math.round(nativeEvent.contentOffset.x / pageWidth));
   const scrollToCard = (index: number): void => scrollView.current?.scrollTo({x: index * pageWidth, animated: true});
 
   function renderCard(subject: CardSubject, index: number): ReactNode {
-    const controls = {onClose, pager: hasMultiple && <Pager index={index} count={subjects.length} onSelect={scrollToCard} />};
+    const controls = {onClose, isWide, pager: hasMultiple && <Pager index={index} count={subjects.length} onSelect={scrollToCard} />};
     return (
-      <Box key={`${subject.layer.id}/${subject.feature?.id}`} flexGrow={1} width={pageWidth} pr={index < subjects.length - 1 ? CARD_GAP : 0}>
+      <Box key={`${subject.layer.id}/${subject.feature?.id}`} flexGrow={1} justifyContent="flex-end" width={pageWidth} pr={!isWide && index < subjects.length - 1 ? CARD_GAP : 0}>
         {subject.feature ? (
           <FeatureCard activeLayer={subject} tappedFeature={subject.feature} {...controls} />
         ) : (
@@ -75,18 +87,19 @@ export function CardStrip({selection: {subjects, position}, onClose}: {selection
 
   // Phones snap by snapToInterval, which overrides pagingEnabled. React Native for Web implements only pagingEnabled.
   return (
-    <ScrollView
-      ref={scrollView}
-      testID="card-strip"
-      horizontal
-      pagingEnabled
-      snapToInterval={pageWidth}
-      decelerationRate="fast"
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onLayout={handleLayout}
-      onScroll={handleScroll}>
-      {subjects.map(renderCard)}
-    </ScrollView>
+    <Box ref={container} onLayout={handleLayout}>
+      <ScrollView
+        ref={scrollView}
+        testID="card-strip"
+        horizontal
+        pagingEnabled
+        snapToInterval={pageWidth}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}>
+        {subjects.map(renderCard)}
+      </ScrollView>
+    </Box>
   );
 }

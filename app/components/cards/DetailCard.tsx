@@ -7,18 +7,27 @@ import {formatLocal, formatUtc} from '@skyperch/app/utils/formatTime';
 import type {ReactNode} from 'react';
 import {ScrollView, useWindowDimensions} from 'react-native';
 
-const MAX_HEIGHT_FRACTION = 0.4;
+const MAX_HEIGHT = 252;
+const MAX_WINDOW_FRACTION = 0.45;
 
 /** What the strip passes to each of its cards. */
 export interface CardControls {
   pager: ReactNode;
+  /** Puts the controls beside the title instead of in a footer. */
+  isWide: boolean;
   onClose: () => void;
+}
+
+interface CardAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
 }
 
 interface DetailCardProps extends CardControls, CardContent {
   title: string;
   color: string;
-  action?: {label: string; icon: IconName; onPress: () => void};
+  action?: CardAction;
 }
 
 function listDefinedEntries(values: CardContent['facts'] = {}): [label: string, value: string][] {
@@ -29,7 +38,7 @@ function Facts({facts}: Pick<CardContent, 'facts'>): ReactNode {
   const entries = listDefinedEntries(facts);
   if (entries.length === 0) return null;
   return (
-    <Row flexWrap="wrap" alignItems="flex-start" style={{columnGap: 20, rowGap: 6}}>
+    <Row flexWrap="wrap" alignItems="flex-start" style={{columnGap: 16, rowGap: 4}}>
       {entries.map(([label, value]) => (
         <Column key={label} accessible maxWidth="100%">
           <CaptionText color="text.faint">{label}</CaptionText>
@@ -44,25 +53,44 @@ function Times({times}: Pick<CardContent, 'times'>): ReactNode {
   const today = formatLocal(useNow(), 'yyyy-MM-dd');
   const formatLocalTime = (time: string): string => (formatLocal(time, 'yyyy-MM-dd') === today ? formatLocal(time) : formatLocal(time, 'MMM d, h:mm a zzz'));
   return (
-    <Column>
+    <Row flexWrap="wrap" style={{columnGap: 16}}>
       {listDefinedEntries(times).map(([label, time]) => (
         <SmallText key={label} color="text.secondary">
           {label} <BoldSmallText>{formatLocalTime(time)}</BoldSmallText> · {formatUtc(time)}
         </SmallText>
       ))}
-    </Column>
+    </Row>
   );
 }
 
-export function DetailCard({title, color, notice, facts, times, description, action, pager, onClose}: DetailCardProps): ReactNode {
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+function ActionButton({label, icon, onPress}: CardAction): ReactNode {
   return (
-    <Column role="article" aria-label={title} flexGrow={1} maxHeight={maxHeight} radius="card" overflow="hidden" bg="surface" borderWidth={1} borderColor="rule">
+    <Tappable onPress={onPress} flexDirection="row" alignItems="center" flexShrink={1} gap={8} px={16}>
+      <Icon name={icon} size={18} color="accent" />
+      <HeavySmallText color="accent" flexShrink={1}>
+        {label}
+      </HeavySmallText>
+    </Tappable>
+  );
+}
+
+export function DetailCard({title, color, notice, facts, times, description, action, pager, isWide, onClose}: DetailCardProps): ReactNode {
+  const {height, fontScale} = useWindowDimensions();
+  const maxHeight = Math.min(MAX_HEIGHT * fontScale, MAX_WINDOW_FRACTION * height);
+  const controls = (action || pager) && (
+    <Row borderTopWidth={isWide ? 0 : 1} borderColor="rule">
+      {action && <ActionButton {...action} />}
+      {pager}
+    </Row>
+  );
+  return (
+    <Column role="article" aria-label={title} maxHeight={maxHeight} radius="card" overflow="hidden" bg="surface" borderWidth={1} borderColor="rule">
       <Box testID="card-band" height={6} style={{backgroundColor: color}} />
       <Row pl={16} alignItems="flex-start">
         <TitleText role="heading" flex={1} pt={10} pb={6} numberOfLines={2}>
           {title}
         </TitleText>
+        {isWide && controls}
         <IconButton icon="close" size={20} color="text.secondary" label="Close card" onPress={onClose} />
       </Row>
       <ScrollView tabIndex={0} nestedScrollEnabled persistentScrollbar>
@@ -73,19 +101,7 @@ export function DetailCard({title, color, notice, facts, times, description, act
           {description ? <SmallText color="text.secondary">{description}</SmallText> : null}
         </Column>
       </ScrollView>
-      {(action || pager) && (
-        <Row borderTopWidth={1} borderColor="rule">
-          {action && (
-            <Tappable onPress={action.onPress} flexDirection="row" alignItems="center" flexShrink={1} gap={8} px={16}>
-              <Icon name={action.icon} size={18} color="accent" />
-              <HeavySmallText color="accent" flexShrink={1}>
-                {action.label}
-              </HeavySmallText>
-            </Tappable>
-          )}
-          {pager}
-        </Row>
-      )}
+      {!isWide && controls}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import BottomSheet, {BottomSheetScrollView, type BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView, useBottomSheet, type BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
 import {IconButton} from '@skyperch/app/components/content/IconButton';
 import {Box, Column, Row} from '@skyperch/app/components/core';
 import {TitleText} from '@skyperch/app/components/text';
@@ -7,6 +7,7 @@ import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
 import {RADII} from '@skyperch/app/theme/shapes';
 import {createContext, use, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const PANEL_WIDTH = 380;
@@ -56,6 +57,13 @@ function Background({style}: BottomSheetBackgroundProps): ReactNode {
   return <Box bg="surface" style={[style, ROUNDED_TOP]} />;
 }
 
+/** The library lays out the content at the tallest snap point. This fills the part below the screen, so that a half sheet can scroll to its end. */
+function OffscreenSpacer(): ReactNode {
+  const {animatedPosition} = useBottomSheet();
+  const style = useAnimatedStyle(() => ({height: Math.max(animatedPosition.get(), 0)}), [animatedPosition]);
+  return <Animated.View style={style} />;
+}
+
 /** Open for as long as it is rendered. Make it the last child of a Row beside the map: it rises over the map, or on a wide screen stands next to it. */
 export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...heading}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -93,6 +101,7 @@ export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...
         backgroundComponent={Background}
         onClose={heading.onClose}>
         <BottomSheetScrollView {...SCROLL_PROPS}>{children}</BottomSheetScrollView>
+        {size !== 'content' && <OffscreenSpacer />}
       </BottomSheet>
     </HeadingContext>
   );

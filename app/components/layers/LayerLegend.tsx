@@ -31,6 +31,8 @@ const SYMBOLS: Record<LegendSymbolName, PathProps> = {
   halfBarb: {d: 'M5 13h17M8 13L6 8'},
   fullBarb: {d: 'M5 13h17M5 13L2 3'},
   pennant: {d: 'M3 13h19M3 13V3l6 10z'},
+  turbulence: {d: 'M3 12h4l5-8 5 8h4', fillOpacity: 0},
+  icing: {d: 'M6 3a6 6 0 0 0 12 0M12 5v10', fillOpacity: 0},
   skyCover: {d: 'M6 8a6 6 0 1 0 12 0A6 6 0 1 0 6 8zM12 2a6 6 0 0 0 0 12z', fillRule: 'evenodd'},
 };
 

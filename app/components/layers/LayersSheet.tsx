@@ -49,6 +49,7 @@ function ActiveLayerList(): ReactNode {
         renderItem={renderRow}
         onDragEnd={handleDragEnd}
         dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         overDrag="vertical"

@@ -10,6 +10,7 @@ import {DAY, floorTime, HOUR, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {gzipSync} from 'node:zlib';
 
 const HPA_PER_INCH = 33.8639;
+const STATION_SPACING = 1.4;
 const CONDITIONS = [
   {cover: 'CLR', base: 0, miles: 10, weather: '', category: 'VFR'},
   {cover: 'FEW', base: 6000, miles: 10, weather: '', category: 'VFR'},
@@ -98,9 +99,11 @@ export function writeCache(records: string[]): Uint8Array {
 }
 
 export function createStationFiles(now: number): FeedFiles {
-  const writeStationCache = (write: typeof writeMetar, time: number): Uint8Array => writeCache(createStations(1.4).map(station => write(station, time)));
+  const latestTime = floorTime(now, 20 * MINUTE) - 5 * MINUTE;
+  // The real cache holds only the latest report. Earlier ones give a new dev server history for its first loop.
+  const observationTimes = [...createRange(floorTime(now, HOUR) - 2 * HOUR - 5 * MINUTE, latestTime - MINUTE, HOUR), latestTime];
   return {
-    [FEED_ADDRESSES.metars]: () => writeStationCache(writeMetar, floorTime(now, 20 * MINUTE) - 5 * MINUTE),
-    [FEED_ADDRESSES.tafs]: () => writeStationCache(writeTaf, floorTime(now, 6 * HOUR)),
+    [FEED_ADDRESSES.metars]: () => writeCache(createStations(STATION_SPACING).flatMap(station => observationTimes.map(time => writeMetar(station, time)))),
+    [FEED_ADDRESSES.tafs]: () => writeCache(createStations(STATION_SPACING).map(station => writeTaf(station, floorTime(now, 6 * HOUR)))),
   };
 }

@@ -106,6 +106,15 @@ describe('METARs', () => {
     expect(await parseMetars(writeMetar(35), writeMetar(-99.99))).toMatchObject({records: {length: 1}, skipped: 1});
   });
 
+  test('an earlier report ends where the station’s next one starts, and keeps its rank', async () => {
+    const earlierMetar = writeMetar(35).replace(toIsoTime(NOW), toIsoTime(NOW - HOUR));
+
+    expect((await parseMetars(writeMetar(35), earlierMetar)).records).toMatchObject([
+      {validTo: NOW, rank: 0},
+      {validFrom: NOW, rank: 0},
+    ]);
+  });
+
   test('a variable wind has a speed and no direction', async () => {
     const {records} = await parseMetars(writeMetar(35, '<wind_dir_degrees>VRB</wind_dir_degrees><wind_speed_kt>4</wind_speed_kt>'));
 

@@ -19,6 +19,8 @@ type FormatOptional<Value = number> = (value: Value | undefined) => string | und
 export interface Formatter {
   celsius: FormatOptional;
   knots: FormatOptional;
+  /** Rounds to a multiple of 5, as the National Hurricane Center's advisories do. */
+  advisoryKnots: FormatOptional;
   feet: FormatOptional;
   miles: FormatOptional;
   inches: FormatOptional;
@@ -58,6 +60,7 @@ export function createFormatter(units: UnitSystem): Formatter {
   return {
     celsius: allowUndefined(celsius => formatTemperature(celsius, units)),
     knots: allowUndefined(knots => formatSpeed(knots, units)),
+    advisoryKnots: allowUndefined(knots => formatSpeed(knots, units, 5)),
     feet: allowUndefined(feet => formatHeight(feet * METERS_PER_FOOT, units)),
     miles: allowUndefined(miles => formatDistance(miles * KILOMETERS_PER_MILE, units)),
     inches: allowUndefined(inches => formatSize(inches * MILLIMETERS_PER_INCH, units)),

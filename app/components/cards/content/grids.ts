@@ -11,6 +11,7 @@ const DECIMALS: Partial<Record<GridUnit, number>> = {'°C': 1, 'Pa/s': 2};
 /** Model temperatures and winds lead with the legend's unit (°C, kt) and add the user's unit where it differs. */
 function formatGridValue(value: number, unit: GridUnit, format: Formatter): string | undefined {
   if (unit === 'mm') return format.millimeters(value);
+  if (unit.startsWith('10')) return format.quantity(value, `× ${unit}`);
   if (unit === '%') return format.percent(Math.round(value));
   if (unit === 'hPa') return format.hectopascals(Number(value.toFixed(1)));
 

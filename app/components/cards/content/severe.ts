@@ -29,7 +29,7 @@ export function describeAlert(alert: PropertiesOf<'alert'>, context: CardContext
       Gusts: format.knots(alert.gustKt),
       Moving: format.motion(alert.motion),
     },
-    times: {Issued: feature.validFrom, Starts: Date.parse(alert.startsAt) > now ? alert.startsAt : undefined, Until: alert.endsAt},
+    times: {Starts: Date.parse(alert.startsAt) > now ? alert.startsAt : undefined, Until: alert.endsAt, Issued: feature.validFrom},
     description: [alert.office, alert.area].filter(Boolean).join(' · '),
   };
 }

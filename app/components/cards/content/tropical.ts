@@ -11,8 +11,8 @@ export function describeCyclonePosition(position: PropertiesOf<'cyclone-position
   return {
     facts: {
       Strength: position.category ? `Category ${position.category}` : position.classification,
-      'Sustained wind': format.knots(position.windKt),
-      Gusts: format.knots(position.gustKt),
+      'Sustained wind': format.advisoryKnots(position.windKt),
+      Gusts: format.advisoryKnots(position.gustKt),
       Pressure: format.hectopascals(position.pressureHpa),
       Moving: format.motion(position.motion),
       Advisory: position.phase === 'past' ? undefined : position.advisory,

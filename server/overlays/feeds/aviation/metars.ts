@@ -35,9 +35,11 @@ type Metar = z.infer<typeof metarSchema>;
 /** Hands out ranks so that each one fills the gaps that the lower ones leave: a station gets that of the coarsest grid in which it is the first of its cell. */
 function createRanker(): (metar: Metar) => number {
   const taken = new Set<string>();
-  return ({latitude, longitude}) => {
+  const ranksByStation = new Map<string, number>();
+  return ({station_id: stationId, latitude, longitude}) => {
     const cells = CELL_DEGREES.map(size => `${size} ${Math.floor(latitude / size)} ${Math.floor(longitude / size)}`);
-    const rank = cells.filter(cell => taken.has(cell)).length;
+    const rank = ranksByStation.get(stationId) ?? cells.filter(cell => taken.has(cell)).length;
+    ranksByStation.set(stationId, rank);
     cells.forEach(cell => taken.add(cell));
     return rank;
   };
@@ -50,7 +52,8 @@ function describeSky({sky_condition: layers = []}: Metar): Pick<PropertiesOf<'st
   };
 }
 
-function toRecord(metar: Metar, rank: number): FeedRecord {
+function toRecord(metar: Metar, rank: number, nextMetar?: Metar): FeedRecord {
+  const supersededAt = nextMetar?.station_id === metar.station_id ? nextMetar.observation_time : Infinity;
   return {
     layerId: 'stations',
     key: `${metar.station_id} ${metar.observation_time}`,
@@ -58,7 +61,7 @@ function toRecord(metar: Metar, rank: number): FeedRecord {
     variant: metar.flight_category && WITH_FLIGHT_CATEGORY,
     rank,
     validFrom: metar.observation_time,
-    validTo: metar.observation_time + LIFETIME,
+    validTo: Math.min(metar.observation_time + LIFETIME, supersededAt),
     shape: {type: 'Point', coordinates: [metar.longitude, metar.latitude]},
     properties: {
       kind: 'station',
@@ -86,10 +89,8 @@ async function readMetars(poll: Poll): Promise<Snapshot> {
   // The order rests on the identifiers alone, so that ranks hold from poll to poll. Those with digits are small airfields.
   const order = ({station_id: id}: Metar): string => `${Number(/\d/.test(id))}${id}`;
   const rankOf = createRanker();
-  const {records, skipped} = await parseRecords(
-    metars.records.sort((a, b) => (order(a) < order(b) ? -1 : 1)),
-    metar => toRecord(metar, rankOf(metar)),
-  );
+  const sorted = metars.records.sort((a, b) => order(a).localeCompare(order(b), 'en') || a.observation_time - b.observation_time);
+  const {records, skipped} = await parseRecords(sorted, (metar, index) => toRecord(metar, rankOf(metar), sorted.at(index + 1)));
   return {records, skipped: metars.skipped + skipped};
 }
 
