@@ -6,8 +6,8 @@ const MAX_VIDEO_PIXELS = 1920 * 1080;
 const MAX_VIDEO_SIDE = 4096;
 const MAX_PATCHES_PER_FRAME = 256;
 const MAX_PANE_COUNT = 4;
-/** The PNG file signature in base64. */
-const PNG_PREFIX = 'iVBORw0KGgo';
+/** The file signatures of PNG and WebP in base64. */
+const IMAGE_SIGNATURE = /^(iVBORw0KGgo|UklGR)/;
 
 const offsetSchema = z.int().min(0).max(MAX_VIDEO_SIDE);
 const lengthSchema = z.int().min(1).max(MAX_VIDEO_SIDE);
@@ -24,15 +24,15 @@ const levelSchema = z.object({width: z.int().min(1).max(12_000), height: z.int()
 const sourceImageSchema = z.object({tileUrlTemplate: z.string().max(2000), extent: extentSchema, levels: z.array(levelSchema).min(1).max(8)});
 export type SourceImage = z.infer<typeof sourceImageSchema>;
 
-/** A base64 PNG that replaces a rectangle of the overlay, from its frame onward. The overlay starts transparent. */
-export const overlayPatchSchema = z.object({left: offsetSchema, top: offsetSchema, png: z.string().startsWith(PNG_PREFIX, 'expected a PNG in base64')});
+/** An image that replaces a rectangle of the overlay, from its frame onward. The overlay starts transparent. */
+const overlayPatchSchema = z.object({left: offsetSchema, top: offsetSchema, image: z.string().regex(IMAGE_SIGNATURE, 'expected a PNG or WebP in base64')});
 export type OverlayPatch = z.infer<typeof overlayPatchSchema>;
 
 /** `extent`, in the projection of the frames, is scaled to fill `box`, in video pixels. */
 const videoPaneSchema = z.object({box: z.object({left: offsetSchema, top: offsetSchema, width: lengthSchema, height: lengthSchema}), extent: extentSchema});
 export type VideoPane = z.infer<typeof videoPaneSchema>;
 
-export const videoLayoutSchema = z
+const videoLayoutSchema = z
   .object({width: evenLengthSchema, height: evenLengthSchema, panes: z.array(videoPaneSchema).min(1).max(MAX_PANE_COUNT)})
   .refine(({width, height}) => width * height <= MAX_VIDEO_PIXELS, `expected width × height of at most ${MAX_VIDEO_PIXELS}`)
   .refine(({width, height, panes}) => panes.every(({box}) => box.left + box.width <= width && box.top + box.height <= height), 'expected every pane box inside the video');

@@ -17,7 +17,7 @@ const mp4Schema = z
 
 /** Posts the page's composition to `POST /export`, and returns the MP4. */
 export function requestVideo(api: ApiClient, {exportRequest}: Composition<'mp4'>, {signal, reportProgress}: JobControls): Promise<Uint8Array<ArrayBuffer>> {
-  const patchBytes = exportRequest.frames.flatMap(frame => frame.overlayPatches).reduce((sum, patch) => sum + patch.png.length, 0);
+  const patchBytes = exportRequest.frames.flatMap(frame => frame.overlayPatches).reduce((sum, patch) => sum + patch.image.length, 0);
   if (patchBytes > MAX_EXPORT_BODY_BYTES) throw new Error('This video is too large to make. Use fewer frames or layers, or share a GIF.');
 
   function reportUpload({progress = 0}: AxiosProgressEvent): void {

@@ -5,6 +5,11 @@ import {useViewer} from '@skyperch/app/viewer/useViewer';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useEffect, useReducer} from 'react';
 
+interface PreviewImage {
+  uri: string;
+  aspectRatio: number;
+}
+
 /** A counter that increases whenever the picture on the map changes, except by the playback of the loop. */
 function useMapRevision(): number {
   const {map, session} = useViewer();
@@ -17,16 +22,19 @@ function useMapRevision(): number {
   return revision;
 }
 
-/** A data URI of the shown frame as `format` would crop and caption it. It follows the map while `enabled` is true. */
-export function useSharePreview({composePreview, withDrawings}: ShareComposer, format: ShareFormat, enabled: boolean): {uri?: string; hasFailed: boolean} {
-  const {data: uri, isError: hasFailed} = useQuery({
+/** The shown frame as `format` would crop and caption it. It follows the map while `enabled` is true. */
+export function useSharePreview({composePreview, withDrawings}: ShareComposer, format: ShareFormat, enabled: boolean): {image?: PreviewImage; hasFailed: boolean} {
+  const {data: image, isError: hasFailed} = useQuery({
     queryKey: ['sharePreview', format, withDrawings, useMapRevision()],
-    queryFn: async ({signal}) => `data:image/jpeg;base64,${(await composePreview(format, signal)).jpeg}`,
+    queryFn: async ({signal}) => {
+      const {jpeg, width, height} = await composePreview(format, signal);
+      return {uri: `data:image/jpeg;base64,${jpeg}`, aspectRatio: width / height};
+    },
     enabled,
     placeholderData: keepPreviousData,
     networkMode: 'always',
     retry: false,
     gcTime: 0,
   });
-  return {uri, hasFailed};
+  return {image, hasFailed};
 }

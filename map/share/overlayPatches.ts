@@ -3,6 +3,7 @@ import type {OverlayPatch} from '@skyperch/domain/videoExport';
 import {createContext} from '@skyperch/map/canvas';
 
 const CELL_SIZE = 128;
+const WEBP_QUALITY = 0.9;
 
 function listCells({width, height}: ImageData): PixelBox[] {
   const cells: PixelBox[] = [];
@@ -29,10 +30,11 @@ function hasCellChanged(cell: PixelBox, previous: ImageData, current: ImageData)
 function encodeCell(cell: PixelBox, image: ImageData): OverlayPatch {
   const context = createContext(cell.width, cell.height, {willReadFrequently: true});
   context.putImageData(image, -cell.left, -cell.top, cell.left, cell.top, cell.width, cell.height);
-  const png = context.canvas.toDataURL().split(',')[1];
+  // WebKit cannot encode WebP and returns a PNG, which the server also accepts.
+  const dataUrl = context.canvas.toDataURL('image/webp', WEBP_QUALITY);
   // WebKit limits the total memory of canvases, and frees an unreferenced one late.
   context.canvas.width = 0;
-  return {left: cell.left, top: cell.top, png};
+  return {left: cell.left, top: cell.top, image: dataUrl.split(',')[1]};
 }
 
 /** Encodes only the cells that differ from `previous`, which keeps the upload small when most layers are static. */

@@ -39,13 +39,13 @@ async function renderImagery(frame: VideoFrame, {layout, readTile}: Composition)
   return imagery;
 }
 
-async function decodePatch({left, top, png}: OverlayPatch, maxPixelCount: number): Promise<PositionedRaster> {
+async function decodePatch({left, top, image}: OverlayPatch, maxPixelCount: number): Promise<PositionedRaster> {
   try {
-    const image = sharp(Buffer.from(png, 'base64'), {limitInputPixels: maxPixelCount});
-    const {data, info} = await image.toColorspace('srgb').ensureAlpha().raw().toBuffer({resolveWithObject: true});
+    const decoder = sharp(Buffer.from(image, 'base64'), {limitInputPixels: maxPixelCount});
+    const {data, info} = await decoder.toColorspace('srgb').ensureAlpha().raw().toBuffer({resolveWithObject: true});
     return {left, top, width: info.width, height: info.height, pixels: data};
   } catch {
-    throw new ApiError('invalid_request', `overlayPatches: the patch at ${left},${top} is not a valid PNG of at most ${maxPixelCount} pixels`);
+    throw new ApiError('invalid_request', `overlayPatches: the patch at ${left},${top} is not a valid image of at most ${maxPixelCount} pixels`);
   }
 }
 

@@ -26,7 +26,7 @@ function createPng(color: ColorName, size: number, alpha = 1) {
 }
 
 async function createPatch(color: ColorName, {left = 0, size = 16, alpha = 1} = {}) {
-  return {left, top: 0, png: (await createPng(color, size, alpha)).toString('base64')};
+  return {left, top: 0, image: (await createPng(color, size, alpha)).toString('base64')};
 }
 
 /** A 64×32 frame of two tiles. The left tile has `color`, and the right tile is white. */
@@ -140,7 +140,7 @@ describe('request validation', () => {
     ['an odd width', {frames: [createFrame()], layout: createLayout(63, 32)}, 400, 'invalid_request'],
     ['a size over the pixel limit', {frames: [createFrame()], layout: createLayout(2000, 2000)}, 400, 'invalid_request'],
     ['a pane outside the video', {frames: [createFrame()], layout: {...createLayout(64, 32), width: 32}}, 400, 'invalid_request'],
-    ['a patch that is not a PNG', {frames: [{...createFrame(), overlayPatches: [{left: 0, top: 0, png: btoa('<svg/>')}]}]}, 400, 'invalid_request'],
+    ['a patch in another format', {frames: [{...createFrame(), overlayPatches: [{left: 0, top: 0, image: btoa('<svg/>')}]}]}, 400, 'invalid_request'],
   ])('rejects %s', async (_, body, status, code) => {
     const {postExport} = await startServer();
     expect(await readError(await postExport(body))).toMatchObject({status, code});
@@ -164,7 +164,7 @@ describe.runIf(SHOULD_TEST_MP4)('validation during encoding', async () => {
   const patch = await createPatch('green', {size: 32});
 
   test.each([
-    ['a truncated PNG', {overlayPatches: [{...patch, png: patch.png.slice(0, 40)}]}, 'not a valid PNG'],
+    ['a truncated PNG', {overlayPatches: [{...patch, image: patch.image.slice(0, 40)}]}, 'not a valid image'],
     ['a patch outside the video', {overlayPatches: [{...patch, left: 40}]}, 'outside the video'],
     ['patches with more pixels than the video', {overlayPatches: [patch, patch, patch]}, 'exceed 2048 pixels'],
     ['levels that differ from the tiles', {levels: [{width: 640, height: 320, columns: 2, rows: 1}]}, 'levels'],

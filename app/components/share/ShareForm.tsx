@@ -22,8 +22,8 @@ const FORMAT_CHOICES: Choice<ShareFormat>[] = [
   {value: 'mp4', label: 'MP4'},
 ];
 
-/** A side panel at least this tall has room for a full-width preview above the details. */
-const MIN_STACKED_HEIGHT = 700;
+/** A window at least this tall has room for a full-width preview above the details. */
+const MIN_STACKED_HEIGHT = 800;
 const PREVIEW_HEIGHT_FRACTION = 0.33;
 
 function VideoNotice(): ReactNode {
@@ -42,20 +42,32 @@ export function ShareForm({form}: {form: ShareFormState}): ReactNode {
   const preview = useSharePreview(composer, format, job.state.status === 'idle');
   const gifUri = format === 'gif' && job.state.status === 'ready' ? job.state.share.uri : undefined;
   const {height} = useWindowDimensions();
-  const isStacked = useSidePanelLayout() && height >= MIN_STACKED_HEIGHT;
+  const isSidePanel = useSidePanelLayout();
+  const aspectRatio = preview.image?.aspectRatio ?? 1;
+  const isStacked = height >= MIN_STACKED_HEIGHT && (isSidePanel || aspectRatio > 1);
+  // Placed on the side where the sheet grows, so that the buttons do not move when it appears.
+  const notice = format === 'mp4' && <VideoNotice />;
 
   return (
     <Column gap={12} p={16}>
       <Box flexDirection={isStacked ? 'column' : 'row'} gap={16}>
-        <SharePreview uri={gifUri ?? preview.uri} hasFailed={preview.hasFailed} width={isStacked ? '100%' : '38%'} height={height * PREVIEW_HEIGHT_FRACTION} />
+        <SharePreview
+          uri={gifUri ?? preview.image?.uri}
+          hasFailed={preview.hasFailed}
+          width={isStacked ? '100%' : '38%'}
+          aspectRatio={aspectRatio}
+          maxHeight={height * PREVIEW_HEIGHT_FRACTION}
+          alignSelf="center"
+        />
         <Column flex={isStacked ? undefined : 1} justifyContent="center">
           <ShareDetails title={composer.title} format={format} />
           {hasDrawings && <Toggle label="Drawings" value={composer.withDrawings} onChange={changeWithDrawings} px={0} />}
         </Column>
       </Box>
-      {format === 'mp4' && <VideoNotice />}
+      {!isSidePanel && notice}
       <Segments label="Format" choices={FORMAT_CHOICES} value={format} onChange={changeFormat} />
       <ShareActions format={format} job={job} createFile={composer.createFile[format]} />
+      {isSidePanel && notice}
     </Column>
   );
 }
