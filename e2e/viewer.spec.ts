@@ -1,8 +1,9 @@
 import {HOUR, MINUTE} from '@skyperch/domain/time';
-import {openSignedIn, setEntitlement} from '@skyperch/e2e/support/accounts';
+import {openSignedIn, setEntitlement, signIn} from '@skyperch/e2e/support/accounts';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
 import {expect, test} from '@skyperch/e2e/support/test';
 import {getLoopSlider, waitForLoop} from '@skyperch/e2e/support/viewer';
+import {randomUUID} from 'node:crypto';
 
 const INFRARED_PATH = '/?product=c13&layers=states';
 
@@ -112,4 +113,17 @@ test('each of four panes on a tablet has its own product', async ({page}) => {
 
   expect((await frameList).frames).toHaveLength(20);
   await expect(getButton(page, /^Product of pane/)).toContainText([/Clean/, /Water Vapor/, /Air Mass/, /Shortwave/]);
+});
+
+test('a custom region opens from the view picker under its own name', async ({page}) => {
+  const {accessToken} = await signIn(page, 'pro');
+  const region = {id: randomUUID(), name: 'Chase area', bbox: [-101, 34, -97, 37], updatedAt: '2027-05-06T20:00:00Z', deleted: false};
+  await expect(await page.request.put(`/regions/${region.id}`, {data: region, headers: {authorization: `Bearer ${accessToken}`}})).toBeOK();
+  await page.goto(INFRARED_PATH);
+  const frameList = waitForFrameList(page, {view: 'custom', bbox: '-101,34,-97,37'});
+  await getButton(page, 'View: CONUS').click();
+  await getButton(page, 'Chase area').click();
+
+  expect((await frameList).frames[0]).toMatchObject({width: 2500, height: 1500});
+  await expect(getButton(page, 'View: Chase area')).toBeVisible();
 });

@@ -10,6 +10,8 @@ import {productRecipe, type Product} from '@skyperch/domain/products/product';
 import type {Pane} from '@skyperch/domain/viewerState';
 import type {ReactNode} from 'react';
 
+export const LEGEND_WIDTH = 320;
+
 type LegendProps = Pick<Pane, 'productId' | 'colorTable'>;
 
 function ProductScale({product, colorTable}: {product: Product; colorTable?: string}): ReactNode {
@@ -41,7 +43,7 @@ export function LegendPill({productId, colorTable, ...props}: LegendProps & BoxP
 
   const {key} = PRODUCT_TEXTS[product.id];
   return (
-    <Row role="group" aria-label="Legend" width={320} maxWidth={400} flexShrink={1} pl={16} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
+    <Row role="group" aria-label="Legend" width={LEGEND_WIDTH} maxWidth={400} flexShrink={1} pl={16} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
       <Box flex={1} pt={8} pb={4}>
         {key ? <KeyStrip entries={key} /> : <ProductScale product={product} colorTable={colorTable} />}
       </Box>

@@ -78,6 +78,14 @@ describe('loop', () => {
     expect(releaseWakeLock).toHaveBeenCalled();
   });
 
+  test('a restarted map page returns to the frame that was shown', async () => {
+    await launchApp(services);
+    await showFrame(3);
+    act(() => page.emit({type: 'ready'}));
+
+    expect(getLastSeekTime()).toBe(getLoop()[3].scanTime);
+  });
+
   test('playback stops in the background', async () => {
     await launchApp(services);
     await showFrame(-1);

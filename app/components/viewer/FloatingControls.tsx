@@ -1,5 +1,5 @@
-import {Box, Column, Row} from '@skyperch/app/components/core';
-import {LegendPill} from '@skyperch/app/components/legend/LegendPill';
+import {Box, Column, Row, type BoxProps} from '@skyperch/app/components/core';
+import {LEGEND_WIDTH, LegendPill} from '@skyperch/app/components/legend/LegendPill';
 import {BadgeRow} from '@skyperch/app/components/viewer/BadgeRow';
 import {LoopControls} from '@skyperch/app/components/viewer/LoopControls';
 import {LoopNotices} from '@skyperch/app/components/viewer/LoopNotices';
@@ -12,14 +12,13 @@ import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
 import {useAllowedChoices, useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import {LinearGradient} from 'expo-linear-gradient';
 import {useState, type ReactNode} from 'react';
-import {useWindowDimensions, type LayoutChangeEvent, type LayoutRectangle} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {LayoutChangeEvent, LayoutRectangle} from 'react-native';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 const MARGIN = 8;
 const BOTTOM_WIDTH = 640;
-const SIDE_NOTICES_WIDTH = 580;
 const MIN_WIDE_WIDTH = 700;
 const MAX_SHORT_HEIGHT = 440;
 const FADE = [COLORS['page.floating'], COLORS['page.faded']] as const;
@@ -33,13 +32,16 @@ function useMeasuredSize(guess: Size): [Size, (event: LayoutChangeEvent) => void
 function RailAndNotices({isSideBySide}: {isSideBySide: boolean}): ReactNode {
   const {needsRoom, AboveLoop} = useModeParts();
   const hasMode = useViewerSession('mode') !== null;
+  // In both layouts the notices are as wide as the loop controls below them.
+  const railLayout: BoxProps = isSideBySide ? {width: LEGEND_WIDTH} : {flex: 1};
+  const noticesLayout: BoxProps = isSideBySide ? {flex: 1, alignSelf: 'flex-end'} : {alignSelf: 'center', width: '100%', maxWidth: BOTTOM_WIDTH};
   return (
-    <Box pointerEvents="box-none" flex={1} flexDirection={isSideBySide ? 'row-reverse' : 'column'} gap={4} mt={4}>
+    <Box pointerEvents="box-none" flex={1} flexDirection={isSideBySide ? 'row-reverse' : 'column'} gap={MARGIN} mt={4}>
       {/* The rail wraps into more columns when it runs out of height. */}
-      <Column pointerEvents="box-none" flex={1} flexWrap="wrap-reverse" gap={MARGIN}>
+      <Column pointerEvents="box-none" flexWrap="wrap-reverse" gap={MARGIN} {...railLayout}>
         {!needsRoom && RAIL_BUTTONS.map((Button, index) => <Button key={index} />)}
       </Column>
-      <Column pointerEvents="box-none" alignSelf={isSideBySide ? 'flex-end' : 'center'} width="100%" maxWidth={isSideBySide ? SIDE_NOTICES_WIDTH : BOTTOM_WIDTH} gap={4}>
+      <Column pointerEvents="box-none" gap={4} {...noticesLayout}>
         <BadgeRow />
         {!hasMode && <LoopNotices />}
         {COMPANIONS.map((Companion, index) => (
@@ -55,11 +57,17 @@ function RailAndNotices({isSideBySide}: {isSideBySide: boolean}): ReactNode {
 export function FloatingControls(): ReactNode {
   const {needsRoom} = useModeParts();
   const insets = useSafeAreaInsets();
-  const [size, measure] = useMeasuredSize(useWindowDimensions());
+  const screenFrame = useSafeAreaFrame();
+  const [size, measure] = useMeasuredSize(screenFrame);
   const [topBar, measureTopBar] = useMeasuredSize({width: 0, height: TOUCH_TARGET});
 
-  const margins = {pt: insets.top + MARGIN, pr: insets.right + MARGIN, pb: (needsRoom ? insets.bottom : 0) + MARGIN, pl: insets.left + MARGIN};
-  const padding = {top: margins.pt + topBar.height + MARGIN, right: margins.pr + TOUCH_TARGET + 4, bottom: margins.pb + TOUCH_TARGET + MARGIN, left: insets.left};
+  // The tab bar or a docked sheet below the map already covers the bottom inset.
+  const bottomInset = Math.max(insets.bottom - (screenFrame.height - size.height), 0);
+  const margins = {pt: insets.top + MARGIN, pr: insets.right + MARGIN, pb: bottomInset + MARGIN, pl: insets.left + MARGIN};
+  const railInset = margins.pr + TOUCH_TARGET + 4;
+  // In portrait the width limits the imagery's size, so the imagery extends under the rail.
+  const rightPadding = size.height > size.width ? insets.right : railInset;
+  const padding = {top: margins.pt + topBar.height + MARGIN, right: rightPadding, bottom: margins.pb + TOUCH_TARGET + MARGIN, left: insets.left};
   useMapState(useViewer().map, {padding});
 
   const {panes} = useAllowedChoices();
@@ -73,7 +81,7 @@ export function FloatingControls(): ReactNode {
       <Box pointerEvents="none" position="absolute" width="100%" height={margins.pt + 2 * TOUCH_TARGET}>
         <LinearGradient colors={FADE} style={{flex: 1}} />
       </Box>
-      <PaneOverlays size={size} padding={padding} />
+      <PaneOverlays size={size} padding={padding} railInset={railInset} />
       <Column pointerEvents="box-none" flex={1} gap={4} {...margins}>
         <Box pointerEvents="box-none" onLayout={measureTopBar}>
           <TopBar isWide={isWide} legend={!isShort && legend} />

@@ -53,13 +53,13 @@ function PaneHeader({pane, size}: {pane: number; size: Size}): ReactNode {
 }
 
 /** Over the part of each pane that the controls leave free: its status and, where there are several, its own controls. */
-export function PaneOverlays({size, padding}: {size: Size; padding: Padding}): ReactNode {
+export function PaneOverlays({size, padding, railInset}: {size: Size; padding: Padding; railInset: number}): ReactNode {
   const count = useAllowedChoices().panes.length;
   return paneBoxes(count, size, padding).map((box, pane) => {
     const edges = {
-      left: Math.max(box.left + 8, padding.left),
+      left: Math.max(box.left, padding.left) + 8,
       top: Math.max(box.top + 8, padding.top),
-      right: Math.max(size.width - box.left - box.width + 8, padding.right),
+      right: Math.max(size.width - box.left - box.width + 8, railInset),
       bottom: Math.max(size.height - box.top - box.height + 8, padding.bottom),
     };
     const freeSize = {width: size.width - edges.left - edges.right, height: size.height - edges.top - edges.bottom};
