@@ -1,6 +1,7 @@
-import {createLayerStates, createWarning} from '@skyperch/dev/testing/mapFixtures';
+import {createLayerStates, createWarning, getScanTime} from '@skyperch/dev/testing/mapFixtures';
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {createGrayFrames, openMapPage, recordPaneSamples, waitForPaint} from '@skyperch/e2e/support/mapPage';
+import {MapPageHost} from '@skyperch/e2e/support/MapPageHost';
 import {expect, test} from '@skyperch/e2e/support/test';
 
 const WARNINGS_STATE = {layers: [createLayerStates(['warnings'])], overlayKeys: [{warnings: 'key'}]};
@@ -125,4 +126,17 @@ test('reveal pans a covered position up to maxY', async ({page}) => {
   await host.send({type: 'reveal', pane: 0, position: {lat: 0, lon: -80}, maxY: 160});
 
   await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.center).toEqual({lat: expect.closeTo(-1), lon: expect.closeTo(-80)});
+});
+
+test('a current warning is drawn when the imagery fails to load', async ({page}) => {
+  const host = await MapPageHost.open(page, () => Promise.resolve(null));
+
+  await host.send(
+    {type: 'state', state: {loops: [createGrayFrames(1)], liveNow: getScanTime(1), ...WARNINGS_STATE}},
+    {type: 'setOverlay', key: 'key', features: [createWarning({id: 'a', bbox: getColumnBox(3)})]},
+  );
+
+  await expect(host.mapFrame.locator('canvas')).toHaveCount(3);
+  const getSamples = await recordPaneSamples(host);
+  await expect.poll(async () => (await getSamples()).at(-1)![0].drawnColumns[3]).toBe(true);
 });

@@ -2,7 +2,7 @@ import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import type {UnitSystem} from '@skyperch/domain/units';
 import type {Step} from '@skyperch/map/loop/steps';
 import {drawFeature} from '@skyperch/map/overlays/drawFeature';
-import type {FrameFeature} from '@skyperch/map/overlays/frameFeatures';
+import type {FrameFeature, FrameTime} from '@skyperch/map/overlays/frameFeatures';
 import {findFeaturesAt} from '@skyperch/map/overlays/hitTest';
 import {layoutFeatures, type ProjectedFeature} from '@skyperch/map/overlays/layout';
 import type {PageState} from '@skyperch/map/pageState';
@@ -16,6 +16,12 @@ import {buffer} from 'ol/extent.js';
 /** In points. A symbol this far outside the canvas can still reach into it. */
 const MAX_SYMBOL_RADIUS = 40;
 const NO_FEATURES: FrameFeature[] = [];
+
+function getFrameTime(step: Step | undefined, liveNow: number | undefined): FrameTime | undefined {
+  if (step) return {scanTime: step.instant, previousScanTime: step.previousInstant, isNewest: step.isNewest, liveNow};
+  // Current warnings must be visible even when no imagery has loaded.
+  return liveNow === undefined ? undefined : {scanTime: liveNow, isNewest: true, liveNow};
+}
 
 /** Draws the features of one vector layer that belong on the displayed frame. */
 export class OverlayLayer extends CanvasLayer {
@@ -33,7 +39,7 @@ export class OverlayLayer extends CanvasLayer {
   show(step: Step | undefined, {overlays, overlayKeys, selectedFeature, liveNow, units}: PageState): void {
     const key = overlayKeys.at(this.pane.index)?.[this.layerId];
     const dataset = key === undefined ? undefined : overlays.get(key);
-    const time = step && {scanTime: step.instant, previousScanTime: step.previousInstant, isNewest: step.isNewest, liveNow: liveNow ?? undefined};
+    const time = getFrameTime(step, liveNow ?? undefined);
     const frameFeatures = dataset && time ? dataset.getFrameFeatures(time) : NO_FEATURES;
     const selectedSeriesId = selectedFeature?.layerId === this.layerId ? dataset?.findSeriesId(selectedFeature.id) : undefined;
     if (frameFeatures === this.frameFeatures && selectedSeriesId === this.selectedSeriesId && units === this.units) return;

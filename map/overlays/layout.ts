@@ -19,7 +19,7 @@ export interface LayoutOptions {
 }
 
 /** The minimum distance between two symbols, in points. Other layers are not thinned. */
-const MIN_SPACING: Partial<Record<string, number>> = {stations: 68, 'flight-categories': 13, pireps: 16, fires: 6, 'model-wind': 40};
+const MIN_SPACING: Partial<Record<string, number>> = {stations: 68, 'flight-categories': 13, pireps: 16, fires: 6, 'lightning-flashes': 8, 'model-wind': 40};
 
 const FRONT_SMOOTHING_ITERATIONS = 3;
 

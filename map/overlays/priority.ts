@@ -6,7 +6,7 @@ import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 const TOP_PRIORITY = 100;
 
 /** Within a layer, a feature with a higher priority is drawn on top, survives thinning and is listed first on a tap. */
-export function getDrawPriority({layerId, properties}: OverlayFeature): number {
+export function getDrawPriority({layerId, validFrom, properties}: OverlayFeature): number {
   switch (properties.kind) {
     case 'alert':
       return (properties.emergency ? TOP_PRIORITY : 0) - hazardRank(properties.event);
@@ -21,6 +21,8 @@ export function getDrawPriority({layerId, properties}: OverlayFeature): number {
       const severity = layerId === 'flight-categories' ? Object.keys(FLIGHT_CATEGORY_COLORS).indexOf(properties.flightCategory ?? '') : 0;
       return severity * TOP_PRIORITY - properties.rank;
     }
+    case 'flash':
+      return Date.parse(validFrom);
     case 'fire':
       return properties.megawatts ?? 0;
     case 'pirep':

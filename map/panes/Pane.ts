@@ -49,6 +49,8 @@ export class Pane {
   constructor(readonly context: PaneContext) {
     const {projection} = context;
     this.baseMap = new BaseMapLayer(context);
+    // Painting it before the first `show` would delay the app's first messages.
+    this.baseMap.layer.setVisible(false);
     this.imagery = new PictureLayer(context);
     this.drawings = new AnnotationLayer(drawing => createDrawingFeatures(drawing, projection));
     this.markers = new AnnotationLayer(marker => createMarkerFeatures(marker, projection));
@@ -120,6 +122,7 @@ export class Pane {
     this.updateLayers(state.layers.at(this.context.index) ?? []);
     const frame = content?.frame ?? null;
     this.imagery.show(frame);
+    this.baseMap.layer.setVisible(true);
     this.baseMap.setImageryExtent(frame && this.context.bitmaps.get(frame) ? frame.extent : undefined);
     for (const [layerId, paneLayer] of this.layers) {
       if (paneLayer instanceof PictureLayer) paneLayer.show(content?.pictures[layerId] ?? null);

@@ -20,12 +20,12 @@ export function drawFlash(surface: Surface, pixel: Pixel, age: number): void {
   const {context} = surface;
   const [x, y] = pixel.map(Math.round);
   context.globalAlpha = 1 - age * (1 - OLDEST_FLASH_OPACITY);
-  context.fillStyle = COLORS.backing;
-  context.fillRect(x - 5, y - 2, 10, 4);
-  context.fillRect(x - 2, y - 5, 4, 10);
+  context.fillStyle = COLORS.casing;
+  context.fillRect(x - 4, y - 1.5, 8, 3);
+  context.fillRect(x - 1.5, y - 4, 3, 8);
   context.fillStyle = getClassColor(FLASH_AGE_CLASSES, age);
-  context.fillRect(x - 4, y - 1, 8, 2);
-  context.fillRect(x - 1, y - 4, 2, 8);
+  context.fillRect(x - 3.25, y - 0.75, 6.5, 1.5);
+  context.fillRect(x - 0.75, y - 3.25, 1.5, 6.5);
   context.globalAlpha = 1;
 }
 
