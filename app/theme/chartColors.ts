@@ -3,7 +3,7 @@ export const CHART_COLORS = {
   temperature: '#FF6B6B',
   dewpoint: '#5FD97A',
   parcel: '#F2F5FA',
-  cape: '#FF9A3D59',
+  cape: '#FF4D6D5C',
   cin: '#40A9FF99',
   grid: '#25344E',
   freezingLine: '#3F7FB8',

@@ -4,7 +4,7 @@ import {getMixingRatio, getVirtualTemperature} from '@skyperch/domain/thermodyna
 import {interpolateAtPressure} from '@skyperch/domain/thermodynamics/profile';
 
 /** Virtual temperatures in °C of a lifted parcel and of its environment. */
-export interface ParcelPoint {
+interface ParcelPoint {
   pressure: number;
   parcel: number;
   environment: number;

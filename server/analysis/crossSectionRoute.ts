@@ -53,7 +53,8 @@ async function readCrossSection(forecast: Forecast, positions: LatLon[], variabl
     distances: positions.map(position => roundTo(distanceKm(positions[0], position), 2)),
     pressures: forecast.pressureLevels,
     values: forecast.pressureLevels.map(pressure => valuesByPressure.map(column => column.get(pressure) ?? null)),
-    groundPressures: profiles.map(([ground]) => roundTo(ground.pressure, 1)),
+    // Rounded up, so that every level with a value has a lower pressure than the ground.
+    groundPressures: profiles.map(([ground]) => Math.ceil(ground.pressure * 10) / 10),
     groundValues: profiles.map(([ground]) => roundTo(getValue(ground), decimals)),
   };
 }

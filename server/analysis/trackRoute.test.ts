@@ -67,6 +67,14 @@ test('starts from the coldest pixel near the tap', async () => {
   expect(distanceKm(points[0], CENTER)).toBeLessThan(3);
 });
 
+test('with parallax, the track lies nearer the satellite and keeps its motion', async () => {
+  const times = timesUpTo(now, 7, 5 * MINUTE);
+  await publishStorms(times);
+  const track = await (await server.get(`/track?${createQuery(CENTER, times, {parallax: 1})}`, 'pro')).json();
+  expect(distanceKm(track.points.at(-1), destination(CENTER, 144, 13))).toBeLessThan(4);
+  expectMotion(track, VELOCITY);
+});
+
 test('continues across a missing scan', async () => {
   const times = timesUpTo(now, 4, 5 * MINUTE);
   sky.remove((await publishStorms(times))[1]);

@@ -29,7 +29,7 @@ export function addTrackRoute(api: Api, context: ImageryContext): void {
       const startScan = scanNear(sectorScans, startTime);
       if (!startScan) throw new ApiError('not_found', 'There is no infrared scan near that time.');
       const requestedScans = new Set([startScan, ...times.flatMap(time => findScanAt(sectorScans, time) ?? [])]);
-      return trackStorm(context, {position: query, startScan, sectorScans, requestedScans, signal});
+      return trackStorm(context, {position: query, startScan, sectorScans, requestedScans, parallax: query.parallax, signal});
     });
   });
 }

@@ -6,6 +6,8 @@ export interface ReadoutItem {
   label: string;
   value: string;
   color?: string;
+  /** Keeps neighboring items still while a value's length changes. */
+  minWidth?: number;
 }
 
 export function toValueText(items: ReadoutItem[]): string {
@@ -16,8 +18,8 @@ export function toValueText(items: ReadoutItem[]): string {
 export function ChartReadout({items}: {items: ReadoutItem[]}): ReactNode {
   return (
     <Row alignItems="flex-start" flexWrap="wrap" justifyContent="space-between" gap={4}>
-      {items.map(({label, value, color}) => (
-        <Column key={label} minWidth={56}>
+      {items.map(({label, value, color, minWidth = 56}) => (
+        <Column key={label} minWidth={minWidth}>
           <CaptionText color="text.faint">{label}</CaptionText>
           <HeavySmallText style={color !== undefined && {color}}>{value}</HeavySmallText>
         </Column>

@@ -26,8 +26,8 @@ function describeSample(samples: TemperatureSample[], index: number): ReadoutIte
   const {time, celsius} = samples[index];
   return [
     {label: 'Scan', value: formatUtc(time)},
-    {label: 'Coldest', value: celsius === null ? 'No data' : `${formatNumber(celsius, 1)} °C · ${formatNumber(celsius + ZERO_CELSIUS_IN_KELVIN, 1)} K`},
-    {label: 'Rate per 15 min', value: formatTrend(getTemperatureTrend(samples, index))},
+    {label: 'Coldest', value: celsius === null ? 'No data' : `${formatNumber(celsius, 1)} °C · ${formatNumber(celsius + ZERO_CELSIUS_IN_KELVIN, 1)} K`, minWidth: 120},
+    {label: 'Rate per 15 min', value: formatTrend(getTemperatureTrend(samples, index)), minWidth: 116},
   ];
 }
 

@@ -9,6 +9,7 @@ import {followColdTop, type Detection, type MatchScans} from '@skyperch/server/a
 import {selectTrackingScans} from '@skyperch/server/analysis/tracking/selectScans';
 import {getTrackMotion} from '@skyperch/server/analysis/tracking/trackMotion';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
+import {getScanImages} from '@skyperch/server/imagery/parallax';
 import type {Scan} from '@skyperch/server/imagery/scans';
 import {skipDamagedFile} from '@skyperch/server/imagery/values/seriesScans';
 
@@ -19,13 +20,15 @@ interface TrackRequest {
   sectorScans: Scan[];
   /** The scans to return points for. It includes `startScan`. */
   requestedScans: Set<Scan>;
+  parallax?: boolean;
   signal?: AbortSignal;
 }
 
-async function detectStart({renderer}: ImageryContext, {position, startScan, signal}: TrackRequest, viewpoint: Viewpoint): Promise<Detection> {
+async function detectStart(context: ImageryContext, {position, startScan, parallax, signal}: TrackRequest, viewpoint: Viewpoint): Promise<Detection> {
   const angles = groundToAngles(viewpoint, position);
   const projected = angles && {x: angles.x * viewpoint.height, y: angles.y * viewpoint.height};
-  const coldTop = projected && (await renderer.runLookup('findColdTop', {image: startScan.images[0], position: projected}, signal));
+  const [image] = await getScanImages(context, startScan, parallax);
+  const coldTop = projected && (await context.renderer.runLookup('findColdTop', {image, position: projected}, signal));
   if (!coldTop) throw new ApiError('not_found', `There is no cloud top colder than ${formatNumber(MAX_TOP_CELSIUS)} °C here. Pick the top of a storm.`);
   return {scan: startScan, position: coldTop};
 }
@@ -40,12 +43,14 @@ function toTrackPoints(detections: Detection[], viewpoint: Viewpoint): TrackPoin
 /** Tracks the cold top near `position` in `startScan`, backward and forward in time. */
 export async function trackStorm(context: ImageryContext, request: TrackRequest): Promise<StormTrack> {
   const {renderer, sources, footprints} = context;
-  const {startScan, sectorScans, requestedScans, signal} = request;
+  const {startScan, sectorScans, requestedScans, parallax, signal} = request;
   const {viewpoint} = await footprints.of(startScan.images[0]);
   const start = await detectStart(context, request, viewpoint);
 
-  const matchScans: MatchScans = (reference, target, matchRequest) =>
-    skipDamagedFile(sources, renderer.runLookup('matchColdTop', {reference: reference.images[0], target: target.images[0], request: matchRequest}, signal));
+  const matchScans: MatchScans = async (referenceScan, targetScan, matchRequest) => {
+    const [[reference], [target]] = await Promise.all([getScanImages(context, referenceScan, parallax), getScanImages(context, targetScan, parallax)]);
+    return skipDamagedFile(sources, renderer.runLookup('matchColdTop', {reference, target, request: matchRequest}, signal));
+  };
 
   async function trackOneDirection(scansNearestFirst: Scan[]): Promise<{points: TrackPoint[]; loss: TrackLoss | null}> {
     const scans = selectTrackingScans(startScan, scansNearestFirst, requestedScans);

@@ -20,7 +20,9 @@ import {useWindowDimensions} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 const HEIGHT_TO_WIDTH_RATIO = 1.1;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.7;
+const MIN_HEIGHT = 220;
+/** The sheet's heading, the caption and the readout. On a short screen the chart shrinks to stay visible with them. */
+const HEIGHT_ABOVE_CHART = 160;
 
 const LEGEND_ITEMS: LegendItem[] = [
   {label: 'Temp', color: CHART_COLORS.temperature},
@@ -75,7 +77,7 @@ interface SkewTChartProps extends Omit<SkewTLayerProps, 'scale'> {
 export function SkewTChart({levels, parcel, levelIndex, onSelectLevel}: SkewTChartProps): ReactNode {
   const [units] = useSetting('units');
   const [width, handleLayout] = useChartWidth();
-  const height = Math.min(width * HEIGHT_TO_WIDTH_RATIO, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
+  const height = Math.min(width * HEIGHT_TO_WIDTH_RATIO, Math.max(useWindowDimensions().height - HEIGHT_ABOVE_CHART, MIN_HEIGHT));
   const scale = useMemo(() => createSkewTScale({width, height}, levels[0].temperature), [width, height, levels]);
   const readoutItems = describeLevel(levels[levelIndex], levels[0], units);
   const levelYs = levels.map(level => scale.getY(level.pressure));

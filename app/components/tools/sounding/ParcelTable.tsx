@@ -7,10 +7,12 @@ import type {SoundingLevel} from '@skyperch/domain/analysis/sounding';
 import type {ParcelType, SoundingAnalysis} from '@skyperch/domain/thermodynamics/analyzeSounding';
 import type {LiftedParcel} from '@skyperch/domain/thermodynamics/parcel';
 import {interpolateAtPressure} from '@skyperch/domain/thermodynamics/profile';
-import {formatHeight, formatNumber, type UnitSystem} from '@skyperch/domain/units';
+import {formatHeight, formatNumber, METERS_PER_FOOT, type UnitSystem} from '@skyperch/domain/units';
 import type {ReactNode} from 'react';
 
 const ROW_TERMS = ['cape', 'cin', 'lcl', 'lfc', 'el'] as const;
+/** Finer steps would claim more precision than the model's levels have. */
+const HEIGHT_STEP_METERS: Record<UnitSystem, number> = {metric: 10, imperial: 100 * METERS_PER_FOOT};
 
 export const PARCEL_CHOICES: {value: ParcelType; label: string}[] = [
   {value: 'surface', label: 'Surface'},
@@ -20,7 +22,9 @@ export const PARCEL_CHOICES: {value: ParcelType; label: string}[] = [
 
 function formatParcel(parcel: LiftedParcel, levels: SoundingLevel[], units: UnitSystem): Record<(typeof ROW_TERMS)[number], string> {
   function formatLevel(pressure: number | null): string {
-    return pressure === null ? 'None' : formatHeight(interpolateAtPressure(levels, pressure, level => level.height) - levels[0].height, units);
+    if (pressure === null) return 'None';
+    const meters = interpolateAtPressure(levels, pressure, level => level.height) - levels[0].height;
+    return formatHeight(Math.round(meters / HEIGHT_STEP_METERS[units]) * HEIGHT_STEP_METERS[units], units);
   }
 
   const isBuoyantAtTop = parcel.lfcPressure !== null && parcel.elPressure === null;
