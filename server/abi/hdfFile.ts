@@ -87,6 +87,20 @@ export class HdfFile {
     }
   }
 
+  /** Copies the stored bytes of a whole variable. Unlike `Dataset.value`, it throws when the read fails. */
+  readBytes(name: string): ArrayBuffer {
+    const byteCount = this.variable(name, ({metadata}) => metadata.size * metadata.total_size);
+    if (byteCount === 0) return new ArrayBuffer(0);
+    const pointer = hdf5._malloc(byteCount);
+    try {
+      const status = this.readGuarded(file => hdf5.get_dataset_data(file.file_id, name, null, null, null, BigInt(pointer)));
+      if (status < 0) throw this.damaged(`the values of ${name} do not unpack`);
+      return hdf5.HEAPU8.slice(pointer, pointer + byteCount).buffer;
+    } finally {
+      hdf5._free(pointer);
+    }
+  }
+
   close(): void {
     if (this.file && this.file.file_id >= 0) this.file.close();
     hdf5.FS.unlink(this.path);

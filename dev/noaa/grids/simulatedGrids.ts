@@ -31,6 +31,7 @@ interface WriteTask {
 /** MRMS, GLM and RAP files of the simulated weather, each written on first read. A `detail` below 1 coarsens the radar grid. */
 export function createSimulatedGrids(clock: Clock, detail: number = 1): {sky: Sky; close: () => Promise<void>} {
   const radarStep = detail < 1 ? 0.05 : 0.02;
+  // Piscina requires a default task name, although every call names its own.
   const pool = new Piscina<object, Uint8Array>({
     filename: new URL('workerEntry.js', import.meta.url).href,
     name: 'writeSimulatedMrms',

@@ -9,12 +9,23 @@ const SQUARE_KILOMETERS_PER_UNIT: Partial<Record<string, number>> = {km2: 1, m2:
 
 type NumericArray = Int16Array | Uint16Array | Int32Array | Uint32Array | Float32Array;
 
+/** By h5wasm's type code. */
+const ARRAY_TYPES: Partial<Record<string, new (buffer: ArrayBuffer) => NumericArray>> = {
+  '<h': Int16Array,
+  '<H': Uint16Array,
+  '<i': Int32Array,
+  '<I': Uint32Array,
+  '<f': Float32Array,
+};
+
 function readUnits(file: HdfFile, name: string): string {
   return file.variable(name, variable => String(variable.get_attribute('units', true)));
 }
 
 export function readStored(file: HdfFile, name: string): NumericArray {
-  return file.variable(name, variable => (variable.shape?.[0] ? (variable.value as NumericArray) : new Int16Array()));
+  const ArrayType = file.variable(name, ({dtype}) => (typeof dtype === 'string' ? ARRAY_TYPES[dtype] : undefined));
+  if (!ArrayType) throw file.damaged(`${name} has an unsupported data type`);
+  return new ArrayType(file.readBytes(name));
 }
 
 /** Unpacks a 16-bit variable. Fill values become NaN. */
@@ -23,7 +34,7 @@ export function readPacked(file: HdfFile, name: string, isSigned: boolean = fals
   return new Float32Array(readStored(file, name)).map(count => (count === fillValue ? NaN : (isSigned ? count : count & 0xffff) * scale + offset));
 }
 
-/** In km². NaN where the file has none, as for a flash that exceeds the packed range. */
+/** In km². NaN where the file has the fill value. */
 export function readFlashAreas(file: HdfFile): Float32Array {
   const units = readUnits(file, 'flash_area');
   const factor = SQUARE_KILOMETERS_PER_UNIT[units];

@@ -1,4 +1,6 @@
+import {noaaAddress} from '@skyperch/dev/noaa/names';
 import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
+import {memoryFile} from '@skyperch/dev/noaa/sky';
 import {startGridServer} from '@skyperch/dev/testing/gridServer';
 import {samplePath} from '@skyperch/dev/testing/samples';
 import {distanceKm} from '@skyperch/domain/geo/greatCircle';
@@ -85,4 +87,14 @@ test('a busy minute has a density and a minimum area under its flashes', async (
     expect((await server.fetchValue('lightning-density', {lat, lon}, '')).value).toBeGreaterThanOrEqual(1);
     expect((await server.fetchValue('lightning-min-area', {lat, lon}, '')).value).toBeLessThanOrEqual((properties as {areaKm2: number}).areaKm2);
   }
+});
+
+test('a file with corrupt chunks is an error, not a set of misplaced flashes', async () => {
+  const [name] = readdirSync(samplePath('glm/g19-2026-07-26'));
+  const bytes = readFileSync(samplePath('glm/g19-2026-07-26', name));
+  const zlibHeader = Buffer.of(0x78, 0x5e);
+  for (let offset = bytes.indexOf(zlibHeader); offset >= 0; offset = bytes.indexOf(zlibHeader, offset)) bytes[offset] = 0;
+  const server = await startGridServer(() => [memoryFile(noaaAddress(name), bytes)], {now: () => Date.parse('2026-07-26T03:01Z')});
+  onTestFinished(server.close);
+  await expect(server.fetchOverlay('lightning-flashes', '')).rejects.toThrow('503');
 });

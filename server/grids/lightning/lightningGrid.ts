@@ -7,7 +7,7 @@ import {paintSparseGrid, type SparseGridStyle} from '@skyperch/server/grids/pict
 import type {PaintTarget} from '@skyperch/server/grids/pictures/pictureProvider';
 import {getCode, MAX_CODE, NONE_DETECTED, SparseGridBuilder, type SparseGrid} from '@skyperch/server/grids/pictures/sparseGrid';
 
-/** The largest area that a file can state. A flash without an area is at least this large. */
+/** The largest area that a file can state. A cell lit only by flashes without an area takes this value. */
 const MAX_FLASH_AREA_KM2 = 10_000;
 
 export type LightningLayerId = 'lightning-density' | 'lightning-min-area';

@@ -1,6 +1,6 @@
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {createGridProjection, type GridPosition} from '@skyperch/server/grib/gridProjection';
-import {createNodeReader, getNearestNodeIndex, isBelowGround, type ModelField} from '@skyperch/server/grids/model/modelField';
+import {computeNodeValues, isBelowGround, type ModelField} from '@skyperch/server/grids/model/modelField';
 import {findNodeWindow, type NodeWindow} from '@skyperch/server/grids/model/nodeWindow';
 import {simplify} from '@turf/simplify';
 import {contours} from 'd3-contour';
@@ -28,8 +28,7 @@ export interface Contour {
 /** Samples the window's nodes through a triangular filter, which removes the detail that the stride cannot resolve. */
 function sampleSmoothed(field: ModelField, {columns, rows, stride}: NodeWindow): number[] {
   const {width, height} = field.grid;
-  const readNode = createNodeReader(field);
-  const values = field.surfacePascals.map((_, index) => readNode(index));
+  const values = computeNodeValues(field);
 
   function getWeightedMean(centerColumn: number, centerRow: number): number {
     // The kernel stays symmetric near the grid's edge, so that it does not bend the lines there.
@@ -81,7 +80,7 @@ export function traceContours({field, interval, bbox, maxNodeCount}: ContourRequ
   // d3-contour puts value i at coordinate i + 0.5, and closes its rings along the border outside the outermost values.
   const toGridPosition = ([x, y]: Position): GridPosition => ({column: columns[0] + (x - 0.5) * stride, row: rows[0] + (y - 0.5) * stride});
   const isInsideBorder = ([x, y]: Position): boolean => x > 0 && x < columns.length && y > 0 && y < rows.length;
-  const isVisible = (vertex: Position): boolean => isInsideBorder(vertex) && !isBelowGround(field, getNearestNodeIndex(field.grid, toGridPosition(vertex)));
+  const isVisible = (vertex: Position): boolean => isInsideBorder(vertex) && !isBelowGround(field, toGridPosition(vertex));
 
   function toCoordinates(line: Position[]): Position[] {
     const {coordinates} = simplify({type: 'LineString', coordinates: line}, {tolerance: SIMPLIFY_TOLERANCE});

@@ -18,8 +18,14 @@ export function createNodeReader({quantity, inputs, grid}: ModelField): NodeRead
   return QUANTITIES[quantity].createReader(inputs, grid);
 }
 
-export function isBelowGround({level, surfacePascals}: ModelField, nodeIndex: number): boolean {
-  return level !== 'surface' && level * PASCALS_PER_HECTOPASCAL > surfacePascals[nodeIndex];
+export function computeNodeValues(field: ModelField): Float32Array {
+  const readNode = createNodeReader(field);
+  return new Float32Array(field.grid.width * field.grid.height).map((_, index) => readNode(index));
+}
+
+/** False outside the grid. */
+export function isBelowGround({level, grid, surfacePascals}: ModelField, position: GridPosition): boolean {
+  return level !== 'surface' && level * PASCALS_PER_HECTOPASCAL > interpolateNodes(grid, index => surfacePascals[index], position);
 }
 
 export function isInsideGrid({width, height}: LambertGrid, {column, row}: GridPosition): boolean {

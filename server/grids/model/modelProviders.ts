@@ -31,8 +31,8 @@ async function findStepForecasts({sources}: ImageryContext, steps: LoopStep[]): 
 function readNearestNode(field: ModelField, point: LatLon): Pick<GridValue, 'value' | 'reason' | 'windDirection'> {
   const position = createGridProjection(field.grid).toGrid(point);
   if (!isInsideGrid(field.grid, position)) return {value: null, reason: 'no-coverage'};
+  if (isBelowGround(field, position)) return {value: null, reason: 'below-ground'};
   const index = getNearestNodeIndex(field.grid, position);
-  if (isBelowGround(field, index)) return {value: null, reason: 'below-ground'};
   const value = Number(createNodeReader(field)(index).toFixed(2));
   if (!Number.isFinite(value)) return {value: null, reason: 'no-coverage'};
   return {value, windDirection: field.quantity === 'wind' ? createDirectionReader(field)(index) : undefined};

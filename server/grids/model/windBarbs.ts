@@ -23,7 +23,7 @@ export function listWindBarbs(field: ModelField, bbox: Bbox | undefined, maxCoun
     columns.flatMap(column => {
       const index = getNearestNodeIndex(field.grid, {column, row});
       const barb = {...toGround({column, row}), windDirection: readDirection(index), windKt: readKnots(index)};
-      return Number.isFinite(barb.windKt) && !isBelowGround(field, index) && (!bbox || bboxContains(bbox, barb)) ? barb : [];
+      return Number.isFinite(barb.windKt) && !isBelowGround(field, {column, row}) && (!bbox || bboxContains(bbox, barb)) ? barb : [];
     }),
   );
 }

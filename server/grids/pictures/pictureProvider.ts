@@ -1,7 +1,7 @@
 import {ApiError} from '@skyperch/domain/errors';
 import {bboxWidth, type Bbox} from '@skyperch/domain/geo/coordinates';
 import type {OverlayFeature, PropertiesOf, Shape} from '@skyperch/domain/overlays/overlay';
-import {HOUR, toIsoTime} from '@skyperch/domain/time';
+import {HOUR, SECOND, toIsoTime} from '@skyperch/domain/time';
 import {viewBounds} from '@skyperch/domain/views/boxes';
 import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
 import {listLoopSteps, mergeSteps, type LoopStep} from '@skyperch/server/grids/loopSteps';
@@ -14,9 +14,12 @@ import {paintTiles, type Canvas} from '@skyperch/server/render/canvas';
 import {encodeLosslessWebp} from '@skyperch/server/render/encoding';
 import type {Block} from '@skyperch/server/render/sampling/block';
 import {describeGrid, type ViewGrid} from '@skyperch/server/render/viewGrid';
+import {ignoreOutage} from '@skyperch/server/sources/bucketRequest';
+import {waitAtMost} from '@skyperch/server/sources/waitAtMost';
 
 /** A tile URL expires when its time leaves the archive. Data is older than the frame that shows it, so the URL's time is later by this much. */
 const EXPIRY_MARGIN = 2 * HOUR;
+const VERIFICATION_TIMEOUT = 5 * SECOND;
 
 /** The block that a worker task paints, and the canvas that contains it. */
 export interface PaintTarget {
@@ -37,7 +40,7 @@ export interface PictureSource<Subject> {
   /** Returns one entry for each step, and whether any source file is damaged. Rejects if no step has a picture. */
   findPictures: (request: OverlayRequest, steps: LoopStep[]) => Promise<{pictures: (Picture<Subject> | undefined)[]; failed: boolean}>;
   /** Loads a picture's data, and returns the function that paints one block of it. */
-  loadPainter: (subject: Subject, dataTime: number, signal: AbortSignal) => Promise<(target: PaintTarget) => Promise<void>>;
+  loadPainter: (subject: Subject, dataTime: number, signal?: AbortSignal) => Promise<(target: PaintTarget) => Promise<void>>;
   readValue: NonNullable<OverlayProvider['readValue']>;
 }
 
@@ -57,6 +60,14 @@ export function createPictureProvider<Subject>(context: ImageryContext, source: 
     return paintTiles(level, (canvas, box) => paint({canvas, block: {...box, grid}}), encodeLosslessWebp);
   });
 
+  /** Loads the newest picture's data ahead of its tiles, so that a damaged file shows in this response as a layer error. */
+  const findVerifiedPictures: PictureSource<Subject>['findPictures'] = async (request, steps) => {
+    const newest = (await source.findPictures(request, steps)).pictures.findLast(Boolean);
+    const loading = context.sources.avoidingDamage(async () => newest && source.loadPainter(newest.subject, newest.dataTime));
+    await waitAtMost(VERIFICATION_TIMEOUT, loading).catch(ignoreOutage);
+    return source.findPictures(request, steps);
+  };
+
   const answer: OverlayProvider['answer'] = async request => {
     const {layer, sat = 'east'} = request;
     const {tier} = await request.caller();
@@ -65,7 +76,7 @@ export function createPictureProvider<Subject>(context: ImageryContext, source: 
 
     const steps = await listLoopSteps(request, context.clock);
     const newestFrameTime = Date.parse(steps[steps.length - 1].validFrom);
-    const [{pictures, failed}, grid] = await Promise.all([source.findPictures(request, steps), findOverlayGrid(context, sat, view, newestFrameTime)]);
+    const [{pictures, failed}, grid] = await Promise.all([findVerifiedPictures(request, steps), findOverlayGrid(context, sat, view, newestFrameTime)]);
     const placement = describeGrid(grid);
     const geometry = createBoxShape(viewBounds(view, sat, grid.extent));
     const spans = mergeSteps(steps, pictures);
