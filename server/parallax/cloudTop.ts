@@ -4,7 +4,7 @@ import type {CloudTop} from '@skyperch/domain/probe';
 import {METERS_PER_FOOT} from '@skyperch/domain/units';
 import type {AbiImage} from '@skyperch/server/abi/abiImage';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
-import type {Atmosphere} from '@skyperch/server/parallax/atmosphere';
+import type {TemperatureProfile} from '@skyperch/server/parallax/atmosphere';
 import {getCloudHeight} from '@skyperch/server/parallax/cloudHeight';
 import {getPressureAbove, getPressureAltitude} from '@skyperch/server/parallax/standardAtmosphere';
 
@@ -25,8 +25,7 @@ function getAnvilTemperature(image: AbiImage, center: LatLon): number {
 }
 
 /** Estimates the top of the cloud that the channel 13 `image` shows at `location`. Null for clear ground or a missing pixel. */
-export function estimateCloudTop(image: AbiImage, location: LatLon, atmosphere: Atmosphere): CloudTop | null {
-  const profile = atmosphere(location);
+export function estimateCloudTop(image: AbiImage, location: LatLon, profile: TemperatureProfile): CloudTop | null {
   const temperature = minimumWithin(image, location, 0) ?? NaN;
   const height = getCloudHeight(profile, temperature);
   if (height === 0) return null;

@@ -1,5 +1,6 @@
 import type {Level} from '@skyperch/domain/frames';
 import {getMetadataRanges} from '@skyperch/server/abi/blockingFile';
+import {createAtmosphere} from '@skyperch/server/parallax/modelAtmosphere';
 import {paintTiles} from '@skyperch/server/render/canvas';
 import {encodeJpeg, encodeWebp} from '@skyperch/server/render/encoding';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
@@ -33,7 +34,9 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
     footprint: image => prefetchMetadata(image).then(() => lookupPool.run('footprint', image)),
     probe: (image, place) => minimumWithin(image, place, 0),
     minimumWithin,
-    estimateCloudTop: (image, location, atmosphere) => prefetchMetadata(image).then(() => lookupPool.run('estimateCloudTop', {image, location, atmosphere})),
+    // Posting one profile to the worker costs far less than posting the model's fields.
+    estimateCloudTop: (image, location, atmosphere) =>
+      prefetchMetadata(image).then(() => lookupPool.run('estimateCloudTop', {image, location, profile: createAtmosphere(atmosphere)(location)})),
     runTask: paintPool.run,
     runLookup: lookupPool.run,
     prefetchMetadata,

@@ -58,7 +58,7 @@ describe('the pixel inspector', () => {
   test('gives clear ground no height', async () => {
     const {tapMap} = await launchInspector({cloudTop: null});
     tapMap(OKLAHOMA);
-    expect(await screen.findByText('No cloud detected')).toBeOnTheScreen();
+    expect(await screen.findByText('Clear, or very low cloud')).toBeOnTheScreen();
   });
 
   test('follows the frame', async () => {

@@ -10,10 +10,11 @@ import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {minimumWithin} from '@skyperch/server/abi/pointValues';
 import {findColdTop, matchColdTop, type MatchRequest, type MatchResult} from '@skyperch/server/analysis/tracking/coldTop';
 import {GRID_TASKS} from '@skyperch/server/grids/gridTasks';
+import type {TemperatureProfile} from '@skyperch/server/parallax/atmosphere';
 import {HEIGHT_CHANNEL} from '@skyperch/server/parallax/cloudHeight';
 import {estimateCloudTop} from '@skyperch/server/parallax/cloudTop';
 import {correctImage} from '@skyperch/server/parallax/correctedImage';
-import {createAtmosphere, type AtmosphereData} from '@skyperch/server/parallax/modelAtmosphere';
+import {createAtmosphere} from '@skyperch/server/parallax/modelAtmosphere';
 import {paintOnCanvas, type Canvas} from '@skyperch/server/render/canvas';
 import {createRecipePainter} from '@skyperch/server/render/painting/recipePainter';
 import {Scene} from '@skyperch/server/render/painting/scene';
@@ -48,8 +49,8 @@ export const TASKS = {
     matchColdTop(openImage(reference, open), openImage(target, open), request),
   paintImagery,
   ...GRID_TASKS,
-  estimateCloudTop: ({image, location, atmosphere}: {image: ChannelFile; location: LatLon; atmosphere: AtmosphereData}, open: OpenFile): CloudTop | null =>
-    estimateCloudTop(openImage(image, open), location, createAtmosphere(atmosphere)),
+  estimateCloudTop: ({image, location, profile}: {image: ChannelFile; location: LatLon; profile: TemperatureProfile}, open: OpenFile): CloudTop | null =>
+    estimateCloudTop(openImage(image, open), location, profile),
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
   minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
     minimumWithin(openImage(image, open), place, radiusKm),

@@ -11,7 +11,7 @@ import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 function CloudTopValue({cloudTop}: {cloudTop: CloudTop | null}): ReactNode {
-  if (!cloudTop) return <SmallText color="text.secondary">No cloud detected</SmallText>;
+  if (!cloudTop) return <SmallText color="text.secondary">Clear, or very low cloud</SmallText>;
   return (
     <Column alignItems="flex-end">
       <HeavySmallText>{`${formatNumber(cloudTop.heightKm, 1)} km · FL${String(Math.max(cloudTop.flightLevel, 0)).padStart(3, '0')}`}</HeavySmallText>
