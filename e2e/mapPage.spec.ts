@@ -140,3 +140,14 @@ test('a current warning is drawn when the imagery fails to load', async ({page})
   const getSamples = await recordPaneSamples(host);
   await expect.poll(async () => (await getSamples()).at(-1)![0].drawnColumns[3]).toBe(true);
 });
+
+test('the mouse wheel zooms the map', async ({page}) => {
+  const host = await openMapPage(page, {loops: [createGrayFrames(1)]});
+  await host.send({type: 'moveCamera', center: {lat: 0, lon: -80}, zoom: 7});
+  await expect.poll(() => host.getMessages('cameraMoved')).not.toEqual([]);
+
+  await page.mouse.move(200, 200);
+  await page.mouse.wheel(0, 120);
+
+  await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.zoom).toBeLessThan(6.9);
+});

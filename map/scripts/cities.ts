@@ -44,8 +44,14 @@ export function listCities(): CityTable {
   for (const zoom of CITY_ZOOMS) {
     const degreesPerPoint = getGroundResolution(zoom) / METERS_PER_DEGREE;
     table[zoom] = [];
+    const skipped: LatLon[] = [];
     for (const city of remaining) {
-      if (labeled.some(other => labelsCollide(city, other, degreesPerPoint))) continue;
+      // A town is not labeled before a larger neighbor, whose label it would block at the next zooms.
+      const hasSkippedNeighbor = (): boolean => skipped.some(other => labelsCollide(city, other, degreesPerPoint / 2));
+      if (labeled.some(other => labelsCollide(city, other, degreesPerPoint)) || hasSkippedNeighbor()) {
+        skipped.push(city);
+        continue;
+      }
       remaining.delete(city);
       labeled.push(city);
       table[zoom].push([city.name, city.lon, city.lat]);
