@@ -29,19 +29,31 @@ function inForce({from, time, instants}: OverlayRequest): RawBuilder<boolean> {
 }
 
 function isoTime(column: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  // A named zone would be looked up again for every row.
+  return sql`to_char(${sql.ref(column)} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+async function serializeFeatures(database: Database, layerId: string, condition: RawBuilder<unknown>): Promise<{featuresJson: string; count: number}> {
+  const {rows} = await sql<{features: string | null; count: number}>`
+    select count(*)::int, string_agg(
+      concat('{"type":"Feature","id":"', id, '","layerId":"', ${layerId}::text, '","validFrom":"', ${isoTime('valid_from')}, '","validTo":"', ${isoTime('valid_to')}, '",', members, '}'),
+      ','
+    ) as features
+    from (select id, valid_from, valid_to, members from source_features where ${condition} order by id limit ${MOST_FEATURES + 1}) as found
+  `.execute(database);
+  return {featuresJson: `[${rows[0].features ?? ''}]`, count: rows[0].count};
 }
 
 export async function findFeatures(database: Database, request: OverlayRequest, {storedLayerId, variant}: Selection): Promise<Pick<OverlayAnswer, 'featuresJson' | 'thinned'>> {
   const conditions = [sql`layer_id = ${storedLayerId}`, inForce(request), request.bbox && overlaps(request.bbox), variant && sql`variant = ${variant}`].filter(Boolean);
-  const {rows} = await sql<{features: string | null; count: number}>`
-    select count(*)::int, string_agg(
-      concat('{"type":"Feature","id":"', id, '","layerId":"', ${request.layer.id}::text, '","validFrom":"', ${isoTime('valid_from')}, '","validTo":"', ${isoTime('valid_to')}, '",', members, '}'),
-      ',' order by id
-    ) as features
-    from (select id, valid_from, valid_to, members from source_features where ${sql.join(conditions, sql` and `)} order by rank, series collate "C", id limit ${MOST_FEATURES}) as found
-  `.execute(database);
-  return {featuresJson: `[${rows[0].features ?? ''}]`, thinned: rows[0].count === MOST_FEATURES};
+  const isMatch = sql.join(conditions, sql` and `);
+  const {featuresJson, count} = await serializeFeatures(database, request.layer.id, isMatch);
+  if (count <= MOST_FEATURES) return {featuresJson, thinned: false};
+
+  // Sorting by rank is expensive, so only a reply over the limit does it.
+  const isTopRanked = sql`id in (select id from source_features where ${isMatch} order by rank, series collate "C", id limit ${MOST_FEATURES})`;
+  const topRanked = await serializeFeatures(database, request.layer.id, isTopRanked);
+  return {featuresJson: topRanked.featuresJson, thinned: true};
 }
 
 /** A feature's text, and then that of the newest record of its series in the companion layer that was valid along with it. */

@@ -1,8 +1,10 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
 import {writeAlert} from '@skyperch/dev/noaa/feeds/alerts';
+import {FIRE_HEADER, writeDetection} from '@skyperch/dev/noaa/feeds/fires';
 import {createOval, createPolygon, writeCollection, writeKmz} from '@skyperch/dev/noaa/feeds/writing';
 import {startOverlayRig} from '@skyperch/dev/testing/overlayRig';
 import {HOUR, MINUTE, SECOND, toIsoTime} from '@skyperch/domain/time';
+import {MOST_FEATURES} from '@skyperch/server/overlays/history/features';
 import {MOST_FEED_BYTES} from '@skyperch/server/overlays/polling/download';
 import {gzipSync} from 'node:zlib';
 import {afterAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
@@ -170,4 +172,15 @@ describe('GET /overlays/:layerId', () => {
   ])('%s returns %i', async (path, expectedStatus) => {
     expect((await rig.api.inject(`/overlays/${path}`)).statusCode).toBe(expectedStatus);
   });
+});
+
+test('a reply over the feature limit omits the weakest fires', async () => {
+  const rows = Array.from({length: MOST_FEATURES + 1}, (_, index) => writeDetection({lat: 30 + index / 1000, lon: -97}, NOW, index + 1));
+  for (const address of FEED_ADDRESSES.fires) rig.put(address, FIRE_HEADER);
+  rig.put(FEED_ADDRESSES.fires[0], [FIRE_HEADER, ...rows].join('\n'));
+  await rig.run('poll-fires');
+
+  const {features, thinned} = await rig.get('fires');
+  expect({thinned, count: features.length}).toEqual({thinned: true, count: MOST_FEATURES});
+  expect(Math.min(...features.map(({properties}) => properties.megawatts))).toBe(2);
 });
