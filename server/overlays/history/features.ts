@@ -6,10 +6,14 @@ import type {Database} from '@skyperch/server/db/database';
 import type {OverlayAnswer, OverlayRequest} from '@skyperch/server/overlays/provider';
 import {boxTurns} from '@skyperch/server/overlays/shapes/shapes';
 import {sql, type RawBuilder} from 'kysely';
+import {LRUCache} from 'lru-cache';
 
 /** An hour more than the longest archive, for a loop that stays open. */
 export const HISTORY_SPAN = (TIER_LIMITS.pro.archiveHours + 1) * HOUR;
 export const MOST_FEATURES = 15_000;
+
+const MAX_CACHED_REPLIES = 100;
+const MAX_CACHED_CHARACTERS = 8_000_000;
 
 export interface Selection {
   storedLayerId: string;
@@ -33,27 +37,46 @@ function isoTime(column: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-async function serializeFeatures(database: Database, layerId: string, condition: RawBuilder<unknown>): Promise<{featuresJson: string; count: number}> {
-  const {rows} = await sql<{features: string | null; count: number}>`
-    select count(*)::int, string_agg(
+async function serializeFeatures(database: Database, layerId: string, condition: RawBuilder<unknown>): Promise<string> {
+  const {rows} = await sql<{features: string | null}>`
+    select string_agg(
       concat('{"type":"Feature","id":"', id, '","layerId":"', ${layerId}::text, '","validFrom":"', ${isoTime('valid_from')}, '","validTo":"', ${isoTime('valid_to')}, '",', members, '}'),
       ','
     ) as features
-    from (select id, valid_from, valid_to, members from source_features where ${condition} order by id limit ${MOST_FEATURES + 1}) as found
+    from (select id, valid_from, valid_to, members from source_features where ${condition} order by id) as found
   `.execute(database);
-  return {featuresJson: `[${rows[0].features ?? ''}]`, count: rows[0].count};
+  return `[${rows[0].features ?? ''}]`;
 }
 
-export async function findFeatures(database: Database, request: OverlayRequest, {storedLayerId, variant}: Selection): Promise<Pick<OverlayAnswer, 'featuresJson' | 'thinned'>> {
-  const conditions = [sql`layer_id = ${storedLayerId}`, inForce(request), request.bbox && overlaps(request.bbox), variant && sql`variant = ${variant}`].filter(Boolean);
-  const isMatch = sql.join(conditions, sql` and `);
-  const {featuresJson, count} = await serializeFeatures(database, request.layer.id, isMatch);
-  if (count <= MOST_FEATURES) return {featuresJson, thinned: false};
+/** `version` changes whenever the set of matching rows does, or one of them is updated: xmin is the transaction that last wrote a row. */
+async function summarizeRows(database: Database, condition: RawBuilder<unknown>): Promise<{count: number; version: string | null}> {
+  const {rows} = await sql<{count: number; version: string | null}>`
+    select count(*)::int, sum(hashint8extended(id, xmin::text::bigint))::text as version from source_features where ${condition}
+  `.execute(database);
+  return rows[0];
+}
 
-  // Sorting by rank is expensive, so only a reply over the limit does it.
-  const isTopRanked = sql`id in (select id from source_features where ${isMatch} order by rank, series collate "C", id limit ${MOST_FEATURES})`;
-  const topRanked = await serializeFeatures(database, request.layer.id, isTopRanked);
-  return {featuresJson: topRanked.featuresJson, thinned: true};
+export function createFeatureFinder(database: Database): (request: OverlayRequest, selection: Selection) => Promise<Pick<OverlayAnswer, 'featuresJson' | 'thinned'>> {
+  const jsonCache = new LRUCache<string, string>({max: MAX_CACHED_REPLIES, maxSize: MAX_CACHED_CHARACTERS, sizeCalculation: json => json.length});
+
+  return async (request, {storedLayerId, variant}) => {
+    const conditions = [sql`layer_id = ${storedLayerId}`, inForce(request), request.bbox && overlaps(request.bbox), variant && sql`variant = ${variant}`].filter(Boolean);
+    const isMatch = sql.join(conditions, sql` and `);
+    const isTopRanked = sql`id in (select id from source_features where ${isMatch} order by rank, series collate "C", id limit ${MOST_FEATURES})`;
+
+    // Both queries must see one snapshot, or the JSON could be cached under another row set's version.
+    return database
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(async transaction => {
+        const {count, version} = await summarizeRows(transaction, isMatch);
+        const thinned = count > MOST_FEATURES;
+        const cacheKey = `${request.layer.id} ${version}`;
+        const featuresJson = jsonCache.get(cacheKey) ?? (await serializeFeatures(transaction, request.layer.id, thinned ? isTopRanked : isMatch));
+        jsonCache.set(cacheKey, featuresJson);
+        return {featuresJson, thinned};
+      });
+  };
 }
 
 /** A feature's text, and then that of the newest record of its series in the companion layer that was valid along with it. */

@@ -1,7 +1,7 @@
 import {ApiError} from '@skyperch/domain/errors';
 import {SECOND} from '@skyperch/domain/time';
 import type {Database} from '@skyperch/server/db/database';
-import {findFeatures, findText, type Selection} from '@skyperch/server/overlays/history/features';
+import {createFeatureFinder, findText, type Selection} from '@skyperch/server/overlays/history/features';
 import {claimRetry, readFeedStates} from '@skyperch/server/overlays/history/feedStates';
 import type {Feed} from '@skyperch/server/overlays/polling/feed';
 import type {PollFeed} from '@skyperch/server/overlays/polling/pollFeed';
@@ -16,6 +16,7 @@ export interface StoredLayer extends Selection {
 
 /** Answers from what the polling jobs stored. */
 export function historyProvider(database: Database, feeds: Feed[], pollFeed: PollFeed, stored: StoredLayer): OverlayProvider {
+  const findFeatures = createFeatureFinder(database);
   const feedsBehind = ({layer, variable}: OverlayRequest): Feed[] => feeds.filter(feed => feed.layerIds.includes(layer.id) && feed.variable === variable);
 
   return {
@@ -25,7 +26,7 @@ export function historyProvider(database: Database, feeds: Feed[], pollFeed: Pol
       if (states.some(state => state.dataTime === undefined && !state.failing)) throw new ApiError('source_unavailable', `Still waiting for data from ${request.layer.credit}.`);
       if (dataTimes.length === 0) throw new ApiError('source_unavailable', `Could not get data from ${request.layer.credit}.`);
       return {
-        ...(await findFeatures(database, request, {variant: request.variable, ...stored})),
+        ...(await findFeatures(request, {variant: request.variable, ...stored})),
         dataTime: Math.min(...dataTimes),
         failed: states.some(state => state.failing),
         skipped: states.reduce((sum, state) => sum + state.skipped, 0),

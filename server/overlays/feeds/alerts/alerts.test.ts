@@ -114,6 +114,7 @@ describe('history', () => {
 
   test('ends a warning when it leaves the active list', async () => {
     await pollAlerts([WARNING]);
+    expect((await rig.get('warnings')).features).toMatchObject([{validTo: toIsoTime(WARNING.ends)}]);
     await pollAlerts([], NOW + 10 * MINUTE);
 
     expect((await rig.get(`warnings?time=${toIsoTime(NOW)}`)).features).toMatchObject([{validTo: toIsoTime(NOW + 10 * MINUTE)}]);
