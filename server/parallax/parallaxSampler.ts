@@ -2,9 +2,34 @@ import type {AbiImage} from '@skyperch/server/abi/abiImage';
 import type {Atmosphere} from '@skyperch/server/parallax/atmosphere';
 import {computeDisplacements, getMaxDisplacement} from '@skyperch/server/parallax/displacement';
 import {sampleDisplaced} from '@skyperch/server/render/sampling/bilinear';
-import {memoizeRow, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
+import {createFloatRows, memoizeRow, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
 import type {Field, Raster} from '@skyperch/server/render/sampling/field';
+import {toPixel} from '@skyperch/server/render/sampling/layout';
 import {Sampler, type Projection} from '@skyperch/server/render/sampling/sampler';
+import {SCRATCH} from '@skyperch/server/render/sampling/scratch';
+
+// Module constants, for the reason given at `createFloatRows`.
+const scratch = SCRATCH;
+const [displacements, samples] = createFloatRows(2);
+
+const clampIndex = (index: number, maxIndex: number): number => (index < 0 ? 0 : index > maxIndex ? maxIndex : index);
+
+/** Nearest-neighbor sampling of the row that starts at index `offset` of `raster`. Where view and source pixels coincide, interpolation would only blur. */
+function sampleAlignedRow(raster: Raster, offset: number, rowDisplacements: Float32Array): Float32Array {
+  const width = raster.width | 0;
+  const maxRow = (raster.height - 1) | 0;
+  const start = raster.values.byteOffset >> 2;
+  const origin = toPixel(raster, {x: 0, y: 0});
+  const y = Math.floor(offset / width) + 0.5;
+  displacements.set(rowDisplacements);
+  for (let index = 0, x = (offset % width) + 0.5, length = rowDisplacements.length; index < length; index++, x++) {
+    const column = clampIndex((x + displacements[index] * (x - origin.x)) | 0, width - 1);
+    const row = clampIndex((y + displacements[index] * (y - origin.y)) | 0, maxRow);
+    const sample = scratch[(start + Math.imul(row, width) + column) | 0];
+    samples[index] = Number.isNaN(sample) ? raster.values[offset + index] : sample;
+  }
+  return samples;
+}
 
 /** Samples a scan's channels with each cloud at its ground position. `project` must map to the satellite's projection. */
 export class ParallaxSampler extends Sampler {
@@ -26,6 +51,8 @@ export class ParallaxSampler extends Sampler {
   }
 
   override resample(raster: Raster): RowReader {
+    const offset = this.findAlignedOffset(raster);
+    if (offset !== null) return memoizeRow(this.block, row => sampleAlignedRow(raster, offset + row * raster.width, this.readDisplacements(row)));
     return memoizeRow(this.block, row => sampleDisplaced(raster, this.mesh.knots, this.xs(row), this.ys(row), this.readDisplacements(row)));
   }
 

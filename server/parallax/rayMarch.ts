@@ -4,6 +4,7 @@ import type {TemperatureProfile} from '@skyperch/server/parallax/atmosphere';
 import {getCloudHeight} from '@skyperch/server/parallax/cloudHeight';
 import type {Raster} from '@skyperch/server/render/sampling/field';
 import type {Point} from '@skyperch/server/render/sampling/layout';
+import {SCRATCH} from '@skyperch/server/render/sampling/scratch';
 
 /** A part of a raster over which the temperature profile and the viewing direction are treated as constant. */
 interface Cell {
@@ -24,6 +25,7 @@ const MIN_TEMPERATURE = 170;
 const MAX_TEMPERATURE = 320;
 
 // Module constants, for the reason given at `createFloatRows`.
+const scratch = SCRATCH;
 const heightByKelvin = new Int32Array(MAX_TEMPERATURE);
 const heights = new Int32Array(STRIDE * STRIDE);
 const dilatedHeights = new Int32Array(STRIDE * STRIDE);
@@ -33,6 +35,8 @@ const stepMaxHeights = new Int32Array(MAX_SHIFT_PIXELS);
 
 /** Branch-free, because comparisons of neighboring heights are unpredictable. */
 const getMax = (first: number, second: number): number => (first - ((first - second) & ((first - second) >> 31))) | 0;
+
+const getColumnMax = (index: number): number => getMax(getMax(heights[index - STRIDE], heights[index]), heights[index + STRIDE]);
 
 /** The pixels that the cell's rays and the dilation can read, relative to the cell's top left pixel. */
 function getSearchBox({box, pixelsPerMeter}: Cell, maxHeight: number): PixelBox {
@@ -47,9 +51,9 @@ function loadHeights(temperatures: Raster, box: PixelBox, searchBox: PixelBox): 
   const endColumn = (firstColumn + searchBox.width) | 0;
   const lastColumn = (width - 1) | 0;
   for (let row = searchBox.top; row < searchBox.top + searchBox.height; row++) {
-    const sourceOffset = (clamp(box.top + row, 0, temperatures.height - 1) * width) | 0;
+    const sourceOffset = ((values.byteOffset >> 2) + clamp(box.top + row, 0, temperatures.height - 1) * width) | 0;
     for (let column = firstColumn, index = (ORIGIN + row * STRIDE + searchBox.left) | 0; column < endColumn; column++, index++) {
-      const kelvin = values[sourceOffset + (column < 0 ? 0 : column > lastColumn ? lastColumn : column)] + 0.5;
+      const kelvin = scratch[sourceOffset + (column < 0 ? 0 : column > lastColumn ? lastColumn : column)] + 0.5;
       heights[index] = kelvin < MAX_TEMPERATURE ? heightByKelvin[kelvin | 0] : 0;
     }
   }
@@ -60,7 +64,6 @@ function loadHeights(temperatures: Raster, box: PixelBox, searchBox: PixelBox): 
  * A partly cloudy edge pixel is warmer than its cloud, and without dilation it would be left behind as lower cloud.
  */
 function dilateHeights({left, top, width, height}: PixelBox): number {
-  const getColumnMax = (index: number): number => getMax(getMax(heights[index - STRIDE], heights[index]), heights[index + STRIDE]);
   let maxHeight = 0;
   for (let row = top + 1; row < top + height - 1; row++) {
     const start = (ORIGIN + row * STRIDE + left) | 0;
@@ -84,11 +87,11 @@ function dilateHeights({left, top, width, height}: PixelBox): number {
  */
 function marchRays({box, displacementPerMeter}: Cell, topStep: number, {values, width}: Raster): void {
   for (let row = 0; row < box.height; row++) {
-    let outputIndex = ((box.top + row) * width + box.left) | 0;
+    let outputIndex = ((values.byteOffset >> 2) + (box.top + row) * width + box.left) | 0;
     for (let index = ORIGIN + row * STRIDE, end = (index + box.width) | 0; index < end; index++) {
       let step = topStep;
       while (dilatedHeights[index + stepOffsets[step]] < stepMinHeights[step]) step--;
-      values[outputIndex++] = Math.min(dilatedHeights[index + stepOffsets[step]], stepMaxHeights[step]) * displacementPerMeter;
+      scratch[outputIndex++] = Math.min(dilatedHeights[index + stepOffsets[step]], stepMaxHeights[step]) * displacementPerMeter;
     }
   }
 }

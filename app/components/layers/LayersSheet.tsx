@@ -3,6 +3,7 @@ import {Sheet} from '@skyperch/app/components/content/Sheet';
 import {Box} from '@skyperch/app/components/core';
 import {ActiveLayerRow} from '@skyperch/app/components/layers/ActiveLayerRow';
 import {LayerGroup} from '@skyperch/app/components/layers/LayerGroup';
+import {ParallaxToggle} from '@skyperch/app/components/layers/ParallaxToggle';
 import {CapitalsText, SmallText} from '@skyperch/app/components/text';
 import type {ActiveLayer} from '@skyperch/app/layers/layerStates';
 import {usePaneLayers} from '@skyperch/app/layers/usePaneLayers';
@@ -65,6 +66,7 @@ export function LayersSheet(): ReactNode {
       <PaneSelector />
       <SectionHeading>On the map</SectionHeading>
       <ActiveLayerList />
+      <ParallaxToggle />
       <SectionHeading>All layers</SectionHeading>
       {LAYER_GROUPS.map(group => (
         <LayerGroup key={group.id} group={group} />

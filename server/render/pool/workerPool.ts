@@ -4,8 +4,8 @@ import type {TaskInput, TaskName, TaskResult} from '@skyperch/server/render/pool
 import {MessageChannel} from 'node:worker_threads';
 import {Piscina} from 'piscina';
 
-/** Tasks allocate few objects, so V8's default young generation would only add about 40 MB per thread. */
-const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 6};
+/** Half of V8's default. A larger young generation adds memory per thread, and a smaller one adds major garbage collections. */
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 24};
 
 export interface WorkerPool {
   /** An abort fails the task's next read. That stops it within a row of chunks, without the cost of replacing its thread. */

@@ -93,7 +93,7 @@ export class Sampler {
   }
 
   /** The index in `raster` of the block’s first pixel, if all of the block’s pixels coincide with pixels of `raster`, as on the satellite’s own grid. */
-  private findAlignedOffset(raster: Raster): number | null {
+  protected findAlignedOffset(raster: Raster): number | null {
     const {left, top, width, height} = this.block;
     const corners = SAMPLE_FRACTIONS.map(fraction => {
       const pixel = toPixel(raster, this.project(left + fraction * width, top + fraction * height) ?? {x: NaN, y: NaN});
