@@ -56,8 +56,9 @@ export default defineConfig(
   },
   {files: ['bench/**', 'dev/commands/**', '**/scripts/**'], rules: {'no-console': 'off'}},
   {
-    files: [...TESTS, '**/*.{js,mjs}'],
+    files: [...TESTS, '**/*.{js,cjs,mjs}'],
     extends: [typescript.configs.disableTypeChecked],
     rules: {'@typescript-eslint/explicit-function-return-type': 'off', '@typescript-eslint/no-non-null-assertion': 'off'},
   },
+  {files: ['**/*.cjs'], languageOptions: {sourceType: 'commonjs', globals: {process: 'readonly'}}, rules: {'@typescript-eslint/no-require-imports': 'off'}},
 );

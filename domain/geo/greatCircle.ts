@@ -1,27 +1,22 @@
 import {wrapLongitude, type LatLon} from '@skyperch/domain/geo/coordinates';
-import {clamp, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {bearing as getTurfBearing} from '@turf/bearing';
+import {destination as getTurfDestination} from '@turf/destination';
+import {distance as getTurfDistance} from '@turf/distance';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
 export function distanceKm(from: LatLon, to: LatLon): number {
-  const [fromLatitude, toLatitude, eastward] = [from.lat, to.lat, to.lon - from.lon].map(degrees => degrees * RADIANS_PER_DEGREE);
-  const haversine = Math.sin((toLatitude - fromLatitude) / 2) ** 2 + Math.cos(fromLatitude) * Math.cos(toLatitude) * Math.sin(eastward / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+  return getTurfDistance([from.lon, from.lat], [to.lon, to.lat]);
 }
 
 /** The heading at the start, in degrees clockwise from true north. */
 export function initialBearing(from: LatLon, to: LatLon): number {
-  const [fromLatitude, toLatitude, eastward] = [from.lat, to.lat, to.lon - from.lon].map(degrees => degrees * RADIANS_PER_DEGREE);
-  const north = Math.cos(fromLatitude) * Math.sin(toLatitude) - Math.sin(fromLatitude) * Math.cos(toLatitude) * Math.cos(eastward);
-  return (Math.atan2(Math.sin(eastward) * Math.cos(toLatitude), north) / RADIANS_PER_DEGREE + 360) % 360;
+  return (getTurfBearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
 }
 
 export function destination(from: LatLon, bearing: number, kilometers: number): LatLon {
-  const [latitude, heading, arc] = [from.lat * RADIANS_PER_DEGREE, bearing * RADIANS_PER_DEGREE, kilometers / EARTH_RADIUS_KM];
-  const north = Math.sin(latitude) * Math.cos(arc) + Math.cos(latitude) * Math.sin(arc) * Math.cos(heading);
-  const outward = Math.cos(latitude) * Math.cos(arc) - Math.sin(latitude) * Math.sin(arc) * Math.cos(heading);
-  const eastward = Math.atan2(Math.sin(heading) * Math.sin(arc), outward);
-  return {lat: Math.asin(clamp(north, -1, 1)) / RADIANS_PER_DEGREE, lon: wrapLongitude(from.lon + eastward / RADIANS_PER_DEGREE)};
+  const [lon, lat] = getTurfDestination([from.lon, from.lat], kilometers, bearing).geometry.coordinates;
+  return {lat, lon: wrapLongitude(lon)};
 }
 
 /** Evenly spaced, both ends included. */

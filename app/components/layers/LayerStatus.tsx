@@ -7,7 +7,7 @@ import {isOverlayStale, useOverlay, type Overlay} from '@skyperch/app/layers/ove
 import {useRetryOverlay} from '@skyperch/app/layers/useRetryOverlay';
 import {formatAge, formatUtc} from '@skyperch/app/utils/formatTime';
 import {useLoops, useShownFrame} from '@skyperch/app/viewer/loopContext';
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {ReactNode} from 'react';
 
 /** The model run and valid time of the frame on screen. */

@@ -1,0 +1,9 @@
+const {getDefaultConfig} = require('expo/metro-config');
+
+// The working directory is the Expo project, so dev/app can reuse this file.
+const config = getDefaultConfig(process.cwd());
+
+// With inline requires a module is evaluated on first use, so launch skips the screens and libraries that the Viewer does not need.
+config.transformer.getTransformOptions = async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
+
+module.exports = config;
