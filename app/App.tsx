@@ -13,6 +13,7 @@ import {COLORS} from '@skyperch/app/theme/colors';
 import {QueryClientProvider} from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
+import {maybeCompleteAuthSession} from 'expo-web-browser';
 import type {ComponentType, ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -38,6 +39,8 @@ function RunningApp({runtime}: {runtime: Runtime}): ReactNode {
 /** The root component. The entry point chooses the services that the runtime is built from. */
 export function createApp(openRuntime: () => Promise<Runtime>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
+  // In a browser's sign-in popup, this passes the redirect URL to the opener. It does nothing elsewhere.
+  maybeCompleteAuthSession();
 
   function Launch(): ReactNode {
     const runtime = useLaunch(openRuntime);

@@ -4,13 +4,9 @@ import {HOUR} from '@skyperch/domain/time';
 import {type UseMutationResult, useMutation, useQuery} from '@tanstack/react-query';
 import {AuthRequest, ResponseType, makeRedirectUri} from 'expo-auth-session';
 import {randomUUID} from 'expo-crypto';
-import {maybeCompleteAuthSession} from 'expo-web-browser';
 
 /** The `error` values with which Google and Apple report that the user declined. */
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
-
-// In a browser's sign-in popup, this passes the redirect URL to the opener. It does nothing elsewhere.
-maybeCompleteAuthSession();
 
 /** Opens the provider's sign-in page through the server's redirect. Resolves to undefined if the user cancels. */
 async function requestIdToken(apiUrl: string, provider: Provider): Promise<PlatformProof | undefined> {
