@@ -13,5 +13,17 @@ const sessionStateSchema = z.object({
 export type SessionStore = StoreApi<z.infer<typeof sessionStateSchema>>;
 
 export function openSessionStore(services: AppServices): Promise<SessionStore> {
-  return openStoredStore(services, 'session', sessionStateSchema, {session: null, tokensToRevoke: []}, {storage: services.device.secureStorage, syncAcrossTabs: true});
+  const {device, log} = services;
+
+  /** The Android Keystore can fail to decrypt on every launch. The app then starts signed out, and the stored session stays until the next sign-in. */
+  async function getItem(key: string): Promise<string | null> {
+    try {
+      return await device.secureStorage.getItem(key);
+    } catch (error) {
+      log.error({err: error, key}, 'failed to read secure storage');
+      return null;
+    }
+  }
+
+  return openStoredStore(services, 'session', sessionStateSchema, {session: null, tokensToRevoke: []}, {storage: {...device.secureStorage, getItem}, syncAcrossTabs: true});
 }

@@ -1,7 +1,11 @@
+import {useIsShortWindow} from '@skyperch/app/hooks/useIsShortWindow';
 import {useWindowDimensions} from 'react-native';
 
-/** True on a wide screen, and on a phone held sideways, where a rising sheet would leave no map. */
+const MIN_WIDTH = 900;
+const MIN_WIDTH_WHEN_SHORT = 640;
+
+/** True in a wide window, and on a phone in landscape, where a bottom sheet would cover the map. */
 export function useSidePanelLayout(): boolean {
-  const {width, height} = useWindowDimensions();
-  return width >= 900 || (width >= 640 && height < 500);
+  const minWidth = useIsShortWindow() ? MIN_WIDTH_WHEN_SHORT : MIN_WIDTH;
+  return useWindowDimensions().width >= minWidth;
 }

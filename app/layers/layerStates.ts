@@ -49,6 +49,6 @@ export function moveLayerState(states: LayerState[], fromIndex: number, toIndex:
 }
 
 /** "500 hPa Height" or "Tornado". Undefined for a layer without variables. */
-export function formatVariable({variable, level}: ActiveLayer): string | undefined {
+export function formatLayerVariable({variable, level}: ActiveLayer): string | undefined {
   return variable && (level === undefined ? variable.name : `${level} hPa ${variable.name}`);
 }

@@ -7,6 +7,10 @@ test('writes a time in UTC and in a local zone, in winter and summer', () => {
   expect(formatLocal('2027-07-07T02:05:00Z', undefined, 'America/Chicago')).toBe('9:05 PM CDT');
 });
 
+test('keeps the offset of a zone that has no abbreviation', () => {
+  expect(formatLocal('2027-01-07T18:41:17Z', undefined, 'America/St_Johns')).toBe('3:11 PM GMT-3:30');
+});
+
 test.each([
   [-MINUTE, 'just now'],
   [3.9 * MINUTE, '3 min ago'],

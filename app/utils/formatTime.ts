@@ -4,18 +4,41 @@ import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 /** An instant, or its ISO 8601 text. */
 type Time = number | string;
 
-function deviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** Unlike the zone name 'UTC', this offset needs no Intl call. */
+const UTC_OFFSET = 'Z';
+
+/** On Hermes, creating an Intl formatter is a slow native call, and the Viewer formats a time for every frame of the loop. */
+const zoneNameFormatters = new Map<string, Intl.DateTimeFormat>();
+let deviceTimeZone = {name: '', expiresAt: -Infinity};
+
+/** The cached value expires, because a user can drive into another time zone. */
+function getDeviceTimeZone(): string {
+  if (Date.now() >= deviceTimeZone.expiresAt) deviceTimeZone = {name: Intl.DateTimeFormat().resolvedOptions().timeZone, expiresAt: Date.now() + MINUTE};
+  return deviceTimeZone.name;
+}
+
+/** date-fns-tz reads the name with `formatToParts`, which on Hermes for iOS truncates "GMT+2" to "GMT". */
+function getZoneName(time: Time, timeZone: string): string {
+  const formatter = zoneNameFormatters.get(timeZone) ?? new Intl.DateTimeFormat('en-US', {timeZone, hour: 'numeric', timeZoneName: 'short'});
+  zoneNameFormatters.set(timeZone, formatter);
+  const words = formatter.format(new Date(time)).split(/\s/);
+  return words[words.length - 1];
 }
 
 /** "18:41 UTC" */
 export function formatUtc(time: Time, pattern: string = 'HH:mm'): string {
-  return `${formatInTimeZone(time, 'UTC', pattern)} UTC`;
+  return `${formatInTimeZone(time, UTC_OFFSET, pattern)} UTC`;
+}
+
+/** "18Z" */
+export function formatZuluHour(time: Time): string {
+  return `${formatInTimeZone(time, UTC_OFFSET, 'HH')}Z`;
 }
 
 /** "1:41 PM EST" */
-export function formatLocal(time: Time, pattern: string = 'h:mm a zzz', timeZone: string = deviceTimeZone()): string {
-  return formatInTimeZone(time, timeZone, pattern);
+export function formatLocal(time: Time, pattern: string = 'h:mm a zzz', timeZone: string = getDeviceTimeZone()): string {
+  const patternWithZone = pattern.replace('zzz', () => `'${getZoneName(time, timeZone)}'`);
+  return formatInTimeZone(time, timeZone, patternWithZone);
 }
 
 /** "3 min ago" */

@@ -1,5 +1,6 @@
 import {type BoxProps, Column} from '@skyperch/app/components/core';
 import {CapitalsText} from '@skyperch/app/components/text';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import type {ReactNode} from 'react';
 
 export function AccountSection({title, ...props}: BoxProps & {title: string}): ReactNode {
@@ -8,7 +9,7 @@ export function AccountSection({title, ...props}: BoxProps & {title: string}): R
       <CapitalsText role="heading" aria-level={2} color="text.faint" px={16}>
         {title}
       </CapitalsText>
-      <Column radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden" {...props} />
+      <Column {...CARD_SURFACE} overflow="hidden" {...props} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import {useSendCode, useVerifyCode} from '@skyperch/app/accounts/useEmailSignIn'
 import {Button} from '@skyperch/app/components/content/Button';
 import {notify} from '@skyperch/app/components/content/Notices';
 import {Column, Row} from '@skyperch/app/components/core';
-import {TextField} from '@skyperch/app/components/form/TextField';
+import {FormInput} from '@skyperch/app/components/form/FormInput';
 import {FONTS, TEXT_STEPS} from '@skyperch/app/theme/typography';
 import {CODE_DIGITS, codeSchema} from '@skyperch/domain/accounts/signIn';
 import type {ReactNode} from 'react';
@@ -39,7 +39,7 @@ export function CodeForm({email, onChangeEmail}: CodeFormProps): ReactNode {
 
   return (
     <Column gap={12}>
-      <TextField
+      <FormInput
         control={control}
         name="code"
         label={`${CODE_DIGITS}-digit code`}

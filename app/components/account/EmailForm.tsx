@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useSendCode} from '@skyperch/app/accounts/useEmailSignIn';
 import {Button} from '@skyperch/app/components/content/Button';
 import {Column} from '@skyperch/app/components/core';
-import {TextField} from '@skyperch/app/components/form/TextField';
+import {FormInput} from '@skyperch/app/components/form/FormInput';
 import {emailSchema} from '@skyperch/domain/accounts/signIn';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
@@ -26,7 +26,7 @@ export function EmailForm({initialEmail, onCodeSent}: EmailFormProps): ReactNode
 
   return (
     <Column gap={12}>
-      <TextField
+      <FormInput
         control={control}
         name="email"
         label="Email"

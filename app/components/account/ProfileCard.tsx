@@ -4,6 +4,7 @@ import {SyncStatusLine} from '@skyperch/app/components/account/SyncStatusLine';
 import {Button} from '@skyperch/app/components/content/Button';
 import {Centered, Column, Icon, Row} from '@skyperch/app/components/core';
 import {HeavyBodyText, SmallText} from '@skyperch/app/components/text';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import type {ReactNode} from 'react';
 
 const AVATAR_SIZE = 48;
@@ -13,7 +14,7 @@ export function ProfileCard(): ReactNode {
   const {user} = useAccountStatus();
   const openSignIn = (): void => navigation.navigate('signIn');
   return (
-    <Column gap={16} p={16} radius="card" bg="surface" borderWidth={1} borderColor="rule">
+    <Column gap={16} p={16} {...CARD_SURFACE}>
       <Row gap={12}>
         <Centered width={AVATAR_SIZE} height={AVATAR_SIZE} radius="pill" bg="accent.tint">
           <Icon name="person-outline" color="accent" />

@@ -2,7 +2,7 @@ import {createFormatter} from '@skyperch/app/components/cards/content/formatter'
 import {describeGridValue} from '@skyperch/app/components/cards/content/grids';
 import {DetailCard, type CardControls} from '@skyperch/app/components/cards/DetailCard';
 import {findValueColor} from '@skyperch/app/layers/gridColors';
-import {formatVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
+import {formatLayerVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
 import {useGridValue} from '@skyperch/app/layers/useGridValue';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
 import {COLORS} from '@skyperch/app/theme/colors';
@@ -23,6 +23,6 @@ export function ValueCard({activeLayer, position, ...controls}: ValueCardProps):
 
   if (isPaused) return <DetailCard {...cardProps} description="You’re offline. The value will load when the signal is back." />;
   if (error) return <DetailCard {...cardProps} notice={error.message} action={retryAction} />;
-  if (!data) return <DetailCard {...cardProps} facts={{[formatVariable(activeLayer) ?? 'Value']: 'Loading…'}} />;
+  if (!data) return <DetailCard {...cardProps} facts={{[formatLayerVariable(activeLayer) ?? 'Value']: 'Loading…'}} />;
   return <DetailCard {...cardProps} color={findValueColor(activeLayer, data.value) ?? COLORS.border} {...describeGridValue(data, activeLayer, createFormatter(units))} />;
 }

@@ -1,16 +1,10 @@
-import {useState} from 'react';
+import {useMeasuredSize} from '@skyperch/app/hooks/useMeasuredSize';
 import type {LayoutChangeEvent} from 'react-native';
 
-const INITIAL_WIDTH = 328;
+const INITIAL_SIZE = {width: 328, height: 0};
 
 /** Returns the measured width of a container and the `onLayout` handler that measures it. */
 export function useChartWidth(): [number, (event: LayoutChangeEvent) => void] {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
-
-  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
-    // A browser reports zero width while another screen covers this one.
-    if (layout.width > 0) setWidth(layout.width);
-  }
-
+  const [{width}, handleLayout] = useMeasuredSize(INITIAL_SIZE);
   return [width, handleLayout];
 }

@@ -1,8 +1,7 @@
-import {Icon, Tappable, type IconName, type TappableProps} from '@skyperch/app/components/core';
+import {Icon, Spinner, Tappable, type IconName, type TappableProps} from '@skyperch/app/components/core';
 import {HeavyBodyText} from '@skyperch/app/components/text';
-import {COLORS, type ColorToken} from '@skyperch/app/theme/colors';
+import {type ColorToken} from '@skyperch/app/theme/colors';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 type ButtonKind = 'primary' | 'outline' | 'quiet' | 'destructive';
 
@@ -24,7 +23,7 @@ export function Button({label, kind = 'outline', icon, busy = false, disabled, .
   const {ink, ...look} = LOOKS[kind];
   return (
     <Tappable flexDirection="row" alignItems="center" gap={8} px={16} py={10} radius="button" borderWidth={2} aria-busy={busy} disabled={disabled || busy} {...look} {...props}>
-      {busy ? <ActivityIndicator color={COLORS[ink]} aria-hidden /> : icon && <Icon name={icon} size={20} color={ink} />}
+      {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
       <HeavyBodyText color={ink} align="center" flexShrink={1}>
         {label}
       </HeavyBodyText>

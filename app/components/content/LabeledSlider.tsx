@@ -40,7 +40,9 @@ export function LabeledSlider({label, valueText, value, min, max, step, onChange
       <Box flex={1}>
         <Slider
           {...browserProps}
-          aria-label={label}
+          // The native slider ignores aria-* props.
+          accessibilityLabel={label}
+          accessibilityValue={{text: valueText}}
           style={{height: TOUCH_TARGET}}
           value={value}
           minimumValue={min}

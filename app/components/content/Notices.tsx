@@ -2,6 +2,7 @@ import {Icon, Row, type IconName} from '@skyperch/app/components/core';
 import {BoldSmallText} from '@skyperch/app/components/text';
 import {SECOND} from '@skyperch/domain/time';
 import type {ReactNode} from 'react';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 
@@ -11,9 +12,14 @@ const ICONS: Record<NoticeKind, IconName> = {success: 'checkmark-circle-outline'
 
 // Clear of the tab bar and the loop controls.
 const BOTTOM_OFFSET = 132;
+const TOP_OFFSET = 8;
 
 export function notify(kind: NoticeKind, message: string): void {
-  Toast.show({type: kind, text1: message, visibilityTime: (kind === 'success' ? 2.5 : 5) * SECOND});
+  // The library lifts a toast above the keyboard on iOS only.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({type: kind, text1: message, position, visibilityTime: (kind === 'success' ? 2.5 : 5) * SECOND});
+  // VoiceOver and TalkBack do not announce the `alert` role by themselves.
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 function renderNotice({type, text1, isVisible}: ToastConfigParams<unknown>): ReactNode {
@@ -31,5 +37,6 @@ function renderNotice({type, text1, isVisible}: ToastConfigParams<unknown>): Rea
 const CONFIG: ToastConfig = Object.fromEntries(Object.keys(ICONS).map(kind => [kind, renderNotice]));
 
 export function Notices(): ReactNode {
-  return <Toast config={CONFIG} position="bottom" bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom} />;
+  const {top, bottom} = useSafeAreaInsets();
+  return <Toast config={CONFIG} position="bottom" topOffset={TOP_OFFSET + top} bottomOffset={BOTTOM_OFFSET + bottom} />;
 }

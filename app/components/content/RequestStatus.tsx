@@ -1,11 +1,9 @@
 import {Button} from '@skyperch/app/components/content/Button';
 import {StatusView} from '@skyperch/app/components/content/StatusView';
-import {Centered} from '@skyperch/app/components/core';
-import {COLORS} from '@skyperch/app/theme/colors';
+import {Centered, Spinner} from '@skyperch/app/components/core';
 import {ApiError} from '@skyperch/domain/errors';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 /** What stands in for a query's data until there is some. */
 export function RequestStatus({query}: {query: UseQueryResult}): ReactNode {
@@ -23,7 +21,7 @@ export function RequestStatus({query}: {query: UseQueryResult}): ReactNode {
   }
   return (
     <Centered p={48}>
-      <ActivityIndicator size="large" color={COLORS.accent} aria-label="Loading" />
+      <Spinner size="large" label="Loading" />
     </Centered>
   );
 }

@@ -67,21 +67,22 @@ function OffscreenSpacer(): ReactNode {
 /** Open for as long as it is rendered. Make it the last child of a Row beside the map: it rises over the map, or on a wide screen stands next to it. */
 export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...heading}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollProps = {...SCROLL_PROPS, contentContainerStyle: {paddingBottom: insets.bottom}};
   useBackAction(heading.onClose);
 
   if (useSidePanelLayout()) {
     return (
       <Column width={panelWidth + insets.right} alignSelf="stretch" pt={insets.top + 4} pr={insets.right} bg="surface" borderLeftWidth={1} borderColor="rule">
         <Heading {...heading} />
-        <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
+        <ScrollView {...scrollProps}>{children}</ScrollView>
       </Column>
     );
   }
   if (size === 'docked') {
     return (
-      <Column maxHeight="55%" pr={insets.right} pb={insets.bottom} pl={insets.left} bg="surface" style={ROUNDED_TOP}>
+      <Column maxHeight="55%" pr={insets.right} pl={insets.left} bg="surface" style={ROUNDED_TOP}>
         <Heading {...heading} />
-        <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
+        <ScrollView {...scrollProps}>{children}</ScrollView>
       </Column>
     );
   }
@@ -100,7 +101,7 @@ export function Sheet({size = 'content', panelWidth = PANEL_WIDTH, children, ...
         handleComponent={Handle}
         backgroundComponent={Background}
         onClose={heading.onClose}>
-        <BottomSheetScrollView {...SCROLL_PROPS}>{children}</BottomSheetScrollView>
+        <BottomSheetScrollView {...scrollProps}>{children}</BottomSheetScrollView>
         {size !== 'content' && <OffscreenSpacer />}
       </BottomSheet>
     </HeadingContext>

@@ -5,6 +5,7 @@ import {DoneButton} from '@skyperch/app/components/viewer/DoneButton';
 import type {DrawingTool} from '@skyperch/app/field/drawingStore';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {DRAWING_COLORS} from '@skyperch/app/theme/drawingColors';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
 
@@ -42,7 +43,7 @@ export function DrawToolbar(): ReactNode {
   const {tool, drawings, undoStack, undoChange, clearDrawings} = useStore(useRuntime().field.drawingStore);
   const hasUsedTool = drawings.some(drawing => drawing.type === tool);
   return (
-    <Column role="group" aria-label="Drawing tools" p={4} radius="sheet" bg="page.floating" borderWidth={1} borderColor="rule">
+    <Column role="group" aria-label="Drawing tools" p={4} radius="sheet" {...FLOATING_SURFACE}>
       {!hasUsedTool && (
         <BoldSmallText role="status" color="text.secondary" align="center" pt={4}>
           {TOOLS[tool].hint}

@@ -1,9 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {Button} from '@skyperch/app/components/content/Button';
-import {Dialog} from '@skyperch/app/components/content/Dialog';
 import {notify} from '@skyperch/app/components/content/Notices';
-import {Row} from '@skyperch/app/components/core';
-import {TextField} from '@skyperch/app/components/form/TextField';
+import {FormDialog} from '@skyperch/app/components/form/FormDialog';
+import {FormInput} from '@skyperch/app/components/form/FormInput';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useMapEvent} from '@skyperch/app/map/useMap';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
@@ -37,15 +35,9 @@ export function TextTool(): ReactNode {
   };
   const submitForm = (): void => void handleSubmit(addText)();
 
-  const actions = (
-    <Row gap={8}>
-      <Button label="Cancel" kind="quiet" flex={1} onPress={closeDialog} />
-      <Button label="Add" kind="primary" flex={1} onPress={submitForm} />
-    </Row>
-  );
   return (
-    <Dialog title="Add text" actions={actions} onClose={closeDialog}>
-      <TextField control={control} name="text" label="Label" autoFocus enterKeyHint="done" onSubmitEditing={submitForm} />
-    </Dialog>
+    <FormDialog title="Add text" submitLabel="Add" onSubmit={submitForm} onClose={closeDialog}>
+      <FormInput control={control} name="text" label="Label" autoFocus enterKeyHint="done" onSubmitEditing={submitForm} />
+    </FormDialog>
   );
 }

@@ -2,6 +2,7 @@ import {DRAWING_COLORS} from '@skyperch/app/theme/drawingColors';
 import {launchFieldApp, type FieldApp} from '@skyperch/dev-app/testing/launchFieldApp';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
@@ -123,4 +124,19 @@ test('keeps typed text when the dialog is cancelled', async () => {
   fireEvent.press(screen.getByText('Cancel'));
   await openTextDialog();
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Dryline');
+});
+
+test('announces its toast to screen readers', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await drawStroke(() => null);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining('Keep the stroke on the Earth'));
+});
+
+test('shows only the text field above a landscape keyboard', async () => {
+  await openTextDialog();
+  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  fireEvent(screen.getByText('Add text'), 'layout', {nativeEvent: {layout: {width: 844, height: 181}}});
+  isKeyboardVisible.mockRestore();
+  expect(screen.queryByText('Add text')).toBeNull();
+  expect(screen.getByLabelText('Label')).toBeOnTheScreen();
 });

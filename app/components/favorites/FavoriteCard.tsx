@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTier} from '@skyperch/app/accounts/useTier';
 import {IconButton} from '@skyperch/app/components/content/IconButton';
-import {Centered, Column, Icon, type IconName, Row, Tappable} from '@skyperch/app/components/core';
+import {Thumbnail} from '@skyperch/app/components/content/Thumbnail';
+import {Column, Icon, type IconName, Row, Tappable} from '@skyperch/app/components/core';
 import {FavoriteOptions} from '@skyperch/app/components/favorites/FavoriteOptions';
 import {CaptionText, HeavyBodyText, HeavyCaptionText, SmallText} from '@skyperch/app/components/text';
 import {describeImagery, describeSetup} from '@skyperch/app/content/favorites';
@@ -12,10 +13,9 @@ import {useCustomRegions} from '@skyperch/app/sync/useCustomRegions';
 import {useFavoriteThumbnail} from '@skyperch/app/sync/useFavoriteThumbnail';
 import type {FavoriteItem, FavoriteStatus} from '@skyperch/app/sync/useFavorites';
 import type {ColorToken} from '@skyperch/app/theme/colors';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import {findView} from '@skyperch/domain/views/catalog';
-import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 
 const THUMBNAIL_SIZE = 80;
 
@@ -38,16 +38,6 @@ function FavoriteBadge({kind}: {kind: keyof typeof BADGES}): ReactNode {
   );
 }
 
-function FavoriteThumbnail({favorite, status}: FavoriteItem): ReactNode {
-  const dataUri = useFavoriteThumbnail(favorite);
-  return (
-    <Centered aria-hidden width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius="toast" overflow="hidden" bg="surface.raised" opacity={status === 'readOnly' ? 0.5 : 1}>
-      <Icon name="earth-outline" color="border" />
-      {dataUri && <Image source={dataUri} alt="" transition={150} style={StyleSheet.absoluteFill} />}
-    </Centered>
-  );
-}
-
 interface FavoriteCardProps {
   item: FavoriteItem;
   showsStatus: boolean;
@@ -60,6 +50,7 @@ export function FavoriteCard({item, showsStatus, dragHandle}: FavoriteCardProps)
   const navigation = useNavigation();
   const regions = useCustomRegions();
   const hasLockedView = useTier() === 'free' && findView(favorite.viewId, favorite.bbox)?.tier === 'pro';
+  const thumbnailUri = useFavoriteThumbnail(favorite);
   const options = useDisclosure();
   const toggleOptions = options.isOpen ? options.close : options.open;
 
@@ -69,10 +60,10 @@ export function FavoriteCard({item, showsStatus, dragHandle}: FavoriteCardProps)
   }
 
   return (
-    <Column testID="favorite-card" radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden">
+    <Column testID="favorite-card" {...CARD_SURFACE} overflow="hidden">
       <Row>
         <Tappable onPress={status === 'readOnly' ? toggleOptions : openFavorite} flex={1} flexDirection="row" alignItems="center" gap={12} p={8} pr={0}>
-          <FavoriteThumbnail {...item} />
+          <Thumbnail uri={thumbnailUri} size={THUMBNAIL_SIZE} opacity={status === 'readOnly' ? 0.5 : 1} />
           <Column flex={1}>
             <HeavyBodyText numberOfLines={2}>{favorite.name}</HeavyBodyText>
             <SmallText color="text.secondary">{describeImagery(favorite, regions)}</SmallText>

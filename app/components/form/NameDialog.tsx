@@ -1,7 +1,5 @@
-import {Button} from '@skyperch/app/components/content/Button';
-import {Dialog} from '@skyperch/app/components/content/Dialog';
-import {Row} from '@skyperch/app/components/core';
-import {TextField} from '@skyperch/app/components/form/TextField';
+import {FormDialog} from '@skyperch/app/components/form/FormDialog';
+import {FormInput} from '@skyperch/app/components/form/FormInput';
 import {useNameForm} from '@skyperch/app/components/form/useNameForm';
 import type {ReactNode} from 'react';
 
@@ -22,16 +20,10 @@ export function NameDialog({title, initialName, onSave, onClose, children}: Name
   }
   const submitForm = (): void => void handleSubmit(saveAndClose)();
 
-  const actions = (
-    <Row gap={8}>
-      <Button label="Cancel" kind="quiet" flex={1} onPress={onClose} />
-      <Button label="Save" kind="primary" flex={1} onPress={submitForm} />
-    </Row>
-  );
   return (
-    <Dialog title={title} actions={actions} onClose={onClose}>
-      <TextField control={control} name="name" label="Name" autoFocus selectTextOnFocus enterKeyHint="done" onSubmitEditing={submitForm} />
+    <FormDialog title={title} submitLabel="Save" onSubmit={submitForm} onClose={onClose}>
+      <FormInput control={control} name="name" label="Name" autoFocus selectTextOnFocus enterKeyHint="done" onSubmitEditing={submitForm} />
       {children}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,17 +1,16 @@
 import {IconButton} from '@skyperch/app/components/content/IconButton';
 import {LabeledSlider} from '@skyperch/app/components/content/LabeledSlider';
-import {Centered, Column, Icon, Row, Tappable} from '@skyperch/app/components/core';
+import {DragHandle} from '@skyperch/app/components/content/SortableList';
+import {Column, Icon, Row, Tappable} from '@skyperch/app/components/core';
 import {LayerLegend} from '@skyperch/app/components/layers/LayerLegend';
 import {LayerAge, LayerError} from '@skyperch/app/components/layers/LayerStatus';
 import {VariableControls} from '@skyperch/app/components/layers/VariableControls';
 import {BoldBodyText, CaptionText, SmallText} from '@skyperch/app/components/text';
 import {useDisclosure} from '@skyperch/app/hooks/useDisclosure';
-import {formatVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
+import {formatLayerVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
 import {useOverlay} from '@skyperch/app/layers/overlayContext';
 import {usePaneLayers} from '@skyperch/app/layers/usePaneLayers';
-import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
 import type {ReactNode} from 'react';
-import Sortable from 'react-native-sortables';
 
 interface ActiveLayerRowProps {
   activeLayer: ActiveLayer;
@@ -55,16 +54,12 @@ export function ActiveLayerRow({activeLayer, index}: ActiveLayerRowProps): React
   return (
     <Column role="listitem" aria-label={layer.name} bg="surface" borderBottomWidth={1} borderColor="rule">
       <Row pr={4}>
-        <Sortable.Handle>
-          <Centered testID="drag-handle" width={TOUCH_TARGET} height={TOUCH_TARGET} pl={8}>
-            <Icon name="reorder-three-outline" color="text.faint" />
-          </Centered>
-        </Sortable.Handle>
+        <DragHandle pl={8} />
         <Tappable aria-expanded={isOpen} onPress={isOpen ? close : open} flex={1} flexDirection="row" alignItems="center" gap={8} px={4} py={6} radius="button">
           <Column flex={1}>
             <BoldBodyText>
               {layer.name}
-              {variable && <SmallText color="text.secondary"> · {formatVariable(activeLayer)}</SmallText>}
+              {variable && <SmallText color="text.secondary"> · {formatLayerVariable(activeLayer)}</SmallText>}
             </BoldBodyText>
             {overlay && <LayerAge overlay={overlay} />}
           </Column>

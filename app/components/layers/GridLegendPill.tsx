@@ -3,7 +3,7 @@ import {LayerAge} from '@skyperch/app/components/layers/LayerStatus';
 import {ColorScale} from '@skyperch/app/components/legend/ColorScale';
 import {HeavyCaptionText} from '@skyperch/app/components/text';
 import {findColorTable} from '@skyperch/app/layers/gridColors';
-import {formatVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
+import {formatLayerVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
 import {useOverlay} from '@skyperch/app/layers/overlayContext';
 import {usePaneLayers} from '@skyperch/app/layers/usePaneLayers';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
@@ -13,7 +13,7 @@ import type {ReactNode} from 'react';
 function LayerCaption({activeLayer}: {activeLayer: ActiveLayer}): ReactNode {
   const {layer} = activeLayer;
   const overlay = useOverlay(layer.id);
-  const titleParts = [layer.group !== 'model' && layer.name, formatVariable(activeLayer)];
+  const titleParts = [layer.group !== 'model' && layer.name, formatLayerVariable(activeLayer)];
   return (
     <Row flexWrap="wrap" justifyContent="space-between">
       <HeavyCaptionText mr={8}>{titleParts.filter(Boolean).join(' · ')}</HeavyCaptionText>

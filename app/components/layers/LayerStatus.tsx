@@ -5,9 +5,8 @@ import {useNow} from '@skyperch/app/hooks/useNow';
 import {findFrameFeature} from '@skyperch/app/layers/frameFeatures';
 import {isOverlayStale, useOverlay, type Overlay} from '@skyperch/app/layers/overlayContext';
 import {useRetryOverlay} from '@skyperch/app/layers/useRetryOverlay';
-import {formatAge, formatUtc} from '@skyperch/app/utils/formatTime';
+import {formatAge, formatUtc, formatZuluHour} from '@skyperch/app/utils/formatTime';
 import {useLoops, useShownFrame} from '@skyperch/app/viewer/loopContext';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {ReactNode} from 'react';
 
 /** The model run and valid time of the frame on screen. */
@@ -20,9 +19,7 @@ function ModelRun({overlay: {reply, isLive}}: {overlay: Overlay}): ReactNode {
   const properties = findFrameFeature(reply.features, frames, frame, isLive ? now : undefined)?.properties;
   const {runTime, validTime} = properties && 'runTime' in properties ? properties : {};
   return (
-    <CaptionText color="text.secondary">
-      {runTime && validTime ? `RAP ${formatInTimeZone(runTime, 'UTC', 'HH')}Z run, valid ${formatUtc(validTime)}` : 'Nothing to draw on this frame'}
-    </CaptionText>
+    <CaptionText color="text.secondary">{runTime && validTime ? `RAP ${formatZuluHour(runTime)} run, valid ${formatUtc(validTime)}` : 'Nothing to draw on this frame'}</CaptionText>
   );
 }
 

@@ -1,5 +1,7 @@
+import {pressLabel} from '@skyperch/dev-app/testing/press';
 import {createMemoryFolder} from '@skyperch/dev-app/testing/testDevice';
-import {createFeature, createReply, launchOverlayApp, NOW, TORNADO_WARNING} from '@skyperch/dev-app/testing/testOverlays';
+import {createFeature, createReply, launchOverlayApp, TORNADO_WARNING} from '@skyperch/dev-app/testing/testOverlays';
+import {NOW} from '@skyperch/dev-app/testing/viewerServices';
 import {ApiError} from '@skyperch/domain/errors';
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {focusManager} from '@tanstack/react-query';
@@ -8,7 +10,6 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 const WARNING = createFeature('warnings', TORNADO_WARNING);
 
 const getWarnings = jest.fn();
-const pressLabel = async label => fireEvent.press(await screen.findByLabelText(label));
 const openLayersSheet = () => pressLabel(/^Layers, /);
 const launch = (replies = {}, device = {}) => launchOverlayApp({'/overlays/warnings': getWarnings, ...replies}, device);
 

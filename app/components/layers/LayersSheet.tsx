@@ -1,5 +1,6 @@
 import {Segments} from '@skyperch/app/components/content/Choices';
 import {Sheet} from '@skyperch/app/components/content/Sheet';
+import {SortableList} from '@skyperch/app/components/content/SortableList';
 import {Box} from '@skyperch/app/components/core';
 import {ActiveLayerRow} from '@skyperch/app/components/layers/ActiveLayerRow';
 import {LayerGroup} from '@skyperch/app/components/layers/LayerGroup';
@@ -10,7 +11,7 @@ import {usePaneLayers} from '@skyperch/app/layers/usePaneLayers';
 import {useActivePane, useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
 import {LAYER_GROUPS} from '@skyperch/domain/layers/layer';
 import type {ReactNode} from 'react';
-import Sortable, {type SortableGridDragEndParams, type SortableGridRenderItem} from 'react-native-sortables';
+import {type SortableGridDragEndParams, type SortableGridRenderItem} from 'react-native-sortables';
 
 const getLayerId = ({layer}: ActiveLayer): string => layer.id;
 const renderRow: SortableGridRenderItem<ActiveLayer> = ({item, index}) => <ActiveLayerRow activeLayer={item} index={index} />;
@@ -42,19 +43,7 @@ function ActiveLayerList(): ReactNode {
   }
   return (
     <Box role="list" aria-label="Layers on the map">
-      <Sortable.Grid
-        customHandle
-        columns={1}
-        data={activeLayers}
-        keyExtractor={getLayerId}
-        renderItem={renderRow}
-        onDragEnd={handleDragEnd}
-        dragActivationDelay={0}
-        dragActivationFailOffset={Infinity}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        overDrag="vertical"
-      />
+      <SortableList data={activeLayers} keyExtractor={getLayerId} renderItem={renderRow} onDragEnd={handleDragEnd} />
     </Box>
   );
 }

@@ -1,6 +1,7 @@
 import {Column, Row, type BoxProps} from '@skyperch/app/components/core';
 import {HeavyCaptionText} from '@skyperch/app/components/text';
 import {RADII} from '@skyperch/app/theme/shapes';
+import {MAX_TICK_FONT_SCALE} from '@skyperch/app/theme/typography';
 import {scalePosition, type ColorTable} from '@skyperch/domain/colors/colorTable';
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactNode} from 'react';
@@ -26,7 +27,13 @@ export function ColorScale({table, ...props}: BoxProps & {table: ColorTable}): R
         <Row>
           {ticks.map(({value, label}) => (
             // The margins cancel the width, which centers each label on its tick and still lets it set the row's height.
-            <HeavyCaptionText key={label} width={LABEL_WIDTH} mx={-LABEL_WIDTH / 2} left={`${100 * scalePosition(table, value)}%`} align="center">
+            <HeavyCaptionText
+              key={label}
+              maxFontSizeMultiplier={MAX_TICK_FONT_SCALE}
+              width={LABEL_WIDTH}
+              mx={-LABEL_WIDTH / 2}
+              left={`${100 * scalePosition(table, value)}%`}
+              align="center">
               {label}
             </HeavyCaptionText>
           ))}

@@ -5,6 +5,7 @@ import {ColorScale} from '@skyperch/app/components/legend/ColorScale';
 import {UsableHours} from '@skyperch/app/components/legend/UsableHours';
 import {CaptionText} from '@skyperch/app/components/text';
 import {channelsText, PRODUCT_TEXTS} from '@skyperch/app/content/products';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {findProduct} from '@skyperch/domain/products/catalog';
 import {productRecipe, type Product} from '@skyperch/domain/products/product';
 import type {Pane} from '@skyperch/domain/viewerState';
@@ -43,7 +44,7 @@ export function LegendPill({productId, colorTable, ...props}: LegendProps & BoxP
 
   const {key} = PRODUCT_TEXTS[product.id];
   return (
-    <Row role="group" aria-label="Legend" width={LEGEND_WIDTH} maxWidth={400} flexShrink={1} pl={16} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
+    <Row role="group" aria-label="Legend" width={LEGEND_WIDTH} maxWidth={400} flexShrink={1} pl={16} radius="pill" {...FLOATING_SURFACE} {...props}>
       <Box flex={1} pt={8} pb={4}>
         {key ? <KeyStrip entries={key} /> : <ProductScale product={product} colorTable={colorTable} />}
       </Box>

@@ -1,16 +1,15 @@
 import {notify} from '@skyperch/app/components/content/Notices';
+import {Spinner} from '@skyperch/app/components/core';
 import {LocationDeniedDialog} from '@skyperch/app/components/locate/LocationDeniedDialog';
 import {RailButton} from '@skyperch/app/components/viewer/RailButton';
 import {isInsideView} from '@skyperch/app/field/isInsideView';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {useLoops} from '@skyperch/app/viewer/loopContext';
 import {useAllowedChoices} from '@skyperch/app/viewer/useViewer';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 export function LocateButton(): ReactNode {
   const {clock, device, field, viewer} = useRuntime();
@@ -48,7 +47,7 @@ export function LocateButton(): ReactNode {
   return (
     <>
       <RailButton icon={request.isPending ? undefined : 'locate-outline'} color={iconColor} label="Locate" aria-busy={request.isPending} onPress={handlePress}>
-        {request.isPending && <ActivityIndicator color={COLORS.accent} aria-hidden />}
+        {request.isPending && <Spinner />}
       </RailButton>
       {request.data === null && <LocationDeniedDialog onClose={request.reset} />}
     </>

@@ -5,7 +5,9 @@ import {HeavyBodyText, ReadoutText, SmallText} from '@skyperch/app/components/te
 import {DoneButton} from '@skyperch/app/components/viewer/DoneButton';
 import {formatDistances, type Leg} from '@skyperch/app/field/measurement';
 import {useMeasurement} from '@skyperch/app/field/useMeasurement';
+import {useIsShortWindow} from '@skyperch/app/hooks/useIsShortWindow';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import type {ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 
@@ -14,7 +16,6 @@ const SUMMARY_HEIGHT = 64;
 const LEG_LIST_HEIGHT_FRACTION = 0.13;
 // On a phone held sideways, the legs go beside the total.
 const MIN_SINGLE_ROW_WIDTH = 640;
-const MIN_STACKED_HEIGHT = 500;
 
 function Prompt({pointCount}: {pointCount: number}): ReactNode {
   return (
@@ -43,9 +44,9 @@ export function MeasurePanel(): ReactNode {
   const {pointCount, legs, removeLastPoint, clearPoints} = useMeasurement();
   const {width, height} = useWindowDimensions();
   const hasLegs = legs.length > 0;
-  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH && height < MIN_STACKED_HEIGHT;
+  const isSingleRow = useIsShortWindow() && width >= MIN_SINGLE_ROW_WIDTH;
   return (
-    <Column role="group" aria-label="Measurement" radius="sheet" bg="page.floating" borderWidth={1} borderColor="rule" overflow="hidden">
+    <Column role="group" aria-label="Measurement" radius="sheet" {...FLOATING_SURFACE} overflow="hidden">
       <Row minHeight={SUMMARY_HEIGHT} pl={16} pr={8}>
         <Column role="status" aria-live="polite" flexShrink={1} mr="auto" py={4} pr={8}>
           {hasLegs ? <TotalDistance legs={legs} /> : <Prompt pointCount={pointCount} />}

@@ -1,5 +1,6 @@
 import {Box, Centered, Column, Icon, Row} from '@skyperch/app/components/core';
 import {CapitalsText, HeavySmallText, SmallText} from '@skyperch/app/components/text';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import {TIER_LIMITS, type Tier} from '@skyperch/domain/tiers';
 import type {ReactNode} from 'react';
 
@@ -40,7 +41,7 @@ function ValueCell({tier, value, role = 'cell'}: {tier: Tier; value: string | bo
 
 export function TierComparison(): ReactNode {
   return (
-    <Column role="table" aria-label="Free and Pro compared" radius="card" bg="surface" borderWidth={1} borderColor="rule" overflow="hidden">
+    <Column role="table" aria-label="Free and Pro compared" {...CARD_SURFACE} overflow="hidden">
       <Row role="row">
         <CapitalsText role="columnheader" color="text.faint" flex={1} px={12} py={10}>
           What you get

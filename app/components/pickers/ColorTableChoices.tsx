@@ -1,6 +1,6 @@
-import {Row, Tappable} from '@skyperch/app/components/core';
+import {OptionCard} from '@skyperch/app/components/content/OptionCard';
+import {Row} from '@skyperch/app/components/core';
 import {ColorBar} from '@skyperch/app/components/legend/ColorScale';
-import {BoldSmallText} from '@skyperch/app/components/text';
 import {COLOR_TABLE_NAMES} from '@skyperch/app/content/products';
 import {colorTableIdSchema, type ColorTableChoice, type ColorTableId} from '@skyperch/domain/colors/enhancements';
 import type {ReactNode} from 'react';
@@ -12,26 +12,11 @@ interface ColorTableChoicesProps {
 }
 
 function ColorTableCard({id, tables, chosen, onChoose}: ColorTableChoicesProps & {id: ColorTableId}): ReactNode {
-  const isChosen = id === chosen;
-  const choose = (): void => onChoose(id);
+  const selectTable = (): void => onChoose(id);
   return (
-    <Tappable
-      role="radio"
-      aria-checked={isChosen}
-      onPress={choose}
-      flexBasis={150}
-      flexGrow={1}
-      gap={4}
-      px={10}
-      pt={10}
-      pb={6}
-      radius="button"
-      borderWidth={2}
-      borderColor={isChosen ? 'accent' : 'surface.raised'}
-      bg="surface.raised">
+    <OptionCard label={COLOR_TABLE_NAMES[id]} isSelected={id === chosen} onPress={selectTable} flexBasis={150} flexGrow={1} gap={4} px={10} pt={10} pb={6}>
       <ColorBar table={tables[id]} />
-      <BoldSmallText color={isChosen ? 'accent' : 'text'}>{COLOR_TABLE_NAMES[id]}</BoldSmallText>
-    </Tappable>
+    </OptionCard>
   );
 }
 

@@ -3,25 +3,14 @@ import {IconButton} from '@skyperch/app/components/content/IconButton';
 import {ScrollingPage} from '@skyperch/app/components/content/ScrollingPage';
 import {StatusView} from '@skyperch/app/components/content/StatusView';
 import {Box, Column, Icon, Row} from '@skyperch/app/components/core';
+import {BaseInput} from '@skyperch/app/components/form/BaseInput';
 import {useDisclosure} from '@skyperch/app/hooks/useDisclosure';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {READABLE_WIDTH, TOUCH_TARGET} from '@skyperch/app/theme/shapes';
-import {FONTS, TEXT_STEPS} from '@skyperch/app/theme/typography';
 import type {ReactNode} from 'react';
-import {TextInput, type TextStyle} from 'react-native';
+import {type TextStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-// The field's border shows the focus, in place of the browser's ring.
-const INPUT_STYLE: TextStyle = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: TOUCH_TARGET,
-  color: COLORS.text,
-  fontFamily: FONTS.regular,
-  fontSize: TEXT_STEPS.body.fontSize,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};
+const INPUT_STYLE: TextStyle = {flex: 1, minWidth: 0, minHeight: TOUCH_TARGET};
 
 interface SearchFieldProps {
   label: string;
@@ -42,11 +31,11 @@ function SearchField({label, placeholder, query, onSearch, onClear}: SearchField
   return (
     <Row gap={8} pl={12} radius="button" bg="page" borderWidth={1} borderColor={focus.isOpen ? 'accent' : 'border'}>
       <Icon name="search-outline" size={20} color="text.faint" />
-      <TextInput
+      <BaseInput
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-        placeholderTextColor={COLORS['text.faint']}
+
         value={query}
         onChangeText={onSearch}
         onFocus={focus.open}
@@ -54,7 +43,7 @@ function SearchField({label, placeholder, query, onSearch, onClear}: SearchField
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance="dark"
+
         maxLength={60}
         style={INPUT_STYLE}
       />

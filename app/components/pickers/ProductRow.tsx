@@ -1,14 +1,13 @@
-import {Centered, Column, Icon, Row, Tappable} from '@skyperch/app/components/core';
+import {Thumbnail} from '@skyperch/app/components/content/Thumbnail';
+import {Column, Row, Tappable} from '@skyperch/app/components/core';
 import {UsableHours} from '@skyperch/app/components/legend/UsableHours';
 import {CurrentMark} from '@skyperch/app/components/pickers/CurrentMark';
 import {BoldBodyText, CaptionText, SmallText} from '@skyperch/app/components/text';
 import {channelsText, PRODUCT_TEXTS} from '@skyperch/app/content/products';
 import type {Product} from '@skyperch/domain/products/product';
-import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 
-const THUMBNAIL_SIDE = 64;
+const THUMBNAIL_SIZE = 64;
 
 interface ProductRowProps {
   product: Product;
@@ -21,10 +20,7 @@ export function ProductRow({product, thumbnailUrl, isCurrent, onChoose}: Product
   const choose = (): void => onChoose(product.id);
   return (
     <Tappable onPress={choose} flexDirection="row" alignItems="center" gap={12} px={16} py={10} borderBottomWidth={1} borderColor="rule" bg={isCurrent ? 'accent.tint' : 'clear'}>
-      <Centered aria-hidden width={THUMBNAIL_SIDE} height={THUMBNAIL_SIDE} radius="button" overflow="hidden" bg="surface.raised">
-        <Icon name="earth-outline" color="border" />
-        {thumbnailUrl && <Image source={thumbnailUrl} alt="" transition={150} style={StyleSheet.absoluteFill} />}
-      </Centered>
+      <Thumbnail uri={thumbnailUrl} size={THUMBNAIL_SIZE} />
       <Column flex={1}>
         {product.channel && <CaptionText color="accent">{channelsText(product)}</CaptionText>}
         <Row flexWrap="wrap">

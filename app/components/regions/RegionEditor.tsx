@@ -5,7 +5,7 @@ import {Column, Row} from '@skyperch/app/components/core';
 import {ConfirmDialog} from '@skyperch/app/components/form/ConfirmDialog';
 import {DiscardPrompt} from '@skyperch/app/components/form/DiscardPrompt';
 import {FormError} from '@skyperch/app/components/form/FormError';
-import {TextField} from '@skyperch/app/components/form/TextField';
+import {FormInput} from '@skyperch/app/components/form/FormInput';
 import {useNameForm} from '@skyperch/app/components/form/useNameForm';
 import {EditorLayout} from '@skyperch/app/components/regions/EditorLayout';
 import {RegionMap} from '@skyperch/app/components/regions/RegionMap';
@@ -89,7 +89,7 @@ export function RegionEditor({region}: {region: CustomRegion | undefined}): Reac
     <>
       <EditorLayout
         map={<RegionMap satellite={satellite} initialBounds={bounds} selection={selection} onSelect={setSelection} />}
-        nameField={<TextField control={control} name="name" label="Name" placeholder="Such as Red River Valley" enterKeyHint="done" />}
+        nameField={<FormInput control={control} name="name" label="Name" placeholder="Such as Red River Valley" enterKeyHint="done" />}
         actions={actions}
       />
       <DiscardPrompt hasChanges={hasChanges && !isFinished} />

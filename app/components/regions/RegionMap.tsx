@@ -5,16 +5,17 @@ import {RectangleDrawer} from '@skyperch/app/components/regions/RectangleDrawer'
 import {type Selection, convertSelectionToBbox, listHandleMarkers, moveHandle} from '@skyperch/app/components/regions/selection';
 import {HeavySmallText} from '@skyperch/app/components/text';
 import {type ScreenPoint, unprojectPoints} from '@skyperch/app/field/pageRequests';
+import {useMeasuredSize} from '@skyperch/app/hooks/useMeasuredSize';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {MapCanvas} from '@skyperch/app/map/MapCanvas';
 import {createMapLink} from '@skyperch/app/map/mapLink';
 import {useMapEvent, useMapState} from '@skyperch/app/map/useMap';
+import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {defaultLayerState, LAYERS} from '@skyperch/domain/layers/catalog';
 import type {Satellite} from '@skyperch/domain/satellites';
 import type {Marker} from '@skyperch/map/messages/markers';
 import {type ReactNode, useCallback, useState} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
 import {useStore} from 'zustand';
 
 type EditMode = 'draw' | 'pan';
@@ -41,7 +42,7 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
   const {log} = useRuntime();
   const [map] = useState(() => createMapLink(log));
   const [mode, setMode] = useState<EditMode>(selection ? 'pan' : 'draw');
-  const [size, setSize] = useState({width: 0, height: 0});
+  const [size, handleLayout] = useMeasuredSize();
   const isReady = useStore(map.status, status => status.isReady);
 
   const markers: Marker[] = selection ? [{id: 'region', kind: 'box', bbox: convertSelectionToBbox(selection, satellite)}, ...listHandleMarkers(selection)] : [];
@@ -61,7 +62,6 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
     },
     [map, onSelect],
   );
-  const handleLayout = (event: LayoutChangeEvent): void => setSize(event.nativeEvent.layout);
 
   function selectVisibleArea(): void {
     const {top, right, bottom, left} = MAP_PADDING;
@@ -77,7 +77,8 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
       {isReady && mode === 'draw' && <RectangleDrawer onDraw={selectPoints} />}
       {isReady && (
         <Row position="absolute" top={8} left={8} right={8} justifyContent="center" flexWrap="wrap" gap={8} pointerEvents="box-none">
-          <Segments label="Dragging on the map" choices={MODE_CHOICES} value={mode} onChange={setMode} {...FLOATING_CONTROL} />
+          {/* Without a fixed height, Yoga grows the segments to the full width of the row. */}
+          <Segments height={TOUCH_TARGET} label="Dragging on the map" choices={MODE_CHOICES} value={mode} onChange={setMode} {...FLOATING_CONTROL} />
           <Tappable px={12} radius="pill" onPress={selectVisibleArea} {...FLOATING_CONTROL}>
             <HeavySmallText color="accent">Use visible area</HeavySmallText>
           </Tappable>

@@ -6,24 +6,18 @@ import {StatusView} from '@skyperch/app/components/content/StatusView';
 import {Column} from '@skyperch/app/components/core';
 import {FavoriteList} from '@skyperch/app/components/favorites/FavoriteList';
 import {FavoritesToolbar} from '@skyperch/app/components/favorites/FavoritesToolbar';
+import {useIsShortWindow} from '@skyperch/app/hooks/useIsShortWindow';
 import {useFavorites} from '@skyperch/app/sync/useFavorites';
 import type {ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
-
-const MIN_HEIGHT_FOR_LARGE_ART = 500;
 
 function EmptyFavorites(): ReactNode {
   const navigation = useNavigation();
   const {user} = useAccountStatus();
-  const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const openSignIn = (): void => navigation.navigate('signIn');
   return (
     <ScrollingPage>
-      <StatusView
-        inline={height < MIN_HEIGHT_FOR_LARGE_ART}
-        art="favorite"
-        headline="No favorites yet"
-        message="Set up the Viewer the way you like it, then tap Add to save it here.">
+      <StatusView inline={isShortWindow} art="favorite" headline="No favorites yet" message="Set up the Viewer the way you like it, then tap Add to save it here.">
         {!user && <Button label="Sign in to sync" onPress={openSignIn} />}
       </StatusView>
     </ScrollingPage>

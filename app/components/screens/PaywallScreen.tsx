@@ -9,6 +9,7 @@ import {TOOL_NAMES} from '@skyperch/app/content/tools';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
 import {useSyncOnFocus} from '@skyperch/app/sync/useSync';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import type {ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -62,7 +63,7 @@ export function PaywallScreen(): ReactNode {
           <Box flex={1}>
             <FeatureOverview />
           </Box>
-          <Box width={PURCHASE_COLUMN_WIDTH} p={16} pb={4} radius="card" bg="surface" borderWidth={1} borderColor="rule">
+          <Box width={PURCHASE_COLUMN_WIDTH} p={16} pb={4} {...CARD_SURFACE}>
             <PurchasePanel />
           </Box>
         </Row>

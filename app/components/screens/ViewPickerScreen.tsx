@@ -11,14 +11,14 @@ export function ViewPickerScreen({navigation}: NativeStackScreenProps<StackRoute
   const viewer = useViewer();
   const showing = useAllowedChoices();
   const regions = useCustomRegions();
-  const withPro = useProGate();
+  const runWithPro = useProGate();
 
-  function open({id, group, grid}: View): void {
+  function openView({id, group, grid}: View): void {
     viewer.chooseView(id, group === 'custom' && grid.kind === 'local' ? grid.bbox : undefined);
     navigation.goBack();
   }
-  const choose = (view: View): void => (view.tier === 'pro' ? withPro(() => open(view), `${view.name} is a Pro view.`) : open(view));
+  const selectView = (view: View): void => (view.tier === 'pro' ? runWithPro(() => openView(view), `${view.name} is a Pro view.`) : openView(view));
   const editRegion = (regionId?: string): void => navigation.navigate('regionEditor', regionId ? {regionId} : undefined);
 
-  return <ViewPicker showing={showing} regions={regions} onChoose={choose} onEditRegion={editRegion} />;
+  return <ViewPicker showing={showing} regions={regions} onChoose={selectView} onEditRegion={editRegion} />;
 }

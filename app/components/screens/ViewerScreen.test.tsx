@@ -1,4 +1,5 @@
 import {launchApp} from '@skyperch/dev-app/testing/launchApp';
+import {pressLabel, pressText} from '@skyperch/dev-app/testing/press';
 import {launchSignedInApp} from '@skyperch/dev-app/testing/testAccount';
 import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
 import {createFrameList} from '@skyperch/dev-app/testing/testFrames';
@@ -24,8 +25,6 @@ let services;
 
 const getLoop = (paneIndex = 0) => page.state.loops?.[paneIndex] ?? [];
 const getLastSeekTime = () => page.received.findLast(message => message.type === 'seek').scanTime;
-const pressLabel = async label => fireEvent.press(await screen.findByLabelText(label));
-const pressText = async text => fireEvent.press(await screen.findByText(text));
 const waitForFrames = expected => waitFor(() => expect(getLoop().at(-1)).toMatchObject(expected));
 
 function extendFrameList(fields) {

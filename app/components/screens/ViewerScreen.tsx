@@ -9,6 +9,7 @@ import {LoopsProvider} from '@skyperch/app/viewer/loopContext';
 import {useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import {useViewerAddress} from '@skyperch/app/viewer/useViewerAddress';
 import type {ReactNode} from 'react';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 function ActiveMode(): ReactNode {
   const {OverMap} = useModeParts();
@@ -19,8 +20,15 @@ function ActiveMode(): ReactNode {
 function OpenSheet(): ReactNode {
   const name = useViewerSession('sheet');
   const mode = useModeParts();
+  const insets = useSafeAreaInsets();
   const Sheet = name ? SHEETS[name] : mode.Sheet;
-  return Sheet && <Sheet />;
+  if (!Sheet) return null;
+  // The tab bar covers the bottom inset, unless the mode has hidden it.
+  return (
+    <SafeAreaInsetsContext value={mode.needsRoom ? insets : {...insets, bottom: 0}}>
+      <Sheet />
+    </SafeAreaInsetsContext>
+  );
 }
 
 export function ViewerScreen(): ReactNode {

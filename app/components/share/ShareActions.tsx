@@ -1,15 +1,13 @@
 import {Button} from '@skyperch/app/components/content/Button';
 import {notify} from '@skyperch/app/components/content/Notices';
-import {Box, Column, Row} from '@skyperch/app/components/core';
+import {Box, Column, Row, Spinner} from '@skyperch/app/components/core';
 import {BoldSmallText} from '@skyperch/app/components/text';
 import type {ShareFormat} from '@skyperch/app/field/pageRequests';
 import type {JobControls, ShareJob, ShareProgress} from '@skyperch/app/field/useShareJob';
 import type {PreparedShare, ShareFile} from '@skyperch/app/platform/sharing/sharing';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {formatNumber} from '@skyperch/domain/units';
 import {useKeepAwake} from 'expo-keep-awake';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 interface ShareActionsProps {
   format: ShareFormat;
@@ -35,7 +33,7 @@ function JobProgress({progress: {label, fraction}, onCancel}: {progress: SharePr
   const percent = fraction === undefined ? undefined : Math.round(fraction * 100);
   return (
     <Row gap={12}>
-      {percent === undefined && <ActivityIndicator color={COLORS.accent} aria-hidden />}
+      {percent === undefined && <Spinner />}
       <Column role="progressbar" accessible aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} flex={1} gap={6}>
         <BoldSmallText>{label}…</BoldSmallText>
         {percent !== undefined && (

@@ -1,9 +1,8 @@
-import {Centered, type BoxProps} from '@skyperch/app/components/core';
+import {Centered, Spinner, type BoxProps} from '@skyperch/app/components/core';
 import {CaptionText} from '@skyperch/app/components/text';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 interface SharePreviewProps extends BoxProps {
   uri?: string;
@@ -11,7 +10,7 @@ interface SharePreviewProps extends BoxProps {
 }
 
 export function SharePreview({uri, hasFailed, ...props}: SharePreviewProps): ReactNode {
-  const placeholder = hasFailed ? <CaptionText color="text.secondary">No preview</CaptionText> : <ActivityIndicator color={COLORS.accent} aria-label="Drawing the preview" />;
+  const placeholder = hasFailed ? <CaptionText color="text.secondary">No preview</CaptionText> : <Spinner label="Drawing the preview" />;
   return (
     <Centered radius="card" bg="page" borderWidth={1} borderColor="rule" overflow="hidden" {...props}>
       {uri ? <Image source={{uri}} accessible accessibilityLabel="Preview" contentFit="contain" cachePolicy="none" style={StyleSheet.absoluteFill} /> : placeholder}

@@ -1,19 +1,16 @@
 import {splitLayoutProps, type LayoutProps} from '@skyperch/app/components/core/layoutProps';
 import {COLORS, type ColorToken} from '@skyperch/app/theme/colors';
-import {FONTS, TEXT_STEPS} from '@skyperch/app/theme/typography';
+import {FONTS, MAX_FONT_SCALE, TEXT_STEPS} from '@skyperch/app/theme/typography';
 import type {ComponentType, ReactNode} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 
 type ScaleTextProps = LayoutProps & TextProps & {color?: ColorToken; align?: TextStyle['textAlign']};
 
-// Past this, the system's large text would push the floating controls over the whole picture.
-const LARGEST_TEXT_SCALE = 1.6;
-
 function textStep(step: keyof typeof TEXT_STEPS, weight: keyof typeof FONTS): ComponentType<ScaleTextProps> {
   const base: TextStyle = {...TEXT_STEPS[step], fontFamily: FONTS[weight], fontVariant: ['tabular-nums']};
   return function ScaleText({color = 'text', align, style, ...props}: ScaleTextProps): ReactNode {
     const [layout, textProps] = splitLayoutProps(props);
-    return <Text maxFontSizeMultiplier={LARGEST_TEXT_SCALE} {...textProps} style={[base, {color: COLORS[color], textAlign: align}, style, layout as TextStyle]} />;
+    return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} style={[base, {color: COLORS[color], textAlign: align}, style, layout as TextStyle]} />;
   };
 }
 

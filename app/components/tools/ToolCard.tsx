@@ -5,6 +5,7 @@ import {Box, Column, Icon, Row, Tappable} from '@skyperch/app/components/core';
 import {HeavyBodyText, SmallText} from '@skyperch/app/components/text';
 import {ToolArt} from '@skyperch/app/components/tools/ToolArt';
 import {TOOL_TEXT, type ToolName} from '@skyperch/app/content/tools';
+import {CARD_SURFACE} from '@skyperch/app/theme/surfaces';
 import {useViewer} from '@skyperch/app/viewer/useViewer';
 import type {ReactNode} from 'react';
 
@@ -25,7 +26,7 @@ export function ToolCard({tool}: {tool: ToolName}): ReactNode {
   }
 
   return (
-    <Tappable onPress={openTool} flexDirection="row" alignItems="center" gap={12} p={12} radius="card" bg="surface" borderWidth={1} borderColor="rule">
+    <Tappable onPress={openTool} flexDirection="row" alignItems="center" gap={12} p={12} {...CARD_SURFACE}>
       <Box radius="button" overflow="hidden">
         <ToolArt tool={tool} size={ART_SIZE} />
       </Box>

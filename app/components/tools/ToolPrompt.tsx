@@ -3,6 +3,7 @@ import {Column, Row} from '@skyperch/app/components/core';
 import {HeavyBodyText, SmallText} from '@skyperch/app/components/text';
 import {DoneButton} from '@skyperch/app/components/viewer/DoneButton';
 import {TOOL_TEXT, type ToolName} from '@skyperch/app/content/tools';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {usePointSelection} from '@skyperch/app/tools/usePointSelection';
 import {useToolState} from '@skyperch/app/tools/useToolState';
 import {useViewer} from '@skyperch/app/viewer/useViewer';
@@ -23,7 +24,7 @@ export function ToolPrompt({tool}: {tool: ToolName}): ReactNode {
   const prompt = prompts.at(points.length);
   if (!prompt) return null;
   return (
-    <Row gap={8} pl={16} pr={8} py={8} radius="sheet" bg="page.floating" borderWidth={1} borderColor="rule">
+    <Row gap={8} pl={16} pr={8} py={8} radius="sheet" {...FLOATING_SURFACE}>
       <Column role="status" aria-live="polite" flex={1}>
         <HeavyBodyText>{title}</HeavyBodyText>
         {hasTappedSpace ? <SmallText color="warning">That point is in space. Tap the Earth.</SmallText> : <SmallText color="text.secondary">{prompt}</SmallText>}

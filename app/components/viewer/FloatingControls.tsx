@@ -6,28 +6,20 @@ import {LoopNotices} from '@skyperch/app/components/viewer/LoopNotices';
 import {PaneOverlays} from '@skyperch/app/components/viewer/PaneOverlays';
 import {COMPANIONS, RAIL_BUTTONS, useModeParts} from '@skyperch/app/components/viewer/parts';
 import {TopBar} from '@skyperch/app/components/viewer/TopBar';
+import {useMeasuredSize} from '@skyperch/app/hooks/useMeasuredSize';
 import {useMapState} from '@skyperch/app/map/useMap';
 import {COLORS} from '@skyperch/app/theme/colors';
 import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
 import {useAllowedChoices, useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
 import {LinearGradient} from 'expo-linear-gradient';
-import {useState, type ReactNode} from 'react';
-import type {LayoutChangeEvent, LayoutRectangle} from 'react-native';
+import {type ReactNode} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
-
-type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 const MARGIN = 8;
 const BOTTOM_WIDTH = 640;
 const MIN_WIDE_WIDTH = 700;
 const MAX_SHORT_HEIGHT = 440;
 const FADE = [COLORS['page.floating'], COLORS['page.faded']] as const;
-
-function useMeasuredSize(guess: Size): [Size, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState(guess);
-  // A browser reports no size for a screen that another covers.
-  return [size, ({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)];
-}
 
 function RailAndNotices({isSideBySide}: {isSideBySide: boolean}): ReactNode {
   const {needsRoom, AboveLoop} = useModeParts();

@@ -5,6 +5,7 @@ import {CaptionText, HeavyCaptionText} from '@skyperch/app/components/text';
 import {LoopTicks} from '@skyperch/app/components/viewer/LoopTicks';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {useLoops} from '@skyperch/app/viewer/loopContext';
 import {useStepping} from '@skyperch/app/viewer/useStepping';
 import {useAllowedChoices, useViewer, useViewerSession} from '@skyperch/app/viewer/useViewer';
@@ -35,7 +36,7 @@ export function LoopControls(): ReactNode {
   useEffect(() => (isFocused ? device.addShortcuts({' ': togglePlaying, ArrowLeft: stepBack, ArrowRight: stepForward}) : undefined));
 
   return (
-    <Row role="group" aria-label="Loop controls" flex={1} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule">
+    <Row role="group" aria-label="Loop controls" flex={1} radius="pill" {...FLOATING_SURFACE}>
       <IconButton icon="play-skip-back" size={18} label="Step back" onPress={stepBack} />
       <IconButton icon={playing ? 'pause' : 'play'} size={26} label={playing ? 'Pause' : 'Play'} onPress={togglePlaying} />
       <IconButton icon="play-skip-forward" size={18} label="Step forward" onPress={stepForward} />

@@ -1,14 +1,12 @@
 import {Button} from '@skyperch/app/components/content/Button';
 import {StatusArt, type StatusArtName} from '@skyperch/app/components/content/StatusArt';
-import {Centered, Row} from '@skyperch/app/components/core';
+import {Centered, Row, Spinner} from '@skyperch/app/components/core';
 import {BoldSmallText, HeavyBodyText, SmallText} from '@skyperch/app/components/text';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {useLoops} from '@skyperch/app/viewer/loopContext';
 import type {PaneLoop} from '@skyperch/app/viewer/usePaneLoop';
 import {useViewer} from '@skyperch/app/viewer/useViewer';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {useStore} from 'zustand';
 
 const MIN_HEIGHT_FOR_ART = 340;
@@ -43,7 +41,7 @@ export function LoopStatus({pane, paneHeight}: {pane: number; paneHeight: number
   if (!trouble) {
     return (
       <Row role="status" pointerEvents="none" gap={8} px={16} py={10} radius="pill" bg="page.floating">
-        <ActivityIndicator color={COLORS.accent} aria-hidden />
+        <Spinner />
         <BoldSmallText>Loading imagery</BoldSmallText>
       </Row>
     );

@@ -1,4 +1,5 @@
 import {Box} from '@skyperch/app/components/core';
+import {useMeasuredSize} from '@skyperch/app/hooks/useMeasuredSize';
 import {COLORS} from '@skyperch/app/theme/colors';
 import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
 import {useLoops} from '@skyperch/app/viewer/loopContext';
@@ -6,8 +7,8 @@ import {listTicks, tickAt, type Tick} from '@skyperch/app/viewer/ticks';
 import type {Stepping} from '@skyperch/app/viewer/useStepping';
 import {useViewer} from '@skyperch/app/viewer/useViewer';
 import {clamp} from '@skyperch/domain/numbers';
-import {memo, useMemo, useState, type ReactNode} from 'react';
-import type {AccessibilityActionEvent, LayoutChangeEvent} from 'react-native';
+import {memo, useMemo, type ReactNode} from 'react';
+import type {AccessibilityActionEvent} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
 import {useStore} from 'zustand';
@@ -38,9 +39,9 @@ function describeTicks(ticks: Tick[]): string {
 
 /** A tick for each frame, and a cursor on the one that shows. Dragging scrubs. */
 export function LoopTicks({stepBack, stepForward}: Stepping): ReactNode {
-  const {map, showFrame} = useViewer();
+  const {map, session, showFrame} = useViewer();
   const [{frames, list}] = useLoops();
-  const [width, setWidth] = useState(0);
+  const [{width}, handleLayout] = useMeasuredSize();
   const loadStates = useStore(map.status, status => status.loadStates);
   const ticks = useMemo(() => listTicks(frames, list?.gaps ?? [], loadStates), [frames, list?.gaps, loadStates]);
   const shown = useStore(map.status, status => ticks.findIndex(tick => tick.scanTime === status.scanTime));
@@ -48,12 +49,14 @@ export function LoopTicks({stepBack, stepForward}: Stepping): ReactNode {
   const scrubbing = useMemo(() => {
     function scrub({x}: {x: number}): void {
       const tick = tickAt(ticks, x / width);
-      if (tick) showFrame(tick.scanTime);
+      const {playing, seek} = session.getState();
+      // A drag reports at the screen's refresh rate, mostly within one tick.
+      const isShown = !playing && seek.scanTime === tick?.scanTime && seek.scanTime === map.status.getState().scanTime;
+      if (tick && !isShown) showFrame(tick.scanTime);
     }
     return Gesture.Pan().runOnJS(true).minDistance(0).onBegin(scrub).onUpdate(scrub);
-  }, [ticks, width, showFrame]);
+  }, [ticks, width, map, session, showFrame]);
 
-  const measure = ({nativeEvent}: LayoutChangeEvent): void => setWidth(nativeEvent.layout.width);
   const adjust = ({nativeEvent}: AccessibilityActionEvent): void => (nativeEvent.actionName === 'increment' ? stepForward() : stepBack());
   return (
     <GestureDetector gesture={scrubbing}>
@@ -69,7 +72,7 @@ export function LoopTicks({stepBack, stepForward}: Stepping): ReactNode {
         aria-valuetext={`Scan ${shown + 1} of ${ticks.length}: ${describeTicks(ticks)}`}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={adjust}
-        onLayout={measure}
+        onLayout={handleLayout}
         flex={1}
         height={TOUCH_TARGET}
         justifyContent="center">

@@ -2,6 +2,7 @@ import {IconButton} from '@skyperch/app/components/content/IconButton';
 import {Icon, Row, Tappable, type BoxProps, type IconName} from '@skyperch/app/components/core';
 import {HeavySmallText, SmallText} from '@skyperch/app/components/text';
 import {TOUCH_TARGET} from '@skyperch/app/theme/shapes';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {useState, type ReactNode} from 'react';
 
 interface MapNoticeProps extends BoxProps {
@@ -18,7 +19,7 @@ export function MapNotice({icon, message, action, onAction, closable = false, ..
   const close = (): void => setClosedMessage(message);
   if (message === closedMessage) return null;
   return (
-    <Row role="status" minHeight={TOUCH_TARGET} pl={12} radius="dialog" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
+    <Row role="status" minHeight={TOUCH_TARGET} pl={12} radius="dialog" {...FLOATING_SURFACE} {...props}>
       <Icon name={icon} size={18} color="warning" />
       <SmallText flex={1} p={8}>
         {message}

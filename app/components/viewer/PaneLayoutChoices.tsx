@@ -1,5 +1,5 @@
-import {Box, Row, Tappable} from '@skyperch/app/components/core';
-import {BoldSmallText} from '@skyperch/app/components/text';
+import {OptionCard} from '@skyperch/app/components/content/OptionCard';
+import {Box, Row} from '@skyperch/app/components/core';
 import {useAllowedChoices, useFitsFourPanes, useViewer} from '@skyperch/app/viewer/useViewer';
 import type {ViewerState} from '@skyperch/domain/viewerState';
 import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
@@ -29,21 +29,9 @@ function LayoutCard({layout, label}: {layout: PaneLayout; label: string}): React
   const isSelected = useAllowedChoices().panes.length === layout;
   const selectLayout = (): void => choosePaneLayout(layout);
   return (
-    <Tappable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={selectLayout}
-      flex={1}
-      alignItems="center"
-      gap={8}
-      p={12}
-      radius="card"
-      borderWidth={2}
-      borderColor={isSelected ? 'accent' : 'surface.raised'}
-      bg="surface.raised">
+    <OptionCard label={label} isSelected={isSelected} onPress={selectLayout} flex={1} alignItems="center" gap={8} p={12}>
       <LayoutDiagram layout={layout} isSelected={isSelected} />
-      <BoldSmallText color={isSelected ? 'accent' : 'text'}>{label}</BoldSmallText>
-    </Tappable>
+    </OptionCard>
   );
 }
 

@@ -4,16 +4,15 @@ import {LegendButton, LegendPill} from '@skyperch/app/components/legend/LegendPi
 import {HeavyCaptionText} from '@skyperch/app/components/text';
 import {LoopStatus} from '@skyperch/app/components/viewer/LoopStatus';
 import {ProductPill} from '@skyperch/app/components/viewer/Pills';
+import {type Size} from '@skyperch/app/hooks/useMeasuredSize';
 import {useNow} from '@skyperch/app/hooks/useNow';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {formatAge, formatUtc} from '@skyperch/app/utils/formatTime';
 import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
-import type {PixelBox} from '@skyperch/domain/frames';
 import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
 import type {Padding} from '@skyperch/map/messages/state';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
-
-type Size = Pick<PixelBox, 'width' | 'height'>;
 
 const MIN_WIDTH_FOR_INLINE_LEGEND = 540;
 const MIN_HEIGHT_FOR_LEGEND_ROW = 360;
@@ -44,7 +43,7 @@ function PaneHeader({pane, size}: {pane: number; size: Size}): ReactNode {
         <ProductPill pane={pane} />
         <LayersButton paneIndex={pane} />
         {legendPosition === 'inline' && <LegendPill productId={productId} colorTable={colorTable} />}
-        {legendPosition === 'dialog' && <LegendButton productId={productId} colorTable={colorTable} bg="page.floating" borderWidth={1} borderColor="rule" />}
+        {legendPosition === 'dialog' && <LegendButton productId={productId} colorTable={colorTable} {...FLOATING_SURFACE} />}
       </Row>
       {legendPosition === 'secondRow' && <LegendPill productId={productId} colorTable={colorTable} maxWidth="100%" />}
       <LateScanLabel pane={pane} />

@@ -4,6 +4,7 @@ import {notify} from '@skyperch/app/components/content/Notices';
 import {Icon, Tappable} from '@skyperch/app/components/core';
 import {HeavySmallText} from '@skyperch/app/components/text';
 import {useCustomRegions} from '@skyperch/app/sync/useCustomRegions';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
 import {DEFAULT_PRODUCT, findProduct} from '@skyperch/domain/products/catalog';
 import {SATELLITES, satelliteSchema, type Satellite} from '@skyperch/domain/satellites';
@@ -32,9 +33,7 @@ function PickerPill({subject, value, onPress}: PickerPillProps): ReactNode {
       pl={12}
       pr={8}
       radius="pill"
-      bg="page.floating"
-      borderWidth={1}
-      borderColor="rule">
+      {...FLOATING_SURFACE}>
       <HeavySmallText numberOfLines={1} flexShrink={1}>
         {value}
       </HeavySmallText>

@@ -1,6 +1,7 @@
 import {Icon, Row, type BoxProps} from '@skyperch/app/components/core';
 import {HeavySmallText, SmallText} from '@skyperch/app/components/text';
 import {useNow} from '@skyperch/app/hooks/useNow';
+import {FLOATING_SURFACE} from '@skyperch/app/theme/surfaces';
 import {formatAge, formatLocal, formatUtc} from '@skyperch/app/utils/formatTime';
 import {useLoops, useShownFrame} from '@skyperch/app/viewer/loopContext';
 import type {PaneLoop} from '@skyperch/app/viewer/usePaneLoop';
@@ -42,7 +43,7 @@ function ShownTime(): ReactNode {
 
 export function TimeLine(props: BoxProps): ReactNode {
   return (
-    <Row minHeight={28} pl={16} pr={12} radius="pill" bg="page.floating" borderWidth={1} borderColor="rule" {...props}>
+    <Row minHeight={28} pl={16} pr={12} radius="pill" {...FLOATING_SURFACE} {...props}>
       <ShownTime />
     </Row>
   );

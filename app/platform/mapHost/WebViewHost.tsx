@@ -32,6 +32,8 @@ export function WebViewHost({onPort, onMessage}: MapHostProps): ReactNode {
       setBuiltInZoomControls={false}
       textZoom={100}
       allowsLinkPreview={false}
+      // Otherwise iOS shows its text magnifier when a finger rests on a marker.
+      textInteractionEnabled={false}
       automaticallyAdjustContentInsets={false}
     />
   );

@@ -1,15 +1,12 @@
 import type {Device} from '@skyperch/app/platform/device';
 import type {Runtime} from '@skyperch/app/runtime';
 import {launchApp} from '@skyperch/dev-app/testing/launchApp';
-import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
-import {createFrameList, type FramesParams} from '@skyperch/dev-app/testing/testFrames';
-import {createTestMapPage, type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
-import {cannedTransport} from '@skyperch/dev-app/testing/testServices';
+import {type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
+import {type CannedReplies} from '@skyperch/dev-app/testing/testServices';
+import {createViewerServices} from '@skyperch/dev-app/testing/viewerServices';
 import type {FromPage} from '@skyperch/map/messages/fromPage';
 import type {ToPage} from '@skyperch/map/messages/toPage';
 import {act, waitFor} from '@testing-library/react-native';
-
-const NOW = Date.parse('2027-05-06T20:32:00Z');
 
 export interface FieldApp extends Runtime {
   page: TestMapPage;
@@ -21,10 +18,9 @@ export interface FieldApp extends Runtime {
 }
 
 /** Launches the app with a CONUS loop listed and its newest frame shown. */
-export async function launchFieldApp(device: Partial<Device> = {}, replies: Parameters<typeof cannedTransport>[0] = {}): Promise<FieldApp> {
-  const page = createTestMapPage();
-  const transport = cannedTransport({'/frames': ({params}) => createFrameList(params as FramesParams, NOW), ...replies});
-  const runtime = await launchApp({clock: {now: () => NOW}, transport, device: createTestDevice({...device, MapHost: page.MapHost})});
+export async function launchFieldApp(device: Partial<Device> = {}, replies: CannedReplies = {}): Promise<FieldApp> {
+  const {page, services} = createViewerServices(replies, device);
+  const runtime = await launchApp(services);
   const emitPageEvent: FieldApp['emitPageEvent'] = event => act(() => Promise.resolve(page.emit(event)));
 
   function getSentMessages<Type extends ToPage['type']>(type: Type): Extract<ToPage, {type: Type}>[] {

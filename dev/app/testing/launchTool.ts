@@ -1,14 +1,12 @@
 import {launchSignedInApp, type SignedInApp} from '@skyperch/dev-app/testing/testAccount';
-import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
-import {createFrameList, type FramesParams} from '@skyperch/dev-app/testing/testFrames';
-import {createTestMapPage, type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
-import {cannedTransport} from '@skyperch/dev-app/testing/testServices';
+import {createFrameList} from '@skyperch/dev-app/testing/testFrames';
+import {type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
+import {type CannedReplies} from '@skyperch/dev-app/testing/testServices';
+import {createViewerServices, NOW} from '@skyperch/dev-app/testing/viewerServices';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import type {FromPage} from '@skyperch/map/messages/fromPage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {AxiosAdapter, InternalAxiosRequestConfig} from 'axios';
-
-const NOW = Date.parse('2027-05-06T20:32:00Z');
 
 export const OKLAHOMA: LatLon = {lat: 35.5, lon: -97.5};
 
@@ -26,18 +24,17 @@ interface LaunchedTool {
 }
 
 /** Launches the app as a Pro user on the newest frame, and starts the tool named `title` from the Tools tab. */
-export async function launchTool(title: string, replies: Parameters<typeof cannedTransport>[0]): Promise<LaunchedTool> {
-  const page = createTestMapPage();
+export async function launchTool(title: string, replies: CannedReplies): Promise<LaunchedTool> {
+  const {page, services} = createViewerServices(replies);
   const requests: InternalAxiosRequestConfig[] = [];
-  const respond = cannedTransport({'/frames': ({params}) => createFrameList(params as FramesParams, NOW), ...replies});
   const transport: AxiosAdapter = request => {
     requests.push(request);
-    return respond(request);
+    return services.transport(request);
   };
   const emit = (event: FromPage): void => act(() => page.emit(event));
   const showFrame = (scanTime: string): void => emit({type: 'frameShown', scanTime, paneTimes: [scanTime]});
 
-  const app = await launchSignedInApp('pro', {transport, clock: {now: () => NOW}, device: createTestDevice({MapHost: page.MapHost})});
+  const app = await launchSignedInApp('pro', {...services, transport});
   showFrame(FRAME_TIMES[FRAME_TIMES.length - 1]);
   await screen.findByTestId('frame-time');
   fireEvent.press(screen.getByLabelText('Tools'));

@@ -1,16 +1,13 @@
 import type {Device} from '@skyperch/app/platform/device';
 import type {Runtime} from '@skyperch/app/runtime';
 import {launchApp} from '@skyperch/dev-app/testing/launchApp';
-import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
-import {createFrameList, type FramesParams} from '@skyperch/dev-app/testing/testFrames';
-import {createTestMapPage, type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
-import {cannedTransport} from '@skyperch/dev-app/testing/testServices';
+import {type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
+import {type CannedReplies} from '@skyperch/dev-app/testing/testServices';
+import {createViewerServices, NOW} from '@skyperch/dev-app/testing/viewerServices';
 import {defaultLayerState, LAYERS} from '@skyperch/domain/layers/catalog';
 import type {OverlayFeature, OverlayProperties, OverlayReply, PropertiesOf} from '@skyperch/domain/overlays/overlay';
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {act} from '@testing-library/react-native';
-
-export const NOW = Date.parse('2027-05-06T20:32Z');
 
 export const TORNADO_WARNING: PropertiesOf<'alert'> = {
   kind: 'alert',
@@ -43,13 +40,9 @@ export function createReply(features: OverlayFeature[], overrides?: Partial<Over
 }
 
 /** Launches the app at NOW with a CONUS loop and the given canned `replies`. */
-export async function launchOverlayApp(replies: Parameters<typeof cannedTransport>[0], deviceOverrides?: Partial<Device>): Promise<OverlayApp> {
-  const page = createTestMapPage();
-  const runtime = await launchApp({
-    clock: {now: () => NOW},
-    device: createTestDevice({...deviceOverrides, MapHost: page.MapHost}),
-    transport: cannedTransport({'/frames': ({params}) => createFrameList(params as FramesParams, NOW), ...replies}),
-  });
+export async function launchOverlayApp(replies: CannedReplies, deviceOverrides?: Partial<Device>): Promise<OverlayApp> {
+  const {page, services} = createViewerServices(replies, deviceOverrides);
+  const runtime = await launchApp(services);
   return {
     ...runtime,
     page,

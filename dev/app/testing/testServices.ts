@@ -6,7 +6,7 @@ import {systemClock} from '@skyperch/domain/time';
 import {AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
 
 /** By the start of a path. A handler returns the body, or throws an ApiError. */
-type CannedReplies = Record<string, (request: InternalAxiosRequestConfig) => unknown>;
+export type CannedReplies = Record<string, (request: InternalAxiosRequestConfig) => unknown>;
 
 export function cannedTransport(replies: CannedReplies): AxiosAdapter {
   return async config => {

@@ -1,6 +1,6 @@
 import type {CardContent, CardContext} from '@skyperch/app/components/cards/content/cardContent';
 import type {Formatter} from '@skyperch/app/components/cards/content/formatter';
-import {formatVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
+import {formatLayerVariable, type ActiveLayer} from '@skyperch/app/layers/layerStates';
 import type {GridUnit, GridValue} from '@skyperch/domain/grids/gridValue';
 import {isModelVariableId, MODEL_VARIABLES} from '@skyperch/domain/grids/modelVariables';
 import type {PropertiesOf} from '@skyperch/domain/overlays/overlay';
@@ -24,7 +24,7 @@ function formatGridValue(value: number, unit: GridUnit, format: Formatter): stri
 export function describeGridValue({value, unit, reason = 'none-detected', windDirection, dataTime, runTime}: GridValue, activeLayer: ActiveLayer, format: Formatter): CardContent {
   return {
     facts: {
-      [formatVariable(activeLayer) ?? 'Value']: value === null ? MISSING_VALUE_TEXTS[reason] : formatGridValue(value, unit, format),
+      [formatLayerVariable(activeLayer) ?? 'Value']: value === null ? MISSING_VALUE_TEXTS[reason] : formatGridValue(value, unit, format),
       From: format.direction(windDirection),
     },
     times: runTime ? {Valid: dataTime, 'RAP run': runTime} : {Observed: dataTime},
@@ -42,7 +42,7 @@ export function describeFlash({areaKm2}: PropertiesOf<'flash'>, {format, feature
 export function describeContour({label, value, validTime, runTime}: PropertiesOf<'contour'>, context: CardContext): CardContent {
   const variableId = context.variable?.id;
   const text = value !== undefined && isModelVariableId(variableId) ? formatGridValue(value, MODEL_VARIABLES[variableId].unit, context.format) : label;
-  return {title: context.layer.name, facts: {[formatVariable(context) ?? 'Value']: text}, times: {Valid: validTime, 'RAP run': runTime}};
+  return {title: context.layer.name, facts: {[formatLayerVariable(context) ?? 'Value']: text}, times: {Valid: validTime, 'RAP run': runTime}};
 }
 
 export function describeWindBarb({windKt, windDirection, validTime, runTime}: PropertiesOf<'wind-barb'>, context: CardContext): CardContent {

@@ -1,14 +1,12 @@
-import {Column, Row} from '@skyperch/app/components/core';
+import {Column, Row, Spinner} from '@skyperch/app/components/core';
 import {CaptionText, HeavyCaptionText, HeavySmallText, SmallText} from '@skyperch/app/components/text';
 import {TermLabel} from '@skyperch/app/components/tools/TermLabel';
 import {ANALYSIS_TERMS} from '@skyperch/app/content/analysisTerms';
-import {COLORS} from '@skyperch/app/theme/colors';
 import {formatUtc} from '@skyperch/app/utils/formatTime';
 import {formatLatLon} from '@skyperch/domain/geo/formatGeo';
 import type {CloudTop, Probe} from '@skyperch/domain/probe';
 import {formatNumber} from '@skyperch/domain/units';
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 function CloudTopValue({cloudTop}: {cloudTop: CloudTop | null}): ReactNode {
   if (!cloudTop) return <SmallText color="text.secondary">Clear, or very low cloud</SmallText>;
@@ -35,7 +33,7 @@ export function ProbeSummary({probe, isUpdating}: {probe: Probe; isUpdating: boo
         <SmallText color="text.secondary" flexGrow={1}>
           {formatLatLon(probe, 3)}
         </SmallText>
-        {isUpdating && <ActivityIndicator color={COLORS.accent} aria-label="Updating" />}
+        {isUpdating && <Spinner label="Updating" />}
         <SmallText color="text.secondary">{formatUtc(probe.scanTime, 'HH:mm:ss')}</SmallText>
       </Row>
     </>

@@ -1,9 +1,10 @@
 import {Toggle} from '@skyperch/app/components/content/Toggle';
 import {Column, Rule} from '@skyperch/app/components/core';
-import {NoImageryMessage, QueryResult} from '@skyperch/app/components/tools/QueryResult';
+import {QueryResult} from '@skyperch/app/components/tools/QueryResult';
 import {LoopSeries} from '@skyperch/app/components/tools/series/LoopSeries';
 import {SeriesOptions, useSeriesRadius} from '@skyperch/app/components/tools/series/SeriesOptions';
 import {TrackSummary} from '@skyperch/app/components/tools/series/TrackSummary';
+import {NoImageryMessage} from '@skyperch/app/components/tools/ToolMessage';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useStormTrack} from '@skyperch/app/tools/toolQueries';
 import {useToolState} from '@skyperch/app/tools/useToolState';

@@ -1,9 +1,10 @@
 import type {CursorStep} from '@skyperch/app/components/charts/ChartCursorArea';
 import {findNearestIndex} from '@skyperch/app/components/charts/chartGeometry';
 import {TimeSeriesChart} from '@skyperch/app/components/charts/TimeSeriesChart';
-import {QueryResult, ToolMessage} from '@skyperch/app/components/tools/QueryResult';
+import {QueryResult} from '@skyperch/app/components/tools/QueryResult';
 import {useSeriesRadius} from '@skyperch/app/components/tools/series/SeriesOptions';
 import {TermLabel} from '@skyperch/app/components/tools/TermLabel';
+import {ToolMessage} from '@skyperch/app/components/tools/ToolMessage';
 import {ANALYSIS_TERMS} from '@skyperch/app/content/analysisTerms';
 import {useTimeSeries} from '@skyperch/app/tools/toolQueries';
 import {useToolState} from '@skyperch/app/tools/useToolState';

@@ -1,6 +1,6 @@
 import {Button} from '@skyperch/app/components/content/Button';
 import {Column} from '@skyperch/app/components/core';
-import {NoImageryMessage} from '@skyperch/app/components/tools/QueryResult';
+import {NoImageryMessage} from '@skyperch/app/components/tools/ToolMessage';
 import {LoopSeries} from '@skyperch/app/components/tools/series/LoopSeries';
 import {SeriesOptions, useSeriesRadius} from '@skyperch/app/components/tools/series/SeriesOptions';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';

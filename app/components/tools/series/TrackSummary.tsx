@@ -1,7 +1,7 @@
 import {InfoButton} from '@skyperch/app/components/content/InfoButton';
 import {Centered, Column, Icon, Row} from '@skyperch/app/components/core';
 import {SmallText, TitleText} from '@skyperch/app/components/text';
-import {ToolMessage} from '@skyperch/app/components/tools/QueryResult';
+import {ToolMessage} from '@skyperch/app/components/tools/ToolMessage';
 import {ANALYSIS_TERMS} from '@skyperch/app/content/analysisTerms';
 import {useSetting} from '@skyperch/app/stores/settingsStore';
 import {formatUtc} from '@skyperch/app/utils/formatTime';

@@ -20,7 +20,6 @@ import {formatLatLon} from '@skyperch/domain/geo/formatGeo';
 import {analyzeSounding} from '@skyperch/domain/thermodynamics/analyzeSounding';
 import {formatHeight, formatSize} from '@skyperch/domain/units';
 import {useMemo, useState, type ReactNode} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 function SoundingDetails({sounding}: {sounding: Sounding}): ReactNode {
   const {levels} = sounding;
@@ -65,7 +64,7 @@ export function SoundingResult(): ReactNode {
   const [[position]] = useToolState('points');
   const query = useSounding(position);
   return (
-    <Column px={16} pt={4} pb={useSafeAreaInsets().bottom + 8}>
+    <Column px={16} pt={4} pb={8}>
       <QueryResult query={query}>{sounding => <SoundingDetails sounding={sounding} />}</QueryResult>
     </Column>
   );

@@ -1,34 +1,23 @@
 import {Column} from '@skyperch/app/components/core';
+import {BaseInput} from '@skyperch/app/components/form/BaseInput';
 import {FormError} from '@skyperch/app/components/form/FormError';
 import {HeavySmallText} from '@skyperch/app/components/text';
 import {COLORS} from '@skyperch/app/theme/colors';
 import {RADII} from '@skyperch/app/theme/shapes';
-import {FONTS, TEXT_STEPS} from '@skyperch/app/theme/typography';
 import {type ReactNode, useState} from 'react';
 import {type Control, type FieldPath, type FieldValues, useController} from 'react-hook-form';
-import {TextInput, type TextInputProps, type TextStyle} from 'react-native';
+import {type TextInputProps, type TextStyle} from 'react-native';
 
-const INPUT_STYLE: TextStyle = {
-  minHeight: 48,
-  paddingHorizontal: 12,
-  borderWidth: 2,
-  borderRadius: RADII.input,
-  color: COLORS.text,
-  fontFamily: FONTS.regular,
-  fontSize: TEXT_STEPS.body.fontSize,
-  // The border color indicates focus, so the browser's outline is hidden.
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};
+const INPUT_STYLE: TextStyle = {minHeight: 48, paddingHorizontal: 12, borderWidth: 2, borderRadius: RADII.input};
 
-interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
+interface FormInputProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
   name: FieldPath<Values>;
   label: string;
 }
 
 /** A react-hook-form text input with its label and validation error. */
-export function TextField<Values extends FieldValues>({control, name, label, style, ...inputProps}: TextFieldProps<Values>): ReactNode {
+export function FormInput<Values extends FieldValues>({control, name, label, style, ...inputProps}: FormInputProps<Values>): ReactNode {
   const {field, fieldState} = useController({control, name});
   const [isFocused, setIsFocused] = useState(false);
   const handleFocus = (): void => setIsFocused(true);
@@ -45,15 +34,14 @@ export function TextField<Values extends FieldValues>({control, name, label, sty
   return (
     <Column gap={4}>
       <HeavySmallText>{label}</HeavySmallText>
-      <TextInput
+      <BaseInput
         ref={field.ref}
         aria-label={label}
         value={field.value}
         onChangeText={field.onChange}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        keyboardAppearance="dark"
-        placeholderTextColor={COLORS['text.faint']}
+
         style={[INPUT_STYLE, colors, style]}
         {...inputProps}
       />
