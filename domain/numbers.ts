@@ -10,6 +10,15 @@ export function interpolate(from: number, to: number, fraction: number): number 
   return from + (to - from) * fraction;
 }
 
+export function roundTo(value: number, decimals: number): number {
+  return Math.round(value * 10 ** decimals) / 10 ** decimals;
+}
+
+/** The values from `first` in increments of `step` that do not pass `last`. */
+export function createRange(first: number, last: number, step: number = 1): number[] {
+  return Array.from({length: Math.floor((last - first) / step) + 1}, (_, index) => first + index * step);
+}
+
 /** A decimal number as text. Unlike `Number`, it rejects the empty string and hexadecimal, octal and binary literals. */
 export const numberTextSchema = z
   .string()

@@ -1,7 +1,7 @@
 import type {Page, Request} from '@playwright/test';
 import {frameListSchema} from '@skyperch/domain/frames';
 import {groundToAngles, nominalViewpoint} from '@skyperch/domain/geo/fixedGrid';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import {SATELLITES} from '@skyperch/domain/satellites';
 import {signIn} from '@skyperch/e2e/support/accounts';
 import {dragPointer, findScreenPoint, pressButton, selectRadio, setFrameCount, unprojectPoints} from '@skyperch/e2e/support/field';
@@ -41,7 +41,7 @@ function serializeRequest(request: Request) {
 
 async function locateAndPan(page: Page) {
   await pressButton(page, 'Locate');
-  await expect.poll(async () => distanceKm((await unprojectPoints(page, [[171, 440]]))[0], DEVICE)).toBeLessThan(200);
+  await expect.poll(async () => getDistanceKm((await unprojectPoints(page, [[171, 440]]))[0], DEVICE)).toBeLessThan(200);
 
   const [x, y] = await findScreenPoint(page, DEVICE);
   const fullSizeTile = page.waitForRequest(/\/tiles\/.*\/2\/\d\/\d$/);
@@ -52,7 +52,7 @@ async function locateAndPan(page: Page) {
       [x, y],
       [x + 1, y],
     ]);
-    expect(distanceKm(center, neighbor)).toBeLessThan(1);
+    expect(getDistanceKm(center, neighbor)).toBeLessThan(1);
   }).toPass({intervals: [400]});
   await dragPointer(page, [x, y], [x + 20, y + 10]);
   await fullSizeTile;

@@ -31,7 +31,7 @@ async function createWeatherCapabilities(context: ServerContext): Promise<Capabi
   const model = createModelReader(sources, renderer);
   const tiles = await createTiles(context);
   const imagery = createImagery(context, {sources, renderer, tiles, model});
-  const grids = createGrids(imagery.context, model);
+  const grids = createGrids(imagery.context);
   const overlays = createOverlays(context, sources, grids.providers);
   return [sources, renderer, tiles, imagery, createAnalysis(imagery.context, model), createThumbnails(imagery.context), grids, overlays, createExport(context, tiles.store)];
 }

@@ -1,6 +1,6 @@
 import {formatCompassPoint} from '@skyperch/domain/geo/compass';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {distanceKm, initialBearing} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm, getInitialBearing} from '@skyperch/domain/geo/greatCircle';
 import {formatDistance, type UnitSystem} from '@skyperch/domain/units';
 
 const POINT_LABELS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -20,8 +20,8 @@ export function getPointLabel(index: number): string {
 export function measureLegs(points: LatLon[]): Leg[] {
   return points.slice(1).map((end, index) => ({
     name: `${getPointLabel(index)}–${getPointLabel(index + 1)}`,
-    kilometers: distanceKm(points[index], end),
-    bearing: initialBearing(points[index], end),
+    kilometers: getDistanceKm(points[index], end),
+    bearing: getInitialBearing(points[index], end),
   }));
 }
 

@@ -4,7 +4,7 @@ import {useMapEvent, useMapMarkers} from '@skyperch/app/map/useMap';
 import {EMPTY_SELECTION} from '@skyperch/app/tools/toolStore';
 import {useToolState} from '@skyperch/app/tools/useToolState';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import type {Marker} from '@skyperch/map/messages/markers';
 import {useMemo} from 'react';
 
@@ -32,7 +32,7 @@ function createMarkers(tool: ToolName, points: LatLon[]): Marker[] {
 /** Appends `position` until there are `requiredCount` points. After that, it replaces the nearest one. */
 function addPoint(points: LatLon[], position: LatLon, requiredCount: number): LatLon[] {
   if (points.length < requiredCount) return [...points, position];
-  const nearest = points.reduce((best, point) => (distanceKm(point, position) < distanceKm(best, position) ? point : best));
+  const nearest = points.reduce((best, point) => (getDistanceKm(point, position) < getDistanceKm(best, position) ? point : best));
   return points.map(point => (point === nearest ? position : point));
 }
 

@@ -31,7 +31,7 @@ export async function startAccountBackend({
   environment,
 }: BackendOptions = {}): Promise<AccountBackend> {
   const standIns = await startAccountStandIns(clock);
-  const settings = testSettings({...standIns.environment, REQUESTS_PER_MINUTE: '1000000', ...environment});
+  const settings = testSettings({...standIns.environment, ...environment});
   const accounts = createAccounts({settings, clock, log}, stores);
   const api = await createApi({settings, clock, log}, [accounts], accounts.identifyCaller);
   standIns.addRoutes(api, settings);

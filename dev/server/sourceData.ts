@@ -10,8 +10,8 @@ async function runQuery<Row extends pg.QueryResultRow>(databaseUrl: string, quer
   }
 }
 
-/** Empties what the server learned from an earlier sky, whose files and clock are gone. Accounts and favorites stay. */
-export async function forgetSourceData(databaseUrl: string): Promise<void> {
+/** Truncates the `source_*` tables and the job schedule, which hold data from an earlier run with other files and another clock. */
+export async function truncateSourceTables(databaseUrl: string): Promise<void> {
   const tables = await runQuery<{name: string}>(
     databaseUrl,
     `select quote_ident(tablename) as name from pg_tables where schemaname = current_schema() and (starts_with(tablename, 'source_') or tablename = 'job_schedule')`,

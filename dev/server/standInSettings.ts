@@ -9,5 +9,7 @@ export const STAND_IN_SETTINGS: Environment = {
   SIGNING_SECRET: 'signing-secret-for-tests-and-nothing-else',
   BILLING_SECRET: 'billing-secret-for-tests-and-nothing-else',
   PORT: '0',
+  // All development and test traffic comes from one IP address.
+  REQUESTS_PER_MINUTE: '100000000',
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
 };

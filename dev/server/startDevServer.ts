@@ -1,7 +1,7 @@
 import {startAccountStandIns} from '@skyperch/dev/accounts/standIns';
 import type {Noaa} from '@skyperch/dev/noaa/startNoaa';
 import {createScratchDatabase} from '@skyperch/dev/server/databases';
-import {forgetSourceData} from '@skyperch/dev/server/sourceData';
+import {truncateSourceTables} from '@skyperch/dev/server/sourceData';
 import {addOutageRoute, openSources, type SourceChoice} from '@skyperch/dev/server/sources';
 import {STAND_IN_SETTINGS} from '@skyperch/dev/server/standInSettings';
 import type {Clock} from '@skyperch/domain/time';
@@ -51,7 +51,7 @@ async function startParts({environment = {}, onSignInCode, ...choice}: DevServer
   accounts.addRoutes(server.api, settings);
   if (noaa) addOutageRoute(server.api, noaa, settings.DATABASE_URL);
 
-  await forgetSourceData(settings.DATABASE_URL);
+  await truncateSourceTables(settings.DATABASE_URL);
   await server.start();
   return {url: `http://127.0.0.1:${new URL(server.api.listeningOrigin).port}`, clock, noaa};
 }

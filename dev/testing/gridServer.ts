@@ -8,7 +8,6 @@ import {pictureSchema} from '@skyperch/domain/overlays/gridProperties';
 import {overlayReplySchema, type OverlayReply, type PropertiesOf} from '@skyperch/domain/overlays/overlay';
 import type {Clock} from '@skyperch/domain/time';
 import {createGrids} from '@skyperch/server/grids/createGrids';
-import {createModelReader} from '@skyperch/server/grids/model/modelReader';
 import {createApi} from '@skyperch/server/http/api';
 import {createOverlays} from '@skyperch/server/overlays/createOverlays';
 
@@ -26,7 +25,7 @@ export interface GridServer extends ImageryClient {
 export async function startGridServer(sky: Sky, clock: Clock, threadCount: number = 1): Promise<GridServer> {
   const imageryServer = await startImageryServer(sky, clock, {}, threadCount);
   const {context} = imageryServer.imagery;
-  const grids = createGrids(context, createModelReader(context.sources, context.renderer));
+  const grids = createGrids(context);
   const api = await createApi(context, [context.tiles, createOverlays(context, context.sources, grids.providers)], () => Promise.resolve({userId: 'user', tier: 'pro'}));
   const client = imageryClient(await api.listen({host: '127.0.0.1', port: 0}));
 

@@ -42,7 +42,7 @@ export function imageryClient(url: string): ImageryClient {
 /** The imagery routes alone, over a sky. Any `Authorization` header counts as Pro, and no job runs by itself. */
 export async function startImageryServer(sky: Sky, clock: Clock, environment: Environment = {}, threads: number = 1): Promise<ImageryServer> {
   const noaa = await startNoaa({sky});
-  const context = await createTestContext({SOURCE_URL_TEMPLATE: noaa.urlTemplate, RENDER_AHEAD_VIEWS: '0', REQUESTS_PER_MINUTE: '1000000', ...environment}, clock);
+  const context = await createTestContext({SOURCE_URL_TEMPLATE: noaa.urlTemplate, RENDER_AHEAD_VIEWS: '0', ...environment}, clock);
   const [sources, tiles] = await Promise.all([createSources(context), createTiles(context)]);
   const renderer = createRenderer({...sources, threads});
   const model = createModelReader(sources, renderer);

@@ -4,7 +4,7 @@ import {chance} from '@skyperch/dev/noaa/scene/curves';
 import type {MemorySky} from '@skyperch/dev/noaa/sky';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {anglesToGround} from '@skyperch/domain/geo/fixedGrid';
-import {destination} from '@skyperch/domain/geo/greatCircle';
+import {getDestination} from '@skyperch/domain/geo/greatCircle';
 import {HOUR} from '@skyperch/domain/time';
 import {KILOMETERS_PER_NAUTICAL_MILE} from '@skyperch/domain/units';
 
@@ -25,7 +25,7 @@ interface MovingScene {
 }
 
 export function advancePosition(position: LatLon, {knots, heading}: Velocity, duration: number): LatLon {
-  return destination(position, heading, (knots * KILOMETERS_PER_NAUTICAL_MILE * duration) / HOUR);
+  return getDestination(position, heading, (knots * KILOMETERS_PER_NAUTICAL_MILE * duration) / HOUR);
 }
 
 /** The middle `pixelCount` square of an East mesoscale sector, at the real 2 km resolution. */

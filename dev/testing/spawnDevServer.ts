@@ -13,7 +13,7 @@ export interface SpawnedServer {
 /** Runs `npm run dev:server` in a process and on a database of its own. */
 export async function spawnDevServer(flags: string[], environment: Record<string, string> = {}): Promise<SpawnedServer> {
   const database = await createScratchDatabase();
-  const env = {PORT: '0', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '1000000', DATABASE_URL: database.url, ...environment};
+  const env = {PORT: '0', LOG_LEVEL: 'error', DATABASE_URL: database.url, ...environment};
   const server = execa('node', ['--import', 'tsx', 'dev/commands/dev.ts', ...flags], {cwd: PROJECT_ROOT, env, stdout: ['pipe', 'inherit'], stderr: 'inherit', reject: false});
   const stop = async (): Promise<void> => {
     server.kill();

@@ -31,7 +31,6 @@ export async function spawnProductionServer(environment: Environment): Promise<S
     ...STAND_IN_SETTINGS,
     PORT: String(await getPort({host: '127.0.0.1'})),
     CACHE_DIR: cacheDirectory,
-    REQUESTS_PER_MINUTE: '100000000',
     ...environment,
     LOG_LEVEL: 'info',
   };

@@ -5,27 +5,27 @@ import {distance as getTurfDistance} from '@turf/distance';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
-export function distanceKm(from: LatLon, to: LatLon): number {
+export function getDistanceKm(from: LatLon, to: LatLon): number {
   return getTurfDistance([from.lon, from.lat], [to.lon, to.lat]);
 }
 
 /** The heading at the start, in degrees clockwise from true north. */
-export function initialBearing(from: LatLon, to: LatLon): number {
+export function getInitialBearing(from: LatLon, to: LatLon): number {
   return (getTurfBearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
 }
 
-export function destination(from: LatLon, bearing: number, kilometers: number): LatLon {
+export function getDestination(from: LatLon, bearing: number, kilometers: number): LatLon {
   const [lon, lat] = getTurfDestination([from.lon, from.lat], kilometers, bearing).geometry.coordinates;
   return {lat, lon: wrapLongitude(lon)};
 }
 
 /** Evenly spaced, both ends included. */
-export function pointsAlong(from: LatLon, to: LatLon, count: number): LatLon[] {
-  const [bearing, kilometers] = [initialBearing(from, to), distanceKm(from, to)];
-  return Array.from({length: count}, (_, index) => destination(from, bearing, (kilometers * index) / (count - 1)));
+export function listPointsAlong(from: LatLon, to: LatLon, count: number): LatLon[] {
+  const [bearing, kilometers] = [getInitialBearing(from, to), getDistanceKm(from, to)];
+  return Array.from({length: count}, (_, index) => getDestination(from, bearing, (kilometers * index) / (count - 1)));
 }
 
 /** A closed ring: the last point repeats the first. */
-export function ringAround(center: LatLon, radiusKm: number, sides: number): LatLon[] {
-  return Array.from({length: sides + 1}, (_, index) => destination(center, (360 * (index % sides)) / sides, radiusKm));
+export function createRing(center: LatLon, radiusKm: number, sides: number): LatLon[] {
+  return Array.from({length: sides + 1}, (_, index) => getDestination(center, (360 * (index % sides)) / sides, radiusKm));
 }

@@ -2,11 +2,6 @@ import {sampleColor, type ColorStop, type ColorTable} from '@skyperch/domain/col
 
 const TRANSPARENT = '#00000000';
 
-/** Multiples of `step` from `first` to `last`, inclusive. */
-export function createRange(first: number, last: number, step: number): number[] {
-  return Array.from({length: Math.round((last - first) / step) + 1}, (_, index) => first + index * step);
-}
-
 /** Spaces `colors` evenly from `minimum` to `maximum`. */
 export function createEvenStops(minimum: number, maximum: number, colors: string[]): ColorStop[] {
   return colors.map((color, index) => [minimum + ((maximum - minimum) * index) / (colors.length - 1), color]);

@@ -1,6 +1,7 @@
 import {ticksAt, type ColorTable} from '@skyperch/domain/colors/colorTable';
-import {createBandedTable, createEvenStops, createRange, hideBelowMinimum} from '@skyperch/domain/grids/bandedTable';
+import {createBandedTable, createEvenStops, hideBelowMinimum} from '@skyperch/domain/grids/bandedTable';
 import type {GridUnit} from '@skyperch/domain/grids/gridValue';
+import {createRange} from '@skyperch/domain/numbers';
 
 export const THERMAL_COLORS = ['#5e2b97', '#2c5fd6', '#35b7e8', '#5fd38d', '#f5e653', '#f5912b', '#d92b2b', '#8f1152'];
 export const MOISTURE_COLORS = ['#7a4a1d', '#bf9552', '#ece2b6', '#8fd17f', '#1f9e4a', '#127c8c', '#2b3fa8', '#8a3fc9'];

@@ -1,5 +1,6 @@
 import {ticksAt, type ColorStop, type ColorTable} from '@skyperch/domain/colors/colorTable';
-import {createBandedTable, createRange, hideBelowMinimum} from '@skyperch/domain/grids/bandedTable';
+import {createBandedTable, hideBelowMinimum} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 
 /** Drawn where no radar can see, so that it is not mistaken for an area without echoes. */
 export const NO_COVERAGE_COLOR = '#8c96a538';

@@ -1,6 +1,6 @@
-import {createRange} from '@skyperch/domain/grids/bandedTable';
 import {MODEL_VARIABLES, type ModelVariableId} from '@skyperch/domain/grids/modelVariables';
 import type {LayerVariable, ServedLayer} from '@skyperch/domain/layers/layer';
+import {createRange} from '@skyperch/domain/numbers';
 import {HOUR, MINUTE, SECOND} from '@skyperch/domain/time';
 
 const RADAR = {kind: 'picture', group: 'radar', credit: 'NOAA MRMS', defaultOpacity: 0.85, refreshInterval: MINUTE, staleAfter: 10 * MINUTE} as const;

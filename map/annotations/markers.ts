@@ -1,5 +1,5 @@
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {pointsAlong, ringAround} from '@skyperch/domain/geo/greatCircle';
+import {createRing, listPointsAlong} from '@skyperch/domain/geo/greatCircle';
 import {createStyledFeature} from '@skyperch/map/annotations/AnnotationLayer';
 import type {Marker} from '@skyperch/map/messages/markers';
 import {projectBox, projectLine} from '@skyperch/map/projection/geometry';
@@ -63,7 +63,7 @@ function createLabelFeatures(label: string | undefined, coordinate: Coordinate |
 }
 
 function createLineFeatures({points, labels, dashed, color = COLORS.accent}: LineMarker, projection: MapProjection): Feature[] {
-  const legs = points.slice(1).map((end, index) => pointsAlong(points[index], end, LEG_POINTS));
+  const legs = points.slice(1).map((end, index) => listPointsAlong(points[index], end, LEG_POINTS));
   const line = createStyledFeature(new MultiLineString(projectLine(legs.flat(), projection), 'XY'), createCasedLine(color, 2.5, {lineDash: dashed ? [6, 8] : undefined}));
   return [line, ...legs.flatMap((leg, index) => createLabelFeatures(labels?.[index], projection.project(leg[(LEG_POINTS - 1) / 2]), LABEL_OFFSETS.leg))];
 }
@@ -79,7 +79,7 @@ export function createMarkerFeatures(marker: Marker, projection: MapProjection):
     case 'line':
       return createLineFeatures(marker, projection);
     case 'circle':
-      return [createAreaFeature(ringAround(marker.center, marker.radiusKm, CIRCLE_SIDES).map(projection.projectNearest), marker.color)];
+      return [createAreaFeature(createRing(marker.center, marker.radiusKm, CIRCLE_SIDES).map(projection.projectNearest), marker.color)];
     case 'box':
       return [createAreaFeature(projectBox(marker.bbox, projection), marker.color)];
     default: {

@@ -1,5 +1,5 @@
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import type {MapProjection} from '@skyperch/map/projection/projection';
 import type {Coordinate} from 'ol/coordinate.js';
 import {getCenter, getHeight, getWidth, type Extent} from 'ol/extent.js';
@@ -34,7 +34,7 @@ function getScaleFactor(position: LatLon, projection: MapProjection): number {
   // Offsets toward the center of the disk stay inside the limb.
   const xNeighbor = projection.unproject([x + (x > 0 ? -PROBE_METERS : PROBE_METERS), y]) as LatLon;
   const yNeighbor = projection.unproject([x, y + (y > 0 ? -PROBE_METERS : PROBE_METERS)]) as LatLon;
-  return PROBE_METERS / (1000 * Math.sqrt(distanceKm(position, xNeighbor) * distanceKm(position, yNeighbor)));
+  return PROBE_METERS / (1000 * Math.sqrt(getDistanceKm(position, xNeighbor) * getDistanceKm(position, yNeighbor)));
 }
 
 function findNearestPosition([x, y]: Coordinate, {unproject, horizon}: MapProjection): LatLon {

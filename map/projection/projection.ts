@@ -1,7 +1,7 @@
 import type {TiledPicture} from '@skyperch/domain/frames';
 import {wrapLongitude, type LatLon} from '@skyperch/domain/geo/coordinates';
 import {anglesToGround, groundToAngles, nominalViewpoint, type Viewpoint} from '@skyperch/domain/geo/fixedGrid';
-import {destination, EARTH_RADIUS_KM, initialBearing, ringAround} from '@skyperch/domain/geo/greatCircle';
+import {createRing, EARTH_RADIUS_KM, getDestination, getInitialBearing} from '@skyperch/domain/geo/greatCircle';
 import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {SATELLITES, type Satellite} from '@skyperch/domain/satellites';
 import type {Coordinate} from 'ol/coordinate.js';
@@ -39,12 +39,12 @@ function createGeostationary(viewpoint: Viewpoint): MapProjection {
     return angles && [angles.x * viewpoint.height, angles.y * viewpoint.height];
   }
   function projectNearest(position: LatLon): Coordinate {
-    return project(position) ?? (project(destination(nadir, initialBearing(nadir, position), HORIZON_KM)) as Coordinate);
+    return project(position) ?? (project(getDestination(nadir, getInitialBearing(nadir, position), HORIZON_KM)) as Coordinate);
   }
   function unproject([x, y]: Coordinate): LatLon | null {
     return anglesToGround(viewpoint, {x: x / viewpoint.height, y: y / viewpoint.height});
   }
-  const horizon = ringAround(nadir, HORIZON_KM, HORIZON_SIDES).map(projectNearest);
+  const horizon = createRing(nadir, HORIZON_KM, HORIZON_SIDES).map(projectNearest);
   return {key: JSON.stringify(viewpoint), project, projectNearest, unproject, horizon, outline: horizon, typicalScale: 0.8};
 }
 
@@ -62,7 +62,7 @@ function createMercator(origin: number, satelliteLongitude: number, pictureX: nu
   function projectCorner(east: number, north: number): Coordinate {
     return project({lat: north * MERCATOR_LIMITS.north, lon: satelliteLongitude + east * MERCATOR_LIMITS.east});
   }
-  const horizon = ringAround({lat: 0, lon: satelliteLongitude}, HORIZON_KM, HORIZON_SIDES).map(project);
+  const horizon = createRing({lat: 0, lon: satelliteLongitude}, HORIZON_KM, HORIZON_SIDES).map(project);
   const outline = [projectCorner(-1, -1), projectCorner(-1, 1), projectCorner(1, 1), projectCorner(1, -1), projectCorner(-1, -1)];
   return {key: `${origin} ${nadirOffset.toFixed(3)}`, project, projectNearest: project, unproject, horizon, outline, typicalScale: 1.25};
 }

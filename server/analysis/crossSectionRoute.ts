@@ -1,11 +1,11 @@
 import {CROSS_SECTION_VARIABLES, crossSectionSchema, crossSectionVariableSchema, type CrossSection, type CrossSectionVariable} from '@skyperch/domain/analysis/crossSection';
 import {ApiError} from '@skyperch/domain/errors';
 import {positionListSchema, type LatLon} from '@skyperch/domain/geo/coordinates';
-import {distanceKm, pointsAlong} from '@skyperch/domain/geo/greatCircle';
-import {clamp} from '@skyperch/domain/numbers';
+import {getDistanceKm, listPointsAlong} from '@skyperch/domain/geo/greatCircle';
+import {clamp, roundTo} from '@skyperch/domain/numbers';
 import {getEquivalentPotentialTemperature, getPotentialTemperature} from '@skyperch/domain/thermodynamics/adiabats';
 import {instantSchema, type Clock} from '@skyperch/domain/time';
-import {getForecastTimes, requireModelTime, requireProfiles, roundTo} from '@skyperch/server/analysis/modelQueries';
+import {getForecastTimes, requireModelTime, requireProfiles} from '@skyperch/server/analysis/modelQueries';
 import type {Forecast, ModelReader} from '@skyperch/server/grids/model/modelReader';
 import type {ModelQuantity} from '@skyperch/server/grids/model/quantities';
 import type {Api} from '@skyperch/server/http/api';
@@ -35,9 +35,9 @@ function getVariableSource(variable: CrossSectionVariable): VariableSource {
 }
 
 function listColumnPositions([start, end]: LatLon[]): LatLon[] {
-  const lengthKm = distanceKm(start, end);
+  const lengthKm = getDistanceKm(start, end);
   if (lengthKm < MIN_LINE_KM) throw new ApiError('invalid_request', `The ends of the line must be at least ${MIN_LINE_KM} km apart.`);
-  return pointsAlong(start, end, clamp(Math.ceil(lengthKm / MODEL_GRID_SPACING_KM) + 1, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT));
+  return listPointsAlong(start, end, clamp(Math.ceil(lengthKm / MODEL_GRID_SPACING_KM) + 1, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT));
 }
 
 async function readCrossSection(forecast: Forecast, positions: LatLon[], variable: CrossSectionVariable): Promise<CrossSection> {
@@ -50,7 +50,7 @@ async function readCrossSection(forecast: Forecast, positions: LatLon[], variabl
     variable,
     unit: colorTable.unit,
     positions: positions.map(({lat, lon}) => ({lat: roundTo(lat, 3), lon: roundTo(lon, 3)})),
-    distances: positions.map(position => roundTo(distanceKm(positions[0], position), 2)),
+    distances: positions.map(position => roundTo(getDistanceKm(positions[0], position), 2)),
     pressures: forecast.pressureLevels,
     values: forecast.pressureLevels.map(pressure => valuesByPressure.map(column => column.get(pressure) ?? null)),
     // Rounded up, so that every level with a value has a lower pressure than the ground.

@@ -24,8 +24,3 @@ export async function requireProfiles<Quantity extends ModelQuantity>(forecast: 
 export function getForecastTimes({runTime, validTime}: Forecast): {runTime: string; validTime: string} {
   return {runTime: toIsoTime(runTime), validTime: toIsoTime(validTime)};
 }
-
-/** Short numbers keep responses small on a slow connection. */
-export function roundTo(value: number, decimals: number): number {
-  return Math.round(value * 10 ** decimals) / 10 ** decimals;
-}

@@ -3,7 +3,7 @@ import {memorySky} from '@skyperch/dev/noaa/sky';
 import {startImageryServer} from '@skyperch/dev/testing/imageryServer';
 import {samplePath} from '@skyperch/dev/testing/samples';
 import {crossSectionVariableSchema} from '@skyperch/domain/analysis/crossSection';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {MINUTE} from '@skyperch/domain/time';
 import {readFields} from '@skyperch/server/grib/readFields';
 import {describeStoredField} from '@skyperch/server/grids/model/storedFields';

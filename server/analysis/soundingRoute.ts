@@ -1,10 +1,11 @@
 import {soundingSchema, type Sounding, type SoundingLevel} from '@skyperch/domain/analysis/sounding';
 import {latLonQuerySchema, type LatLon} from '@skyperch/domain/geo/coordinates';
+import {roundTo} from '@skyperch/domain/numbers';
 import {liftParcel} from '@skyperch/domain/thermodynamics/parcel';
 import {getWindDirection, getWindSpeed} from '@skyperch/domain/thermodynamics/wind';
 import {instantSchema, type Clock} from '@skyperch/domain/time';
 import {KNOTS_PER_METER_PER_SECOND} from '@skyperch/domain/units';
-import {getForecastTimes, requireModelTime, requireProfiles, roundTo} from '@skyperch/server/analysis/modelQueries';
+import {getForecastTimes, requireModelTime, requireProfiles} from '@skyperch/server/analysis/modelQueries';
 import type {Forecast, ModelReader} from '@skyperch/server/grids/model/modelReader';
 import type {Api} from '@skyperch/server/http/api';
 import {requirePro} from '@skyperch/server/http/caller';

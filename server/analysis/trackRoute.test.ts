@@ -2,7 +2,7 @@ import {memorySky} from '@skyperch/dev/noaa/sky';
 import {startImageryServer} from '@skyperch/dev/testing/imageryServer';
 import {advancePosition, publishMovingScene} from '@skyperch/dev/testing/movingScenes';
 import {timesUpTo} from '@skyperch/dev/testing/plainScans';
-import {destination, distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDestination, getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import {DAY, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {beforeAll, beforeEach, expect, test} from 'vitest';
 
@@ -29,7 +29,7 @@ function getStormCenter(time, velocity = VELOCITY) {
 }
 
 function publishStorms(times, getCenters = time => [getStormCenter(time)]) {
-  const getKelvin = (position, time) => GROUND_KELVIN - Math.max(0, ...getCenters(time).map(center => 80 * Math.exp(-((distanceKm(center, position) / 8) ** 2))));
+  const getKelvin = (position, time) => GROUND_KELVIN - Math.max(0, ...getCenters(time).map(center => 80 * Math.exp(-((getDistanceKm(center, position) / 8) ** 2))));
   return publishMovingScene(sky, {center: CENTER, times, getKelvin, noiseKelvin: 0.5});
 }
 
@@ -63,15 +63,15 @@ test('measures motion of a sixth of a pixel per scan', async () => {
 
 test('starts from the coldest pixel near the tap', async () => {
   await publishStorms([now]);
-  const {points} = await fetchTrack([now], now, destination(CENTER, 90, 12));
-  expect(distanceKm(points[0], CENTER)).toBeLessThan(3);
+  const {points} = await fetchTrack([now], now, getDestination(CENTER, 90, 12));
+  expect(getDistanceKm(points[0], CENTER)).toBeLessThan(3);
 });
 
 test('with parallax, the track lies nearer the satellite and keeps its motion', async () => {
   const times = timesUpTo(now, 7, 5 * MINUTE);
   await publishStorms(times);
   const track = await (await server.get(`/track?${createQuery(CENTER, times, {parallax: 1})}`, 'pro')).json();
-  expect(distanceKm(track.points.at(-1), destination(CENTER, 144, 13))).toBeLessThan(4);
+  expect(getDistanceKm(track.points.at(-1), getDestination(CENTER, 144, 13))).toBeLessThan(4);
   expectMotion(track, VELOCITY);
 });
 
@@ -91,9 +91,9 @@ test('continues across a damaged scan', async () => {
 
 test('stays on the tapped storm beside an identical neighbor', async () => {
   const times = timesUpTo(now, 5, 5 * MINUTE);
-  await publishStorms(times, time => [getStormCenter(time), destination(getStormCenter(time), 240, 22)]);
+  await publishStorms(times, time => [getStormCenter(time), getDestination(getStormCenter(time), 240, 22)]);
   const {points} = await fetchTrack(times);
-  expect(distanceKm(points[0], getStormCenter(times[0]))).toBeLessThan(3);
+  expect(getDistanceKm(points[0], getStormCenter(times[0]))).toBeLessThan(3);
 });
 
 test.each([
@@ -101,7 +101,7 @@ test.each([
   {situation: 'after its motion is known', lastIndex: 1},
 ])('loses a storm that vanishes $situation, and does not jump to its neighbor', async ({lastIndex}) => {
   const times = [...timesUpTo(now - 15 * MINUTE, lastIndex + 1, 5 * MINUTE), now];
-  await publishStorms(times, time => [destination(getStormCenter(time), 100, 35), ...(time <= times[lastIndex] ? [getStormCenter(time)] : [])]);
+  await publishStorms(times, time => [getDestination(getStormCenter(time), 100, 35), ...(time <= times[lastIndex] ? [getStormCenter(time)] : [])]);
   const track = await fetchTrack(times, times[0]);
   expect(track.lostAfter).toEqual({scanTime: toIsoTime(times[lastIndex]), reason: 'no_match'});
   expect(track.points).toHaveLength(lastIndex + 1);

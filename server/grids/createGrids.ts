@@ -7,7 +7,6 @@ import {getGlmProduct} from '@skyperch/server/grids/lightning/glmProduct';
 import {createLightningSource} from '@skyperch/server/grids/lightning/lightningSource';
 import {RAP_PRODUCT} from '@skyperch/server/grids/model/forecastFiles';
 import {createModelProviders} from '@skyperch/server/grids/model/modelProviders';
-import type {ModelReader} from '@skyperch/server/grids/model/modelReader';
 import {createPictureProvider} from '@skyperch/server/grids/pictures/pictureProvider';
 import {getMrmsProduct} from '@skyperch/server/grids/radar/radarProducts';
 import {createRadarProviders} from '@skyperch/server/grids/radar/radarProviders';
@@ -19,7 +18,7 @@ export interface Grids extends Capability {
 }
 
 /** The radar, lightning and model layers. They use the imagery's bucket index, block cache, worker pool and tiles. */
-export function createGrids(context: ImageryContext, model: ModelReader): Grids {
+export function createGrids(context: ImageryContext): Grids {
   const {settings, sources, renderer} = context;
   const flashCache = new GlmCache(sources, glmFile => renderer.runTask('readGlmFlashes', glmFile));
   const cellCache = new GlmCache(sources, glmFile => renderer.runTask('readGlmCells', glmFile));
@@ -32,7 +31,7 @@ export function createGrids(context: ImageryContext, model: ModelReader): Grids 
       'lightning-flashes': createFlashProvider(context, flashCache),
       'lightning-density': createPictureProvider(context, createLightningSource(context, cellCache, 'lightning-density')),
       'lightning-min-area': createPictureProvider(context, createLightningSource(context, cellCache, 'lightning-min-area')),
-      ...createModelProviders(context, model),
+      ...createModelProviders(context),
     },
     jobs: monitoredProducts.map(product => sources.index.job(product, MINUTE)),
     sourceTimes: async () => Object.fromEntries(await Promise.all(monitoredProducts.map(async product => [product.name, await sources.index.newestTime(product)] as const))),

@@ -20,12 +20,19 @@ export interface LoopStep extends Validity {
   previousTime: number;
 }
 
-/** The frames of `request` that lie in the caller's archive, oldest first. Never empty. */
-export async function listLoopSteps({instants, live, from, caller}: OverlayRequest, clock: Clock): Promise<LoopStep[]> {
+/** Returns the oldest time that the caller may request. Rejects if the request's `time` is older. */
+export async function requireArchiveAccess({time, caller}: OverlayRequest, clock: Clock): Promise<number> {
   const {tier} = await caller();
   const oldestTime = archiveStart(tier, clock.now()) - ARCHIVE_GRACE_PERIOD;
+  if (time < oldestTime) throw new ApiError(tier === 'pro' ? 'not_found' : 'pro_required', `This archive reaches back ${TIER_LIMITS[tier].archiveHours} hours.`);
+  return oldestTime;
+}
+
+/** The frames of `request` that lie in the caller's archive, oldest first. Never empty. */
+export async function listLoopSteps(request: OverlayRequest, clock: Clock): Promise<LoopStep[]> {
+  const {instants, live, from} = request;
+  const oldestTime = await requireArchiveAccess(request, clock);
   const times = instants.filter(instant => instant >= oldestTime);
-  if (times.length === 0) throw new ApiError(tier === 'pro' ? 'not_found' : 'pro_required', `This archive reaches back ${TIER_LIMITS[tier].archiveHours} hours.`);
 
   // In a live loop the last instant is the present, and the newest frame shows its data.
   const frameTimes = live && times.length > 1 ? times.slice(0, -1) : times;

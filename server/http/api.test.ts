@@ -11,6 +11,7 @@ async function startApi(environment = {}) {
     sourceTimes: async () => ({radar: 40_000, fires: null}),
     addRoutes: api => {
       api.get('/point', {onRequest: requirePro, schema: {querystring: latLonQuerySchema}}, request => request.query);
+      api.delete('/echo', request => request.query);
       api.post('/broken', () => Promise.reject(new Error('secret detail')));
     },
   };
@@ -30,6 +31,18 @@ test('bad input gets 400 with the field and the cause', async () => {
   const {api} = await startApi();
   const reply = await api.inject({url: '/point?lat=91&lon=2', headers});
   expect([reply.statusCode, reply.json()]).toEqual([400, {code: 'invalid_request', message: 'lat: latitude must be between -90 and 90'}]);
+});
+
+test('an empty query parameter is treated as absent', async () => {
+  const {api} = await startApi();
+  const reply = await api.inject({method: 'DELETE', url: '/echo?from=&count=0'});
+  expect(reply.json()).toEqual({count: '0'});
+});
+
+test('a JSON content type without a body is accepted', async () => {
+  const {api} = await startApi();
+  const reply = await api.inject({method: 'DELETE', url: '/echo', headers: {'content-type': 'application/json'}});
+  expect(reply.statusCode).toBe(200);
 });
 
 test('the log holds neither coordinates nor tokens', async () => {

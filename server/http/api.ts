@@ -6,6 +6,7 @@ import type {Capability, Logger, ServerContext} from '@skyperch/server/capabilit
 import {ANONYMOUS, type IdentifyCaller} from '@skyperch/server/http/caller';
 import {sendError} from '@skyperch/server/http/errors';
 import {addHealthRoute} from '@skyperch/server/http/health';
+import {normalizeRequest} from '@skyperch/server/http/normalizeRequest';
 import {addOpenApi} from '@skyperch/server/http/openApi';
 import {addSecurityHeaders} from '@skyperch/server/http/securityHeaders';
 import {addWebsite} from '@skyperch/server/http/website';
@@ -33,7 +34,8 @@ export async function createApi({settings, clock, log}: Omit<ServerContext, 'dat
     routerOptions: {maxParamLength: 1000},
   }).withTypeProvider<ZodTypeProvider>();
 
-  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(sendError).addHook('onResponse', logReply);
+  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(sendError);
+  api.addHook('onRequest', normalizeRequest).addHook('onResponse', logReply);
   api.decorateRequest('caller', function (this: FastifyRequest) {
     return this.headers.authorization === undefined ? Promise.resolve(ANONYMOUS) : identifyCaller(this.headers.authorization);
   });

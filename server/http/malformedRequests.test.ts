@@ -49,7 +49,7 @@ const malformedText = fc.oneof(
 );
 const malformedJson = fc.oneof(malformedText, fc.jsonValue({maxDepth: 2}), fc.constantFrom('\ud800', 2 ** 53, [[]], [{}]));
 
-const server = await startDevServer({now: Date.parse(START_TIME), detail: 0.1, environment: {RENDER_AHEAD_VIEWS: '0', RENDER_THREADS: '1', REQUESTS_PER_MINUTE: '1000000'}});
+const server = await startDevServer({now: Date.parse(START_TIME), detail: 0.1, environment: {RENDER_AHEAD_VIEWS: '0', RENDER_THREADS: '1'}});
 afterAll(server.stop);
 
 const {paths} = await (await fetch(`${server.url}/openapi.json`)).json();

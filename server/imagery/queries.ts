@@ -4,7 +4,7 @@ import type {Bbox} from '@skyperch/domain/geo/coordinates';
 import {archiveStart} from '@skyperch/domain/loop';
 import {findProduct} from '@skyperch/domain/products/catalog';
 import {SATELLITES, satelliteSchema, type Satellite} from '@skyperch/domain/satellites';
-import {TIER_LIMITS} from '@skyperch/domain/tiers';
+import {TIER_LIMITS, type Tier} from '@skyperch/domain/tiers';
 import type {Clock} from '@skyperch/domain/time';
 import {findView} from '@skyperch/domain/views/catalog';
 import type {View} from '@skyperch/domain/views/view';
@@ -29,6 +29,10 @@ export function requireView(id: string, bbox?: Bbox): View {
   const view = findView(id, bbox);
   if (!view) throw new ApiError('invalid_request', id === 'custom' ? 'bbox: the custom view needs one' : `view: there is no view "${id}"`);
   return view;
+}
+
+export function requireViewAccess(view: View, tier: Tier): void {
+  if (view.tier === 'pro' && tier !== 'pro') throw new ApiError('pro_required', `The ${view.name} view needs Skyperch Pro.`);
 }
 
 export function requireInSight({grid}: View, satellite: Satellite): void {

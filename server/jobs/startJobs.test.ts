@@ -1,8 +1,9 @@
 import {createTestContext} from '@skyperch/dev/testing/testContext';
-import {HOUR} from '@skyperch/domain/time';
+import {HOUR, SECOND} from '@skyperch/domain/time';
 import {queueDueJobs} from '@skyperch/server/jobs/schedule';
 import {startJobs} from '@skyperch/server/jobs/startJobs';
 import {sql} from 'kysely';
+import {once} from 'node:events';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 
 let context;
@@ -46,4 +47,12 @@ test('a failing job is tried again early, then waits longer each time', async ()
   expect(job.run).toHaveBeenCalledTimes(2);
   await passMinutes(15, job);
   expect(job.run).toHaveBeenCalledTimes(3);
+});
+
+test('a frequent job runs while hanging jobs occupy every other worker', async () => {
+  const hangingJobs = Array.from({length: 10}, (_, index) => ({name: `hanging-${index}`, interval: HOUR, run: async signal => signal.aborted || once(signal, 'abort')}));
+  const urgentJob = {name: 'urgent', interval: 30 * SECOND, run: vi.fn(async () => {})};
+  stops.push(await startJobs(context, [...hangingJobs, urgentJob]));
+
+  await expect.poll(() => urgentJob.run.mock.calls.length, {timeout: 20_000}).toBe(1);
 });

@@ -3,9 +3,13 @@ import type {ServerContext} from '@skyperch/server/capability';
 import {createPool} from '@skyperch/server/db/database';
 import type {RecurringJob} from '@skyperch/server/jobs/recurringJob';
 import {queueDueJobs, recordOutcome} from '@skyperch/server/jobs/schedule';
-import {Logger, run, type Task} from 'graphile-worker';
+import {Logger, run, type Runner, type Task} from 'graphile-worker';
+import {setMaxListeners} from 'node:events';
 
-const CONCURRENT_JOBS = 6;
+/** Jobs with an interval up to this, such as the alert poll, have their own workers, so that requests to an unresponsive host cannot delay them. */
+const MAX_URGENT_INTERVAL = 30 * SECOND;
+/** Each worker and each of the two runners holds one of the pool's 10 connections. */
+const WORKER_COUNTS = {urgent: 3, other: 5};
 
 async function runAndRecord({database, log}: ServerContext, job: RecurringJob, signal: AbortSignal): Promise<void> {
   try {
@@ -31,15 +35,19 @@ function exclusiveTask(context: ServerContext, job: RecurringJob, signal: AbortS
 export async function startJobs(context: ServerContext, jobs: RecurringJob[]): Promise<() => Promise<void>> {
   const {database, log, settings} = context;
   const shutdown = new AbortController();
+  // Each request in flight adds a listener.
+  setMaxListeners(Infinity, shutdown.signal);
   const pgPool = createPool(settings.DATABASE_URL, log);
-  const runner = await run({
-    pgPool,
-    concurrency: CONCURRENT_JOBS,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    logger: new Logger(() => (_level, message) => log.debug(message)),
-    taskList: Object.fromEntries(jobs.map(job => [job.name, exclusiveTask(context, job, shutdown.signal)])),
-  });
+  const jobGroups = [
+    {concurrency: WORKER_COUNTS.urgent, jobs: jobs.filter(job => job.interval <= MAX_URGENT_INTERVAL)},
+    {concurrency: WORKER_COUNTS.other, jobs: jobs.filter(job => job.interval > MAX_URGENT_INTERVAL)},
+  ];
+  const logger = new Logger(() => (_level, message) => log.debug(message));
+  const runners: Runner[] = [];
+  for (const group of jobGroups) {
+    const taskList = Object.fromEntries(group.jobs.map(job => [job.name, exclusiveTask(context, job, shutdown.signal)]));
+    if (group.jobs.length > 0) runners.push(await run({pgPool, logger, taskList, concurrency: group.concurrency, noHandleSignals: true, parsedCronItems: []}));
+  }
   const queue = (): Promise<void> => queueDueJobs(database, jobs).catch((error: unknown) => log.warn({err: error}, 'could not queue jobs'));
   await queue();
   const timer = setInterval(() => void queue(), SECOND);
@@ -47,7 +55,7 @@ export async function startJobs(context: ServerContext, jobs: RecurringJob[]): P
   return async () => {
     clearInterval(timer);
     shutdown.abort();
-    await runner.stop();
+    await Promise.all(runners.map(runner => runner.stop()));
     await pgPool.end();
   };
 }

@@ -2,14 +2,12 @@ import {ApiError} from '@skyperch/domain/errors';
 import {bboxTextSchema} from '@skyperch/domain/geo/coordinates';
 import type {ServedLayer} from '@skyperch/domain/layers/layer';
 import {commaListSchema, numberTextSchema} from '@skyperch/domain/numbers';
-import {satelliteSchema} from '@skyperch/domain/satellites';
 import {TIER_LIMITS} from '@skyperch/domain/tiers';
 import {instantSchema} from '@skyperch/domain/time';
+import {flagParameter, idParameter, satelliteParameter} from '@skyperch/server/imagery/queries';
 import {HISTORY_SPAN} from '@skyperch/server/overlays/history/features';
 import type {OverlayRequest} from '@skyperch/server/overlays/provider';
 import {z} from 'zod';
-
-export const idTextSchema = z.string().trim().toLowerCase();
 
 export const overlayQuerySchema = z
   .object({
@@ -17,14 +15,14 @@ export const overlayQuerySchema = z
     time: instantSchema,
     from: instantSchema,
     times: commaListSchema.pipe(z.array(instantSchema).max(TIER_LIMITS.pro.frames)),
-    live: z.stringbool(),
-    retry: z.stringbool(),
-    parallax: z.stringbool(),
-    packed: z.stringbool(),
-    variable: idTextSchema,
+    live: flagParameter,
+    retry: flagParameter,
+    parallax: flagParameter,
+    packed: flagParameter,
+    variable: idParameter,
     level: numberTextSchema,
-    sat: idTextSchema.pipe(satelliteSchema),
-    view: idTextSchema,
+    sat: satelliteParameter,
+    view: idParameter,
   })
   .partial();
 type OverlayQuery = z.infer<typeof overlayQuerySchema>;

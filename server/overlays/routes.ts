@@ -6,8 +6,9 @@ import {isStale, type ServedLayer} from '@skyperch/domain/layers/layer';
 import {overlayTextSchema, type OverlayReply} from '@skyperch/domain/overlays/overlay';
 import {floorTime, MINUTE, toIsoTime, type Clock} from '@skyperch/domain/time';
 import type {Api} from '@skyperch/server/http/api';
+import {idParameter} from '@skyperch/server/imagery/queries';
 import type {OverlayAnswer, OverlayProvider, OverlayProviders, OverlayRequest} from '@skyperch/server/overlays/provider';
-import {chooseInstants, chooseVariable, idTextSchema, overlayQuerySchema} from '@skyperch/server/overlays/query';
+import {chooseInstants, chooseVariable, overlayQuerySchema} from '@skyperch/server/overlays/query';
 import type {FastifyReply} from 'fastify';
 import {createHash} from 'node:crypto';
 import {z} from 'zod';
@@ -15,7 +16,7 @@ import {z} from 'zod';
 /** Unchanged features are sent again only this often, to bring their age up to date. */
 const DATA_TIME_STEP = 2 * MINUTE;
 
-const layerParamsSchema = z.object({layerId: idTextSchema});
+const layerParamsSchema = z.object({layerId: idParameter});
 const valueQuerySchema = overlayQuerySchema.pick({time: true, from: true, variable: true, level: true, sat: true, parallax: true}).extend(latLonQuerySchema.shape);
 
 function findProvider(providers: OverlayProviders, layerId: string): {layer: ServedLayer; provider: OverlayProvider} {

@@ -5,7 +5,7 @@ import {getRapAddress, writeRapFile, writeRapIndex} from '@skyperch/dev/noaa/gri
 import {memorySky} from '@skyperch/dev/noaa/sky';
 import {startImageryServer, tilePath} from '@skyperch/dev/testing/imageryServer';
 import {findCentroid, toSourcePixel} from '@skyperch/dev/testing/testRenderer';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import {HOUR, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {getPressureAltitude} from '@skyperch/server/parallax/standardAtmosphere';
 import {mercatorGrid, pixelToGround} from '@skyperch/server/render/viewGrid';
@@ -100,7 +100,7 @@ beforeAll(async () => {
 
 describe.each(CITIES)('a 12 km top over $name from $satellite', site => {
   test(`is drawn ${site.shiftKm} km away without correction`, async () => {
-    const actualShiftKm = distanceKm(site.location, await findRenderedLocation(site, 'product=c13'));
+    const actualShiftKm = getDistanceKm(site.location, await findRenderedLocation(site, 'product=c13'));
     expect(Math.abs(actualShiftKm - site.shiftKm)).toBeLessThan(1.5);
   });
 
@@ -117,7 +117,7 @@ describe('pictures', () => {
   });
 
   test('clear ground does not move', async () => {
-    expect(distanceKm(await findRenderedLocation(CLEAR, 'product=c02&parallax=1'), await findRenderedLocation(CLEAR, 'product=c02'))).toBeLessThan(0.01);
+    expect(getDistanceKm(await findRenderedLocation(CLEAR, 'product=c02&parallax=1'), await findRenderedLocation(CLEAR, 'product=c02'))).toBeLessThan(0.01);
   });
 
   test('tiles on the satellite’s own grid are corrected', async () => {

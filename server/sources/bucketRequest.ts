@@ -1,7 +1,15 @@
 import {ApiError} from '@skyperch/domain/errors';
+import {MINUTE, SECOND} from '@skyperch/domain/time';
+import type {Settings} from '@skyperch/server/settings';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const RETRY_DELAYS = [100, 400];
+const TRANSFER_TIMEOUT = 5 * MINUTE;
+
+/** Concurrent range requests share the link, so a healthy transfer can take much longer than BUCKET_TIMEOUT_SECONDS. */
+export function getBucketTimeouts({BUCKET_TIMEOUT_SECONDS}: Settings): {timeout: number; idleTimeout: number} {
+  return {timeout: TRANSFER_TIMEOUT, idleTimeout: BUCKET_TIMEOUT_SECONDS * SECOND};
+}
 
 export function sourceUnavailable(): ApiError {
   return new ApiError('source_unavailable', 'NOAA is not answering right now. Try again shortly.');

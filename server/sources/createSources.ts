@@ -7,6 +7,7 @@ import {BlockReader} from '@skyperch/server/sources/blockReader';
 import {BucketIndex} from '@skyperch/server/sources/bucketIndex';
 import {ListingStore} from '@skyperch/server/sources/listingStore';
 import {DamagedFileError, type PrefetchRange, type ReadRange} from '@skyperch/server/sources/sourceFile';
+import {setMaxListeners} from 'node:events';
 import {join} from 'node:path';
 
 /** The longest archive, with room for a listing that covers a whole day. */
@@ -29,6 +30,8 @@ export interface Sources extends Capability {
 export async function createSources(context: ServerContext): Promise<Sources> {
   const {settings, clock, log, database} = context;
   const shutdown = new AbortController();
+  // Each request in flight adds a listener.
+  setMaxListeners(Infinity, shutdown.signal);
   const cache = await ByteCache.open({folder: join(settings.CACHE_DIR, 'blocks'), diskBytes: settings.SOURCE_CACHE_MB * MEGABYTE, memoryBytes: 64 * MEGABYTE, log});
   const blocks = new BlockReader(context, cache, shutdown.signal);
   const store = new ListingStore(database);
@@ -56,7 +59,6 @@ export async function createSources(context: ServerContext): Promise<Sources> {
     prefetchRange: blocks.prefetchRange,
     reportDamage,
     avoidingDamage,
-    addRoutes: () => undefined,
     jobs: [{name: 'prune-bucket-index', interval: HOUR, run: () => store.removeBefore(clock.now() - INDEX_RETENTION)}],
     close: () => {
       shutdown.abort();

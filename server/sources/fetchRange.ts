@@ -1,12 +1,12 @@
-import {SECOND} from '@skyperch/domain/time';
 import type {Settings} from '@skyperch/server/settings';
-import {fetchSource} from '@skyperch/server/sources/fetchSource';
+import {getBucketTimeouts} from '@skyperch/server/sources/bucketRequest';
+import {fetchSource, type SourceResponse} from '@skyperch/server/sources/fetchSource';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
 
 const GONE_OR_REPLACED = [404, 412, 416];
 
 /** Where a reply's body starts in its file, and that file's size. A mirror that ignores `Range` sends the file from its start. */
-function placeOf({status, headers}: Response, file: SourceFile): {offset: number; size: number} {
+function parseContentRange({status, headers}: SourceResponse, file: SourceFile): {offset: number; size: number} {
   if (status === 200) return {offset: 0, size: Number(headers.get('content-length') ?? file.size)};
   const range = /^bytes (\d+)-\d+\/(\d+)$/.exec(headers.get('content-range') ?? '');
   if (status !== 206 || !range) throw new Error(`The bucket answered ${status}`);
@@ -27,16 +27,13 @@ async function readSpan(body: AsyncIterable<Uint8Array>, skip: number, length: n
 }
 
 /** One request. Null when the bucket no longer holds this version of the file. */
-export async function fetchRange(settings: Settings, file: SourceFile, start: number, end: number, signal: AbortSignal): Promise<Uint8Array | null> {
+export function fetchRange(settings: Settings, file: SourceFile, start: number, end: number, signal: AbortSignal): Promise<Uint8Array | null> {
   const headers = {range: `bytes=${start}-${end - 1}`, 'if-match': `"${file.version}"`};
-  const response = await fetchSource(settings, file.url, {headers, signal, timeout: settings.BUCKET_TIMEOUT_SECONDS * SECOND});
-  try {
+  return fetchSource(settings, {url: file.url, headers, signal, ...getBucketTimeouts(settings)}, async response => {
     if (GONE_OR_REPLACED.includes(response.status)) return null;
-    const {offset, size} = placeOf(response, file);
+    const {offset, size} = parseContentRange(response, file);
     if (size !== file.size) return null;
-    if (offset > start || !response.body) throw new Error('The bucket sent other bytes than were asked for');
-    return await readSpan(response.body, start - offset, end - start);
-  } finally {
-    if (!response.bodyUsed) await response.body?.cancel();
-  }
+    if (offset > start) throw new Error(`The response starts at byte ${offset}, after the requested byte ${start}`);
+    return readSpan(response.body, start - offset, end - start);
+  });
 }

@@ -3,24 +3,62 @@ import type {Settings} from '@skyperch/server/settings';
 
 const DEFAULT_TIMEOUT = 30 * SECOND;
 
-export type SourceSettings = Pick<Settings, 'SOURCE_URL_TEMPLATE' | 'SOURCE_CONTACT' | 'MAIL_FROM'>;
+type SourceSettings = Pick<Settings, 'SOURCE_URL_TEMPLATE' | 'SOURCE_CONTACT' | 'MAIL_FROM'>;
 
 interface SourceRequest {
+  /** The public URL. SOURCE_URL_TEMPLATE can map it to a mirror. */
+  url: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  /** Milliseconds for the whole request, including the body. */
   timeout?: number;
+  /** Milliseconds without a body chunk. */
+  idleTimeout?: number;
 }
 
-/** The one way out to an agency. `address` is the public one; settings may send it to a mirror. The timeout covers the body too. */
-export function fetchSource(settings: SourceSettings, address: string, {headers, signal, timeout = DEFAULT_TIMEOUT}: SourceRequest = {}): Promise<Response> {
-  const {host, pathname, search} = new URL(address);
-  const deadline = new AbortController();
-  // Node 20 can collect an AbortSignal.timeout that only AbortSignal.any refers to, and then it never fires.
-  setTimeout(() => deadline.abort(new Error(`${host} did not answer in ${timeout / SECOND} s`)), timeout).unref();
-  return fetch(settings.SOURCE_URL_TEMPLATE.replace('{host}', host) + pathname + search, {
-    headers: {'user-agent': `Skyperch (${settings.SOURCE_CONTACT ?? settings.MAIL_FROM})`, ...headers},
-    // A redirect could lead off the agency's own host.
-    redirect: 'manual',
-    signal: signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal,
-  });
+export interface SourceResponse extends Pick<Response, 'ok' | 'status' | 'headers'> {
+  body: AsyncIterable<Uint8Array>;
+}
+
+/** Drops non-ASCII characters, since `fetch` rejects a header with any outside Latin-1. */
+function formatUserAgent({SOURCE_CONTACT, MAIL_FROM}: SourceSettings): string {
+  return `Skyperch (${SOURCE_CONTACT ?? MAIL_FROM})`.replace(/[^ -~]/g, '');
+}
+
+async function* readChunks({body}: Response, idleTimer: NodeJS.Timeout): AsyncGenerator<Uint8Array> {
+  for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
+    idleTimer.refresh();
+    yield chunk;
+  }
+}
+
+/** Sends a request to an agency and returns the result of `readResponse`. The body is readable only until then. */
+export async function fetchSource<Result>(
+  settings: SourceSettings,
+  {url, headers, signal, timeout = DEFAULT_TIMEOUT, idleTimeout = timeout}: SourceRequest,
+  readResponse: (response: SourceResponse) => Promise<Result>,
+): Promise<Result> {
+  signal?.throwIfAborted();
+  const {host, pathname, search} = new URL(url);
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const totalTimer = setTimeout(() => controller.abort(new Error(`The request to ${host} timed out after ${timeout} ms`)), timeout);
+  const idleTimer = setTimeout(() => controller.abort(new Error(`${host} sent no data for ${idleTimeout} ms`)), idleTimeout);
+  // In Node 20, AbortSignal.any retains memory for every call as long as `signal` lives, which is until shutdown.
+  signal?.addEventListener('abort', abortRequest);
+  try {
+    const response = await fetch(settings.SOURCE_URL_TEMPLATE.replace('{host}', host) + pathname + search, {
+      headers: {'user-agent': formatUserAgent(settings), ...headers},
+      // A redirect could point to another host.
+      redirect: 'manual',
+      signal: controller.signal,
+    });
+    return await readResponse({ok: response.ok, status: response.status, headers: response.headers, body: readChunks(response, idleTimer)});
+  } finally {
+    clearTimeout(totalTimer);
+    clearTimeout(idleTimer);
+    signal?.removeEventListener('abort', abortRequest);
+    // Releases the connection if the body is unread.
+    abortRequest();
+  }
 }

@@ -1,7 +1,7 @@
-import {SECOND} from '@skyperch/domain/time';
 import type {Settings} from '@skyperch/server/settings';
-import {versionOfTag, withRetries} from '@skyperch/server/sources/bucketRequest';
+import {getBucketTimeouts, versionOfTag, withRetries} from '@skyperch/server/sources/bucketRequest';
 import {fetchSource} from '@skyperch/server/sources/fetchSource';
+import {text} from 'node:stream/consumers';
 
 export interface BucketObject {
   key: string;
@@ -20,11 +20,12 @@ function objectsOf(page: string): BucketObject[] {
   return entries.map(entry => ({key: textOf(entry, 'Key'), size: Number(textOf(entry, 'Size')), version: versionOfTag(textOf(entry, 'ETag'))}));
 }
 
-async function fetchPage(settings: Settings, address: string, signal: AbortSignal): Promise<string> {
-  const response = await fetchSource(settings, address, {signal, timeout: settings.BUCKET_TIMEOUT_SECONDS * SECOND});
-  const page = await response.text();
-  if (!response.ok || !page.includes('</ListBucketResult>')) throw new Error(`The bucket answered ${response.status} without a whole listing`);
-  return page;
+function fetchPage(settings: Settings, url: string, signal: AbortSignal): Promise<string> {
+  return fetchSource(settings, {url, signal, ...getBucketTimeouts(settings)}, async ({ok, status, body}) => {
+    const page = await text(body);
+    if (!ok || !page.includes('</ListBucketResult>')) throw new Error(`The response with status ${status} has no complete ListBucketResult`);
+    return page;
+  });
 }
 
 export async function listBucket(settings: Settings, host: string, prefix: string, signal: AbortSignal): Promise<BucketObject[]> {

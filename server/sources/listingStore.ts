@@ -25,11 +25,11 @@ export interface Listing {
 /** Listings in PostgreSQL, one row each. A process loads a row's files again only when their digest has changed. */
 export class ListingStore {
   private readonly database: Kysely<Tables>;
-  private readonly filesByDigest = new LRUCache<string, IndexedFile[], {product: string; periodStart: Date}>({
+  private readonly filesCache = new LRUCache<string, IndexedFile[], {product: string; periodStart: Date}>({
     maxSize: FILES_IN_MEMORY,
     sizeCalculation: files => files.length + 1,
     ignoreFetchAbort: true,
-    fetchMethod: async (_digest, _stale, {context: {product, periodStart}}) => {
+    fetchMethod: async (_key, _stale, {context: {product, periodStart}}) => {
       const query = this.database.selectFrom('source_listings').select('files').where('product', '=', product).where('period_start', '=', periodStart);
       return (await query.executeTakeFirstOrThrow()).files;
     },
@@ -47,7 +47,10 @@ export class ListingStore {
       .where(row => row.between('period_start', new Date(firstPeriod), new Date(lastPeriod)))
       .orderBy('period_start')
       .execute();
-    const files = await Promise.all(rows.map(row => this.filesByDigest.forceFetch(row.digest, {context: {product, periodStart: row.period_start}})));
+    // The digest alone is not a safe key: all empty listings share one, and a row can change before its files are read.
+    const files = await Promise.all(
+      rows.map(({period_start: periodStart, digest}) => this.filesCache.forceFetch(`${product} ${periodStart.getTime()} ${digest}`, {context: {product, periodStart}})),
+    );
     return rows.map((row, position) => ({periodStart: row.period_start.getTime(), listedAt: row.listed_at.getTime(), files: files[position]}));
   }
 

@@ -11,7 +11,7 @@ import type {Api} from '@skyperch/server/http/api';
 import type {RecordStore, RecordWrite, StoredRecord} from '@skyperch/server/sync/recordStore';
 import {z} from 'zod';
 
-const sinceSchema = z.object({since: z.preprocess(text => text || undefined, instantSchema.optional())});
+const sinceSchema = z.object({since: instantSchema.optional()});
 
 interface SyncServices {
   records: RecordStore;

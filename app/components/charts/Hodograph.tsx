@@ -7,7 +7,7 @@ import {Column} from '@skyperch/app/components/core';
 import {CHART_COLORS} from '@skyperch/app/theme/chartColors';
 import {COLORS} from '@skyperch/app/theme/colors';
 import type {SoundingLevel} from '@skyperch/domain/analysis/sounding';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import type {WindVector} from '@skyperch/domain/thermodynamics/wind';
 import {interpolateWind, sliceWindProfile, toWindProfile} from '@skyperch/domain/thermodynamics/windProfile';
 import type {ReactNode} from 'react';

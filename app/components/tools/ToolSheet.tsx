@@ -4,7 +4,7 @@ import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {EMPTY_SELECTION} from '@skyperch/app/tools/toolStore';
 import {getRequiredPointCount} from '@skyperch/app/tools/usePointSelection';
 import {useToolState} from '@skyperch/app/tools/useToolState';
-import {pointsAlong} from '@skyperch/domain/geo/greatCircle';
+import {listPointsAlong} from '@skyperch/domain/geo/greatCircle';
 import {clamp} from '@skyperch/domain/numbers';
 import {useEffect, type ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
@@ -23,7 +23,7 @@ export function ToolSheet({tool, children}: {tool: ToolName; children: ReactNode
   useEffect(() => {
     if (!isOpen || viewer.choices.getState().fitted) return;
     const [start, end = start] = toolStore.getState().points;
-    const [, midpoint] = pointsAlong(start, end, 3);
+    const [, midpoint] = listPointsAlong(start, end, 3);
     viewer.map.send({type: 'moveCamera', center: midpoint, animate: true});
   }, [isOpen, toolStore, viewer]);
 

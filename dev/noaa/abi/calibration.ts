@@ -30,7 +30,7 @@ const NOT_APPLICABLE = -999;
 
 /** How a reflectance factor or a temperature becomes a count. */
 interface Packing {
-  /** Turns a temperature into radiance. */
+  /** The constants that convert a brightness temperature to radiance. */
   planck?: BandConstants;
   gain: number;
   units: string;
@@ -70,8 +70,8 @@ export function imageryPacking(channel: number): Packing {
 export function packCounts(values: Float32Array, {planck, gain, scale, offset, highestCount, fill}: Packing): Int16Array {
   const counts = new Int16Array(values.length).fill(fill);
   for (let index = 0; index < values.length; index++) {
-    const stored = planck ? planck.planck_fk1 / (Math.exp(planck.planck_fk2 / (planck.planck_bc1 + planck.planck_bc2 * values[index])) - 1) : values[index] * gain;
-    if (!Number.isNaN(stored)) counts[index] = clamp(((stored - offset) / scale + 0.5) | 0, 0, highestCount);
+    const unpackedValue = planck ? planck.planck_fk1 / (Math.exp(planck.planck_fk2 / (planck.planck_bc1 + planck.planck_bc2 * values[index])) - 1) : values[index] * gain;
+    if (!Number.isNaN(unpackedValue)) counts[index] = clamp(((unpackedValue - offset) / scale + 0.5) | 0, 0, highestCount);
   }
   return counts;
 }

@@ -33,7 +33,7 @@ export async function writeAbi(content: AbiContent): Promise<{name: string; addr
   const variables = {...gridVariables(grid), ...timeVariables(scan)};
   for (const channel of numbers) {
     const suffix = family === 'L2-MCMIP' ? `_${channelCode(channel)}` : '';
-    for (const [key, variable] of Object.entries(channelVariables(content, family, channel))) variables[key + suffix] = variable;
+    for (const [key, variable] of Object.entries(createChannelVariables(content, family, channel))) variables[key + suffix] = variable;
   }
   return {name, address: noaaAddress(name), bytes: await writeNetcdf(fileAttributes(scan, name), variables)};
 }
@@ -88,7 +88,7 @@ function timeVariables(scan: Scan): Variables {
   };
 }
 
-function channelVariables({grid, channels, deflateLevel}: AbiContent, family: Family, channel: number): Variables {
+function createChannelVariables({grid, channels, deflateLevel}: AbiContent, family: Family, channel: number): Variables {
   const packing = family === 'L1b-Rad' ? radiancePacking(channel) : imageryPacking(channel);
   const generateRows = (firstRow: number, rowCount: number): Float32Array => getRows(grid, channels[channel], firstRow, rowCount);
   const shared = {_Unsigned: 'true', grid_mapping: 'goes_imager_projection'};

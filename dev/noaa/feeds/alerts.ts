@@ -1,9 +1,9 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createPolygon, createRange, formatTimestamp, padNumber, writeCollection, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {createPolygon, formatTimestamp, padNumber, writeCollection, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
 import {stormsAt, type Storm} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {createRange, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {floorTime, HOUR, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {KILOMETERS_PER_NAUTICAL_MILE} from '@skyperch/domain/units';
 import type {Polygon} from 'geojson';

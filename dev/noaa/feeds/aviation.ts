@@ -1,7 +1,8 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createOval, createRange, formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {createOval, formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {chance} from '@skyperch/dev/noaa/scene/curves';
 import {frontAt, hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
+import {createRange} from '@skyperch/domain/numbers';
 import {floorTime, HOUR, MINUTE, SECOND, toIsoTime} from '@skyperch/domain/time';
 
 const REPORT_STEP = 3 * MINUTE;

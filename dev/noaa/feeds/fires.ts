@@ -1,9 +1,10 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createRange, formatTimestamp, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {formatTimestamp, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {chance} from '@skyperch/dev/noaa/scene/curves';
 import {movedBy} from '@skyperch/dev/noaa/scene/plane';
 import {FIRES} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {createRange} from '@skyperch/domain/numbers';
 import {floorTime, HOUR, toIsoTime} from '@skyperch/domain/time';
 
 export const FIRE_HEADER = 'latitude,longitude,bright_ti4,scan,track,acq_date,acq_time,satellite,confidence,version,bright_ti5,frp,daynight';

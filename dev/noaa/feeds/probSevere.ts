@@ -1,7 +1,8 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createOval, createPolygon, createRange, formatTimestamp, writeCollection} from '@skyperch/dev/noaa/feeds/writing';
+import {createOval, createPolygon, formatTimestamp, writeCollection} from '@skyperch/dev/noaa/feeds/writing';
 import {stormsAt} from '@skyperch/dev/noaa/scene/weather';
 import {memoryFile, type SkyFile} from '@skyperch/dev/noaa/sky';
+import {createRange} from '@skyperch/domain/numbers';
 import {DAY, floorTime, MINUTE} from '@skyperch/domain/time';
 
 const CADENCE = 2 * MINUTE;

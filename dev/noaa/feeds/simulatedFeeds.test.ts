@@ -1,9 +1,9 @@
 import {createSimulatedFeeds} from '@skyperch/dev/noaa/feeds/simulatedFeeds';
-import {createRange} from '@skyperch/dev/noaa/feeds/writing';
 import {stormsAt} from '@skyperch/dev/noaa/scene/weather';
 import {startOverlayRig} from '@skyperch/dev/testing/overlayRig';
 import {bboxContains} from '@skyperch/domain/geo/coordinates';
 import {FEED_LAYERS} from '@skyperch/domain/layers/feedLayers';
+import {createRange} from '@skyperch/domain/numbers';
 import {isInForce} from '@skyperch/domain/overlays/validity';
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {shapeBounds} from '@skyperch/server/overlays/shapes/shapes';

@@ -1,11 +1,11 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
 import {getPressureSystems} from '@skyperch/dev/noaa/feeds/surface';
-import {createRange, formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {bell, chance, ramp} from '@skyperch/dev/noaa/scene/curves';
 import {eastingOf, groundAt, LAND} from '@skyperch/dev/noaa/scene/ground';
 import {lengthOf, movedBy, offsetFrom, turned} from '@skyperch/dev/noaa/scene/plane';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {clamp, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {clamp, createRange, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {DAY, floorTime, HOUR, MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {gzipSync} from 'node:zlib';
 

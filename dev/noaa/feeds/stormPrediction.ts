@@ -1,8 +1,9 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createOval, createPolygon, createRange, formatAscTime, formatTimestamp, padNumber, writeCollection, writeKmz, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {createOval, createPolygon, formatAscTime, formatTimestamp, padNumber, writeCollection, writeKmz, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {chance} from '@skyperch/dev/noaa/scene/curves';
 import {stormsAt} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {createRange} from '@skyperch/domain/numbers';
 import {DAY, floorTime, HOUR, MINUTE} from '@skyperch/domain/time';
 
 const CATEGORIES = ['TSTM', 'MRGL', 'SLGT', 'ENH', 'MDT'];

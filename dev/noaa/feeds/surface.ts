@@ -1,7 +1,8 @@
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
-import {createRange, formatAscTime, formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
+import {formatAscTime, formatTimestamp, padNumber, type FeedFiles} from '@skyperch/dev/noaa/feeds/writing';
 import {frontAt, hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {createRange} from '@skyperch/domain/numbers';
 import {floorTime, HOUR} from '@skyperch/domain/time';
 
 interface PressureSystem {

@@ -4,7 +4,6 @@ import {
   createOval,
   createPoint,
   createPolygon,
-  createRange,
   formatAscTime,
   formatTimestamp,
   padNumber,
@@ -15,7 +14,7 @@ import {
 import {lengthOf, movedBy, offsetFrom, turned} from '@skyperch/dev/noaa/scene/plane';
 import {hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
+import {createRange, RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {floorTime, HOUR, toIsoTime} from '@skyperch/domain/time';
 import {KILOMETERS_PER_MILE} from '@skyperch/domain/units';
 

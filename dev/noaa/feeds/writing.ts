@@ -1,5 +1,6 @@
 import {movedBy, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {createRange} from '@skyperch/domain/numbers';
 import {toIsoTime} from '@skyperch/domain/time';
 import {zipSync} from 'fflate';
 import type {LineString, Point, Polygon, Position} from 'geojson';
@@ -19,11 +20,6 @@ export function formatAscTime(time: number): string {
 
 export function padNumber(value: number, digits: number): string {
   return String(Math.round(value)).padStart(digits, '0');
-}
-
-/** From `first` up to and including `last`. */
-export function createRange(first: number, last: number, step = 1): number[] {
-  return Array.from({length: Math.max(Math.floor((last - first) / step) + 1, 0)}, (_, index) => first + index * step);
 }
 
 /** A closed ring with these radii in kilometers, leaning from southwest to northeast and slightly uneven, as if drawn by hand. */

@@ -1,5 +1,5 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
-import {distanceKm, offsetFrom} from '@skyperch/dev/noaa/scene/plane';
+import {getPlanarDistanceKm, offsetFrom} from '@skyperch/dev/noaa/scene/plane';
 import {coldFrontEastKm, type Hurricane} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {clamp, interpolate} from '@skyperch/domain/numbers';
@@ -31,7 +31,7 @@ export interface AirColumn {
 }
 
 export function createAirColumn(point: LatLon, time: number, low: LatLon, hurricane: Hurricane): AirColumn {
-  const getProximity = (center: LatLon, radiusKm: number): number => bell(distanceKm(center, point), radiusKm);
+  const getProximity = (center: LatLon, radiusKm: number): number => bell(getPlanarDistanceKm(center, point), radiusKm);
   const fromMountains = offsetFrom(ROCKY_MOUNTAINS, point);
   const terrainMeters = 2000 * bell(fromMountains.east, 780) * bell(fromMountains.north, 1500);
 
@@ -40,7 +40,7 @@ export function createAirColumn(point: LatLon, time: number, low: LatLon, hurric
   const coldWeight = ramp(aheadOfFrontKm, 300, -900) * getProximity(low, 1700);
   const warmSectorWeight = getProximity(WARM_SECTOR, 950) * (1 - coldWeight);
   const shortWave = Math.sin(point.lon / 4 - time / (9 * HOUR)) * bell(point.lat - 44, 9);
-  const hurricaneWeight = 1 / (1 + (distanceKm(hurricane.center, point) / 80) ** 2);
+  const hurricaneWeight = 1 / (1 + (getPlanarDistanceKm(hurricane.center, point) / 80) ** 2);
   const highWeight = HIGHS.reduce((sum, high) => sum + getProximity(high, 900), 0);
 
   return {

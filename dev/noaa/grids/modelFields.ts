@@ -2,7 +2,7 @@ import {createAirColumn, getHumidity, getTemperature, type AirColumn} from '@sky
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import {turned} from '@skyperch/dev/noaa/scene/plane';
 import {frontAt, hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {DRY_AIR_GAS_CONSTANT} from '@skyperch/domain/thermodynamics/adiabats';
 import {ZERO_CELSIUS_IN_KELVIN} from '@skyperch/domain/units';
 import type {LambertGrid} from '@skyperch/server/grib/gridDefinition';

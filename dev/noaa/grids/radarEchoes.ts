@@ -2,7 +2,7 @@ import {bell, chance, ramp} from '@skyperch/dev/noaa/scene/curves';
 import {lengthOf, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
 import {coldFrontEastKm, frontAt, hurricaneAt, stormsAt, type Storm} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {HOUR, MINUTE} from '@skyperch/domain/time';
 import {createNoise2D} from 'simplex-noise';
 

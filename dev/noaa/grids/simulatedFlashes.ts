@@ -3,7 +3,7 @@ import {chance} from '@skyperch/dev/noaa/scene/curves';
 import {movedBy, turned} from '@skyperch/dev/noaa/scene/plane';
 import {hurricaneAt, stormsAt, type Storm} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {SECOND} from '@skyperch/domain/time';
 import {createGlmNavigation, type Navigation} from '@skyperch/server/grids/lightning/glmNavigation';
 

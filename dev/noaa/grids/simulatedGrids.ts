@@ -3,7 +3,7 @@ import {getMrmsAddress} from '@skyperch/dev/noaa/grids/mrmsFile';
 import {getRapAddress, RAP_FILE_SIZE, writeRapIndex} from '@skyperch/dev/noaa/grids/rapFile';
 import {GOES_HOSTS} from '@skyperch/dev/noaa/names';
 import {memoryFile, type Sky, type SkyFile} from '@skyperch/dev/noaa/sky';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {HOUR, MINUTE, SECOND, type Clock} from '@skyperch/domain/time';
 import {LRUCache} from 'lru-cache';
 import {Piscina} from 'piscina';

@@ -1,7 +1,7 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, movedBy, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
-import {WISPS} from '@skyperch/dev/noaa/scene/textures';
+import {SMOOTH_NOISE} from '@skyperch/dev/noaa/scene/textures';
 import {circling, coldFrontEastKm, frontAt} from '@skyperch/dev/noaa/scene/weather';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {DAY, HOUR} from '@skyperch/domain/time';
@@ -22,14 +22,14 @@ export function cycloneLayers(time: number): Layer[] {
 }
 
 /** Bends the westerlies round the lows: gives the place whose air would have been here without them. */
-export function steered(time: number): (place: LatLon) => LatLon {
+export function steered(time: number): (position: LatLon) => LatLon {
   const lows = lowsAt(time);
-  return place =>
+  return position =>
     lows.reduce((bent, low) => {
       const offset = offsetFrom(low, bent);
       const twist = ramp(lengthOf(offset), REACH_KM, 0);
       return twist ? movedBy(low, turned(offset, -Math.sign(low.lat) * 0.8 * twist)) : bent;
-    }, place);
+    }, position);
 }
 
 function lowsAt(time: number): LatLon[] {
@@ -38,25 +38,25 @@ function lowsAt(time: number): LatLon[] {
 
 function commaLayers(low: LatLon, hours: number): Layer[] {
   const within = {center: low, radiusKm: REACH_KM};
-  const shapeAt = (place: LatLon): Comma => {
-    const {east, north} = offsetFrom(low, place);
+  const shapeAt = (position: LatLon): Comma => {
+    const {east, north} = offsetFrom(low, position);
     return comma({east, north: north * Math.sign(low.lat)});
   };
 
-  const deck: Layer['at'] = place => {
-    const {offset, head, tail, coldAir} = shapeAt(place);
+  const deck: Layer['at'] = position => {
+    const {offset, head, tail, coldAir} = shapeAt(position);
     const air = turned(offset, -0.05 * hours - 1.5 * bell(lengthOf(offset), 600));
     return {air, cover: -1.7 + Math.max(3.2 * head, 3.1 * tail, 2.5 * coldAir), riseKm: 1.6 * Math.max(head, tail) - 0.8};
   };
-  const shield: Layer['at'] = place => {
-    const {offset, head, tail} = shapeAt(place);
+  const shield: Layer['at'] = position => {
+    const {offset, head, tail} = shapeAt(position);
     const wound = turned(offset, -0.8 - 2.2 * bell(lengthOf(offset), 900));
     const lift = Math.max(head * ramp(lengthOf(offset), 0, 420), tail * ramp(offset.north, -1500, -300));
     return {air: {east: (wound.east - 75 * hours) / 2, north: wound.north}, cover: -1.5 + 3.2 * lift, riseKm: 1.6 * lift - 1};
   };
   return [
-    {matter: 'water', altitudeKm: 2.6, within, smoothKm: 32, broad: [WISPS, 0.5, 3.4], puffs: [0.25, 1.7], density: 4, reliefKm: 0.5, at: deck},
-    {matter: 'ice', altitudeKm: 8.5, within, smoothKm: 32, broad: [WISPS, 0.5, 2.3], puffs: [0.05, 1.5], density: 2.2, reliefKm: 0.9, at: shield},
+    {matter: 'water', altitudeKm: 2.6, within, smoothKm: 32, baseTexture: [SMOOTH_NOISE, 0.5, 3.4], puffs: [0.25, 1.7], density: 4, reliefKm: 0.5, at: deck},
+    {matter: 'ice', altitudeKm: 8.5, within, smoothKm: 32, baseTexture: [SMOOTH_NOISE, 0.5, 2.3], puffs: [0.05, 1.5], density: 2.2, reliefKm: 0.9, at: shield},
   ];
 }
 

@@ -1,5 +1,5 @@
 import {ramp} from '@skyperch/dev/noaa/scene/curves';
-import {PUFFS, sample} from '@skyperch/dev/noaa/scene/textures';
+import {BILLOW_NOISE, sample} from '@skyperch/dev/noaa/scene/textures';
 import {clamp, interpolate} from '@skyperch/domain/numbers';
 import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
@@ -39,7 +39,7 @@ export function groundAt({land, sea}: GroundProperty, easting: number, latitude:
   const ashore = ramp(red * 1.7 - blue, -0.02, 0.05);
   if (ashore === 0) return sea;
 
-  const grain = 1 + 0.04 * sample(PUFFS, x * 7, y * 7);
+  const grain = 1 + 0.04 * sample(BILLOW_NOISE, x * 7, y * 7);
   return interpolate(sea, grain * land(reflectanceOf(red), reflectanceOf(colorAt(x, y, 1)), reflectanceOf(blue)), ashore);
 }
 

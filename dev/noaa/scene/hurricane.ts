@@ -1,7 +1,7 @@
 import {bell, ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Cloud, Layer} from '@skyperch/dev/noaa/scene/layer';
 import {lengthOf, offsetFrom, turned, type Offset} from '@skyperch/dev/noaa/scene/plane';
-import {LACE, WISPS} from '@skyperch/dev/noaa/scene/textures';
+import {RIDGED_NOISE, SMOOTH_NOISE} from '@skyperch/dev/noaa/scene/textures';
 import {hurricaneAt} from '@skyperch/dev/noaa/scene/weather';
 import {HOUR} from '@skyperch/domain/time';
 
@@ -12,8 +12,8 @@ export function hurricaneLayers(time: number): Layer[] {
 
   const fromEye =
     (cloud: (offset: Offset, radius: number) => Cloud): Layer['at'] =>
-    place => {
-      const offset = offsetFrom(center, place);
+    position => {
+      const offset = offsetFrom(center, position);
       return cloud(offset, lengthOf(offset));
     };
   // Each layer turns as a whole, since a faster middle would wind its texture up without end.
@@ -44,9 +44,19 @@ export function hurricaneLayers(time: number): Layer[] {
 
   const within = {center, radiusKm: 1.9 * radiusKm};
   return [
-    {matter: 'water', altitudeKm: 2, within, smoothKm: 24, broad: [LACE, 0.42, 3], puffs: [0.35, 1.6], density: 3, reliefKm: 0.7, at: inflow},
-    {matter: 'ice', altitudeKm: 10.5, within, smoothKm: 20, broad: [WISPS, 0.5, 1.9], puffs: [0.13, 2.2], density: 5, reliefKm: 1.1, at: rainbands},
-    {matter: 'ice', altitudeKm: 13, within, smoothKm: 24, broad: [WISPS, 0.55, 2.6], puffs: [0.1, 2], density: 0.8, reliefKm: 0.3, at: outflow},
-    {matter: 'ice', altitudeKm: 14, within: {center, radiusKm: 320}, smoothKm: 6, broad: [WISPS, 0.25, 1.6], puffs: [0.12, 2], density: 5, reliefKm: 0.55, at: eyewall},
+    {matter: 'water', altitudeKm: 2, within, smoothKm: 24, baseTexture: [RIDGED_NOISE, 0.42, 3], puffs: [0.35, 1.6], density: 3, reliefKm: 0.7, at: inflow},
+    {matter: 'ice', altitudeKm: 10.5, within, smoothKm: 20, baseTexture: [SMOOTH_NOISE, 0.5, 1.9], puffs: [0.13, 2.2], density: 5, reliefKm: 1.1, at: rainbands},
+    {matter: 'ice', altitudeKm: 13, within, smoothKm: 24, baseTexture: [SMOOTH_NOISE, 0.55, 2.6], puffs: [0.1, 2], density: 0.8, reliefKm: 0.3, at: outflow},
+    {
+      matter: 'ice',
+      altitudeKm: 14,
+      within: {center, radiusKm: 320},
+      smoothKm: 6,
+      baseTexture: [SMOOTH_NOISE, 0.25, 1.6],
+      puffs: [0.12, 2],
+      density: 5,
+      reliefKm: 0.55,
+      at: eyewall,
+    },
   ];
 }

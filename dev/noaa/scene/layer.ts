@@ -18,11 +18,11 @@ export interface Layer {
   within?: {center: LatLon; radiusKm: number};
   /** How far apart `at` may be asked. */
   smoothKm: number;
-  /** How strongly each texture shows, and the kilometers across one of its pixels. */
-  broad: [texture: Float32Array, strength: number, km: number];
+  /** The amplitude of each noise texture, and the size of its pixels in kilometers. */
+  baseTexture: [texture: Float32Array, strength: number, km: number];
   puffs: [strength: number, km: number];
   /** Optical depth, and height of the top, for each unit of cover. */
   density: number;
   reliefKm: number;
-  at: (place: LatLon) => Cloud;
+  at: (position: LatLon) => Cloud;
 }

@@ -28,6 +28,6 @@ export function lengthOf({east, north}: Offset): number {
   return Math.sqrt(east * east + north * north);
 }
 
-export function distanceKm(origin: LatLon, place: LatLon): number {
-  return lengthOf(offsetFrom(origin, place));
+export function getPlanarDistanceKm(origin: LatLon, position: LatLon): number {
+  return lengthOf(offsetFrom(origin, position));
 }

@@ -5,12 +5,12 @@ import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {subsolarPoint} from '@skyperch/domain/geo/sun';
 import {LRUCache} from 'lru-cache';
 
-interface Shot {
+interface ExposureKey {
   grid: AbiGrid;
   time: number;
 }
 
-export interface Exposure extends Shot {
+export interface Exposure extends ExposureKey {
   sun: LatLon;
   ice: Stratum;
   water: Stratum;
@@ -18,14 +18,14 @@ export interface Exposure extends Shot {
   light: Sunlight;
 }
 
-const exposures = new LRUCache<string, Exposure, Shot>({max: 3, memoMethod: (_key, _stale, {context}) => expose(context)});
+const exposureCache = new LRUCache<string, Exposure, ExposureKey>({max: 3, memoMethod: (_key, _stale, {context}) => computeExposure(context)});
 
-/** The costly part of a scan, which its channels share. */
-export function exposureOf(shot: Shot): Exposure {
-  return exposures.memo(JSON.stringify(shot), {context: shot});
+/** Returns the cached cloud and light fields that all channels of a scan share. */
+export function getExposure(key: ExposureKey): Exposure {
+  return exposureCache.memo(JSON.stringify(key), {context: key});
 }
 
-function expose({grid, time}: Shot): Exposure {
+function computeExposure({grid, time}: ExposureKey): Exposure {
   const sun = subsolarPoint(time);
   const ice = paintMatter(grid, time, 'ice');
   const water = paintMatter(grid, time, 'water');

@@ -51,26 +51,26 @@ export function paintInfraredChannel(exposure: Exposure, channel: number): Float
 
 function paintWarmth({grid, sun, ice, water}: Exposure, {water: waterKelvin = 0, ice: iceOpacity = 1, gas = 0}: Response): Float32Array {
   const land = paintGround(grid, 'land');
-  const bareness = paintGround(grid, 2);
+  const redAlbedo = paintGround(grid, 2);
   const pixels = new Float32Array(land.length);
-  sweepMesh(grid, {smoothKm: 150, valuesAt: place => [seaLevelKelvin(place), landHeating(sun, place)]}, (start, length, values, slopes) => {
+  sweepMesh(grid, {smoothKm: 150, valuesAt: position => [getSeaLevelKelvin(position), getLandHeating(sun, position)]}, (start, length, values, slopes) => {
     for (let step = 0, index = start; step < length; step++, index++) {
-      const air = values[0] + slopes[0] * step;
-      let kelvin = air + (values[1] + slopes[1] * step) * (0.5 * land[index] + 4 * bareness[index]);
-      if (water.depth[index] > 0) kelvin = interpolate(kelvin, air - KELVIN_PER_KM * water.topKm[index] + waterKelvin, emissivity(water.depth[index]));
-      if (ice.depth[index] > 0) kelvin = interpolate(kelvin, air - KELVIN_PER_KM * ice.topKm[index], emissivity(ice.depth[index] * iceOpacity));
+      const airKelvin = values[0] + slopes[0] * step;
+      let kelvin = airKelvin + (values[1] + slopes[1] * step) * (0.5 * land[index] + 4 * redAlbedo[index]);
+      if (water.depth[index] > 0) kelvin = interpolate(kelvin, airKelvin - KELVIN_PER_KM * water.topKm[index] + waterKelvin, emissivity(water.depth[index]));
+      if (ice.depth[index] > 0) kelvin = interpolate(kelvin, airKelvin - KELVIN_PER_KM * ice.topKm[index], emissivity(ice.depth[index] * iceOpacity));
       pixels[index] = interpolate(kelvin, STRATOSPHERE_KELVIN, gas);
     }
   });
   return pixels;
 }
 
-function seaLevelKelvin({lat}: LatLon): number {
+function getSeaLevelKelvin({lat}: LatLon): number {
   return 301 - 42 * ramp(Math.abs(lat), 10, 85);
 }
 
-function landHeating(sun: LatLon, place: LatLon): number {
-  return -6 + 19 * ramp(solarZenithCosine(sun, place), -0.3, 1);
+function getLandHeating(sun: LatLon, position: LatLon): number {
+  return -6 + 19 * ramp(solarZenithCosine(sun, position), -0.3, 1);
 }
 
 function emissivity(depth: number): number {

@@ -14,7 +14,7 @@ interface Mesh {
   within?: {center: LatLon; radiusKm: number};
   /** A cell is skipped when its first value is below this at all four corners. */
   floor?: number;
-  valuesAt: (place: LatLon) => number[];
+  valuesAt: (position: LatLon) => number[];
 }
 
 /** Takes a run of pixels in one row, with the values at its start and their change from each pixel to the next. */
@@ -54,15 +54,15 @@ export function blankSpace(grid: AbiGrid, pixels: Float32Array): Float32Array {
   for (let row = 0; row < grid.height; row++) {
     const halfChord = LIMB.x * Math.sqrt(Math.max(1 - (pixelAngles(grid, 0, row).y / LIMB.y) ** 2, 0));
     const [west, east] = [-halfChord, halfChord].map(x => Math.max(Math.ceil((x - grid.x) / grid.step), 0));
-    const line = pixels.subarray(row * grid.width, (row + 1) * grid.width);
-    line.fill(NaN, 0, west).fill(NaN, east);
+    const rowPixels = pixels.subarray(row * grid.width, (row + 1) * grid.width);
+    rowPixels.fill(NaN, 0, west).fill(NaN, east);
   }
   return pixels;
 }
 
 /** Null beyond the limb. */
-export function pixelOf(grid: AbiGrid, place: LatLon, altitudeKm: number = 0): {column: number; row: number} | null {
-  const angles = groundToAngles(grid.viewpoint, place, altitudeKm * 1000);
+export function pixelOf(grid: AbiGrid, position: LatLon, altitudeKm: number = 0): {column: number; row: number} | null {
+  const angles = groundToAngles(grid.viewpoint, position, altitudeKm * 1000);
   return angles && {column: (angles.x - grid.x) / grid.step, row: (grid.y - angles.y) / grid.step};
 }
 
@@ -83,7 +83,7 @@ function towardLimb({x, y}: ScanAngles): number {
 function pixelBounds(grid: AbiGrid, {within, altitudeKm}: Mesh): [left: number, top: number, right: number, bottom: number] {
   if (!within) return [0, 0, grid.width, grid.height];
   const rim = Array.from({length: 48}, (_, index) => movedBy(within.center, turned({east: within.radiusKm, north: 0}, (index * Math.PI) / 24)));
-  const seen = rim.flatMap(place => pixelOf(grid, place, altitudeKm) ?? []);
+  const seen = rim.flatMap(position => pixelOf(grid, position, altitudeKm) ?? []);
   if (seen.length === 0) return [0, 0, 0, 0];
   const columns = seen.map(({column}) => clamp(Math.round(column), 0, grid.width));
   const rows = seen.map(({row}) => clamp(Math.round(row), 0, grid.height));

@@ -2,13 +2,13 @@ import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
 import {ramp} from '@skyperch/dev/noaa/scene/curves';
 import type {Layer} from '@skyperch/dev/noaa/scene/layer';
 import {layersAt} from '@skyperch/dev/noaa/scene/layersAt';
-import {distanceKm} from '@skyperch/dev/noaa/scene/plane';
-import {PUFFS, sample} from '@skyperch/dev/noaa/scene/textures';
+import {getPlanarDistanceKm} from '@skyperch/dev/noaa/scene/plane';
+import {BILLOW_NOISE, sample} from '@skyperch/dev/noaa/scene/textures';
 import {sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {HOUR} from '@skyperch/domain/time';
 
-/** The puffs slide through the broad texture, so that clouds change shape as they travel. */
+/** The speed of the detail texture relative to `baseTexture`, which makes clouds change shape over time. */
 const CHURN_KMH = 5;
 /** Textures seldom pass this many deviations. */
 const TEXTURE_PEAK = 2.6;
@@ -26,19 +26,19 @@ export function paintMatter(grid: AbiGrid, time: number, matter: Layer['matter']
 }
 
 function paintLayer(grid: AbiGrid, time: number, layer: Layer, stratum: Stratum): void {
-  const {broad, puffs, altitudeKm, within} = layer;
+  const {baseTexture, puffs, altitudeKm, within} = layer;
   const churn = (CHURN_KMH * time) / HOUR;
-  const valuesAt = (place: LatLon): number[] => {
-    const {air, cover, riseKm = 0} = layer.at(place);
-    const atRim = within ? ramp(distanceKm(within.center, place), 0.8 * within.radiusKm, within.radiusKm) : 0;
-    return [cover - atRim, altitudeKm + riseKm, air.east, air.north];
+  const valuesAt = (position: LatLon): number[] => {
+    const {air, cover, riseKm = 0} = layer.at(position);
+    const edgeFade = within ? ramp(getPlanarDistanceKm(within.center, position), 0.8 * within.radiusKm, within.radiusKm) : 0;
+    return [cover - edgeFade, altitudeKm + riseKm, air.east, air.north];
   };
-  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(broad[1], puffs[0])};
+  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(baseTexture[1], puffs[0])};
   sweepMesh(grid, mesh, (start, length, values, slopes) => paintRun(layer, stratum, churn, start, length, values, slopes));
 }
 
 function paintRun(
-  {broad, puffs, density, reliefKm}: Layer,
+  {baseTexture, puffs, density, reliefKm}: Layer,
   {depth, topKm}: Stratum,
   churn: number,
   start: number,
@@ -46,20 +46,20 @@ function paintRun(
   values: Float64Array,
   slopes: Float64Array,
 ): void {
-  const broadPerKm = 1 / broad[2];
+  const basePixelsPerKm = 1 / baseTexture[2];
   const puffsPerKm = 1 / puffs[1];
   for (let step = 0; step < length; step++) {
     const east = values[2] + slopes[2] * step;
     const north = values[3] + slopes[3] * step;
-    const sheet = values[0] + slopes[0] * step + broad[1] * sample(broad[0], east * broadPerKm, north * broadPerKm);
-    if (sheet < -TEXTURE_PEAK * puffs[0]) continue;
-    const cover = sheet + puffs[0] * sample(PUFFS, east * puffsPerKm, (north + churn) * puffsPerKm);
+    const baseCover = values[0] + slopes[0] * step + baseTexture[1] * sample(baseTexture[0], east * basePixelsPerKm, north * basePixelsPerKm);
+    if (baseCover < -TEXTURE_PEAK * puffs[0]) continue;
+    const cover = baseCover + puffs[0] * sample(BILLOW_NOISE, east * puffsPerKm, (north + churn) * puffsPerKm);
     if (cover <= 0) continue;
 
     const index = start + step;
-    const added = density * cover * (0.2 + 0.8 * cover);
-    const share = added / (added + Math.min(depth[index], 8));
+    const addedDepth = density * cover * (0.2 + 0.8 * cover);
+    const share = addedDepth / (addedDepth + Math.min(depth[index], 8));
     topKm[index] += (values[1] + slopes[1] * step + reliefKm * cover - topKm[index]) * share;
-    depth[index] += added;
+    depth[index] += addedDepth;
   }
 }

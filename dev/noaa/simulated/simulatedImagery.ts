@@ -11,7 +11,7 @@ import {Piscina} from 'piscina';
 const THREADS = 2;
 const KEPT_BYTES = 400e6;
 const HEADER_BYTES = 65_536;
-/** Two for the count, and a little for the deflated quality flag and the last chunks' overhang. */
+/** A 16-bit count, plus the compressed quality flags and the padding of edge chunks. */
 const BYTES_PER_PIXEL = 2.05;
 
 export interface SimulatedImagery {
@@ -39,7 +39,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
     return ALL_CHANNELS.map(channel => {
       const address = folder + nameOf(channel);
       const order = {grid: scanGrid(scan, channel, detail), start: scan.start, channel};
-      const size = paddedSize(order);
+      const size = getPaddedSize(order);
       const read: SkyFile['read'] = async (start, end) => Buffer.concat([(await written.forceFetch(address, {context: order})).subarray(start, end)], end - start);
       return {address, size, modified: publishedAt(scan), etag: `"${scan.start}-${channel}-${size}"`, read};
     });
@@ -51,7 +51,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
   };
 }
 
-/** A listing states a size before the file exists. So each file is padded with zeros, which HDF5 ignores, to a size that its grid sets. */
-function paddedSize({grid}: FileOrder): number {
+/** A listing reports the size before the file is generated, so files are zero-padded to a size derived from `grid`. HDF5 ignores the padding. */
+function getPaddedSize({grid}: FileOrder): number {
   return HEADER_BYTES + Math.ceil(grid.width * grid.height * BYTES_PER_PIXEL);
 }

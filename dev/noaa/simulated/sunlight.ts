@@ -15,26 +15,26 @@ export type Sunlight = Record<'ice' | 'water' | 'ground', Float32Array>;
 export function paintSunlight(grid: AbiGrid, sun: LatLon, ice: Stratum, water: Stratum): Sunlight {
   const blank = (): Float32Array => new Float32Array(grid.width * grid.height);
   const light = {ice: blank(), water: blank(), ground: blank()};
-  sweepMesh(grid, {smoothKm: 100, floor: DUSK, valuesAt: place => sunbeamAt(grid, sun, place)}, (start, length, values, slopes) =>
-    lightRun(grid, ice, water, light, start, length, values, slopes),
+  sweepMesh(grid, {smoothKm: 100, floor: DUSK, valuesAt: position => sunbeamAt(grid, sun, position)}, (start, length, values, slopes) =>
+    paintSunlightRun(grid, ice, water, light, start, length, values, slopes),
   );
   return light;
 }
 
 /** The sun's zenith cosine, then the columns and rows that a ray to the sun crosses as it climbs a kilometer. */
-function sunbeamAt(grid: AbiGrid, sun: LatLon, place: LatLon): number[] {
-  const cosine = solarZenithCosine(sun, place);
+function sunbeamAt(grid: AbiGrid, sun: LatLon, position: LatLon): number[] {
+  const cosine = solarZenithCosine(sun, position);
   const lean = (east: number, north: number): number =>
-    ((solarZenithCosine(sun, movedBy(place, {east, north})) - cosine) * KM_PER_DEGREE) / RADIANS_PER_DEGREE / Math.max(cosine, 0.15);
-  const [foot, head] = [pixelOf(grid, place), pixelOf(grid, movedBy(place, {east: lean(1, 0), north: lean(0, 1)}))];
+    ((solarZenithCosine(sun, movedBy(position, {east, north})) - cosine) * KM_PER_DEGREE) / RADIANS_PER_DEGREE / Math.max(cosine, 0.15);
+  const [foot, head] = [pixelOf(grid, position), pixelOf(grid, movedBy(position, {east: lean(1, 0), north: lean(0, 1)}))];
   return foot && head ? [cosine, head.column - foot.column, head.row - foot.row] : [cosine, 0, 0];
 }
 
-function lightRun(grid: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, start: number, length: number, values: Float64Array, slopes: Float64Array): void {
+function paintSunlightRun(grid: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, start: number, length: number, values: Float64Array, slopes: Float64Array): void {
   const pixelsPerKm = Math.sqrt(values[1] * values[1] + values[2] * values[2]) + 0.001;
-  const beside = sunward(grid, start, length, values, 1 / pixelsPerKm);
-  const belowWater = sunward(grid, start, length, values, 2);
-  const belowIce = sunward(grid, start, length, values, 8);
+  const neighborOffset = getShadowOffset(grid, start, length, values, 1 / pixelsPerKm);
+  const waterShadowOffset = getShadowOffset(grid, start, length, values, 2);
+  const iceShadowOffset = getShadowOffset(grid, start, length, values, 8);
   const steepness = 0.25 + 0.8 * pixelsPerKm;
 
   for (let step = 0; step < length; step++) {
@@ -42,18 +42,18 @@ function lightRun(grid: AbiGrid, ice: Stratum, water: Stratum, light: Sunlight, 
     const cosine = values[0] + slopes[0] * step;
     const iceCover = reflected(ice.depth[index]);
     const waterCover = reflected(water.depth[index]);
-    const underIce = daylight(cosine) * (1 - iceCover) * (1 - 0.6 * reflected(ice.depth[index + belowIce]));
-    if (iceCover > 0) light.ice[index] = daylight(cosine + 0.012) * iceCover * relief(ice, index, beside, steepness);
-    if (waterCover > 0) light.water[index] = underIce * waterCover * relief(water, index, beside, steepness);
-    light.ground[index] = underIce * (1 - waterCover) * (1 - 0.8 * reflected(water.depth[index + belowWater]));
+    const underIce = daylight(cosine) * (1 - iceCover) * (1 - 0.6 * reflected(ice.depth[index + iceShadowOffset]));
+    if (iceCover > 0) light.ice[index] = daylight(cosine + 0.012) * iceCover * relief(ice, index, neighborOffset, steepness);
+    if (waterCover > 0) light.water[index] = underIce * waterCover * relief(water, index, neighborOffset, steepness);
+    light.ground[index] = underIce * (1 - waterCover) * (1 - 0.8 * reflected(water.depth[index + waterShadowOffset]));
   }
 }
 
-/** From the indexes of a run to those of the cloud that would shade it from this height, kept inside the picture. */
-function sunward({width, height}: AbiGrid, start: number, length: number, sunbeam: Float64Array, km: number): number {
+/** The index offset from a run of pixels to the cloud at `heightKm` that shades it, clamped to the image. */
+function getShadowOffset({width, height}: AbiGrid, start: number, length: number, sunVector: Float64Array, heightKm: number): number {
   const row = Math.floor(start / width);
   const column = start - row * width;
-  return (clamp(Math.round(sunbeam[2] * km), -row, height - 1 - row) * width + clamp(Math.round(sunbeam[1] * km), -column, width - length - column)) | 0;
+  return (clamp(Math.round(sunVector[2] * heightKm), -row, height - 1 - row) * width + clamp(Math.round(sunVector[1] * heightKm), -column, width - length - column)) | 0;
 }
 
 function reflected(depth: number): number {
@@ -66,7 +66,7 @@ function daylight(cosine: number): number {
 }
 
 /** Brightens the slopes that face the sun and dims those that face away. */
-function relief({depth, topKm}: Stratum, index: number, beside: number, steepness: number): number {
-  const rise = depth[index + beside] > 0 ? (topKm[index] - topKm[index + beside]) * steepness : 0;
+function relief({depth, topKm}: Stratum, index: number, neighborOffset: number, steepness: number): number {
+  const rise = depth[index + neighborOffset] > 0 ? (topKm[index] - topKm[index + neighborOffset]) * steepness : 0;
   return 1 + rise / (1 + 2 * Math.abs(rise));
 }

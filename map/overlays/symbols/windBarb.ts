@@ -1,5 +1,5 @@
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
-import {destination} from '@skyperch/domain/geo/greatCircle';
+import {getDestination} from '@skyperch/domain/geo/greatCircle';
 import {createWindBarb} from '@skyperch/domain/thermodynamics/windBarb';
 import type {MapProjection} from '@skyperch/map/projection/projection';
 import type {Surface} from '@skyperch/map/rendering/Surface';
@@ -24,7 +24,7 @@ function getBarbPaths(knots: number): {outline: Path2D; pennants: Path2D} {
 /** Converts a true `bearing` at `position` to radians clockwise from the top of the screen. */
 export function getScreenAngle(position: LatLon, bearing: number, projection: MapProjection): number {
   const [fromX, fromY] = projection.projectNearest(position);
-  const [toX, toY] = projection.projectNearest(destination(position, bearing, DIRECTION_STEP_KM));
+  const [toX, toY] = projection.projectNearest(getDestination(position, bearing, DIRECTION_STEP_KM));
   return Math.atan2(toX - fromX, toY - fromY);
 }
 

@@ -1,5 +1,5 @@
 import type {TrackMotion, TrackPoint} from '@skyperch/domain/analysis/stormTrack';
-import {distanceKm, initialBearing} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm, getInitialBearing} from '@skyperch/domain/geo/greatCircle';
 import {HOUR, MINUTE} from '@skyperch/domain/time';
 import {KILOMETERS_PER_NAUTICAL_MILE} from '@skyperch/domain/units';
 
@@ -12,6 +12,6 @@ export function getTrackMotion(points: TrackPoint[]): TrackMotion | null {
   const last = points[points.length - 1];
   const getAge = (point: TrackPoint): number => Date.parse(last.scanTime) - Date.parse(point.scanTime);
   const first = points.findLast(point => getAge(point) >= MOTION_WINDOW) ?? points[0];
-  const speed = distanceKm(first, last) / KILOMETERS_PER_NAUTICAL_MILE / (getAge(first) / HOUR);
-  return {speed, heading: initialBearing(first, last), from: first.scanTime, to: last.scanTime};
+  const speed = getDistanceKm(first, last) / KILOMETERS_PER_NAUTICAL_MILE / (getAge(first) / HOUR);
+  return {speed, heading: getInitialBearing(first, last), from: first.scanTime, to: last.scanTime};
 }

@@ -32,8 +32,8 @@ interface LoadedFiles {
 }
 
 /** Contiguous intervals, so that every flash between the first frame and the last falls in exactly one. */
-function listIntervals(steps: LoopStep[]): Interval[] {
-  return steps.map(({time, previousTime}, index) => ({from: index === 0 ? Math.min(previousTime, time - FLASH_LIFETIME) : previousTime, to: time}));
+function listIntervals(steps: LoopStep[], requestedStart: number | undefined): Interval[] {
+  return steps.map(({time, previousTime}, index) => ({from: index === 0 && requestedStart === undefined ? time - FLASH_LIFETIME : previousTime, to: time}));
 }
 
 /** A flash can begin a few seconds before its file does. */
@@ -68,7 +68,7 @@ export function createFlashProvider({settings, clock, sources, renderer}: Imager
     answer: async request => {
       const {sat = 'east', bbox, parallax, packed} = request;
       const product = getGlmProduct(settings, sat);
-      const intervals = listIntervals(await listLoopSteps(request, clock));
+      const intervals = listIntervals(await listLoopSteps(request, clock), request.from);
       const span = padInterval({from: intervals[0].from, to: request.time});
       const {files, damaged} = await sources.index.survey(product, span.from, span.to);
       if (files.length === 0 && damaged.length > 0) throw createDamagedDataError('lightning');

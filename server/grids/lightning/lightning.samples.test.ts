@@ -3,7 +3,7 @@ import {folderSky} from '@skyperch/dev/noaa/replay/folderSky';
 import {memoryFile} from '@skyperch/dev/noaa/sky';
 import {startGridServer} from '@skyperch/dev/testing/gridServer';
 import {samplePath} from '@skyperch/dev/testing/samples';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import {SECOND} from '@skyperch/domain/time';
 import type {BlockingFile} from '@skyperch/server/abi/blockingFile';
 import {HdfFile} from '@skyperch/server/abi/hdfFile';
@@ -47,7 +47,7 @@ function readScene(scene: string, parallax = true) {
     const positions = parallax ? content.groundPositions : content.apparentPositions;
     const footprintDistancesKm = readFlashFootprints(hdfFile, createGlmNavigation(satellite, file.time)).map((cellIndices, index) => {
       const points = [...cellIndices].flatMap(cellIndex => toGround({column: cellIndex % CELLS_PER_SIDE, row: Math.floor(cellIndex / CELLS_PER_SIDE)}) ?? []);
-      return Math.min(...points.map(point => distanceKm(point, {lat: positions[2 * index], lon: positions[2 * index + 1]})));
+      return Math.min(...points.map(point => getDistanceKm(point, {lat: positions[2 * index], lon: positions[2 * index + 1]})));
     });
     return {startTime: file.time, footprintDistancesKm, ...selectFlashes({files: [content], from: 0, to: Infinity, maxCount: Infinity})};
   });

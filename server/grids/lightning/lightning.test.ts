@@ -5,7 +5,7 @@ import {createColorReader} from '@skyperch/dev/testing/gridPixels';
 import {startGridServer, type GridServer} from '@skyperch/dev/testing/gridServer';
 import {sampleColor} from '@skyperch/domain/colors/colorTable';
 import type {Bbox, LatLon} from '@skyperch/domain/geo/coordinates';
-import {distanceKm} from '@skyperch/domain/geo/greatCircle';
+import {getDistanceKm} from '@skyperch/domain/geo/greatCircle';
 import {FLASH_DENSITY_TABLE} from '@skyperch/domain/grids/observationColors';
 import {unpackFeatures} from '@skyperch/domain/overlays/featureBatches';
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
@@ -61,13 +61,17 @@ describe('navigation', () => {
   });
 
   test('round-trips to within 200 m', () => {
-    expect(distanceKm(navigation.toPoint(navigation.toAngles(STORM)!)!, STORM)).toBeLessThan(0.2);
+    expect(getDistanceKm(navigation.toPoint(navigation.toAngles(STORM)!)!, STORM)).toBeLessThan(0.2);
   });
 });
 
 describe('flashes', () => {
   test('cover the five minutes up to the time', async () => {
     expect(await fetchFlashes(`time=${formatTime('20:05:10')}`)).toMatchObject([{validFrom: formatTime('20:00:25'), properties: {kind: 'flash', areaKm2: 150}}]);
+  });
+
+  test('start at `from` when it is less than five minutes before the time', async () => {
+    expect(await fetchFlashes(`from=${formatTime('20:00:20')}&time=${formatTime('20:01')}`)).toMatchObject([{validFrom: formatTime('20:00:25')}]);
   });
 
   test('include one that falls in a gap between frames', async () => {
@@ -82,7 +86,7 @@ describe('flashes', () => {
 
   test('shift away from the satellite like a cloud top without parallax correction', async () => {
     const [flash] = await fetchFlashes(`time=${formatTime('20:01')}`);
-    expect(distanceKm(getPoint(flash), movedBy(STORM, {east: -7.2, north: 10.1}))).toBeLessThan(0.5);
+    expect(getDistanceKm(getPoint(flash), movedBy(STORM, {east: -7.2, north: 10.1}))).toBeLessThan(0.5);
   });
 
   test('come from the viewed satellite, in a box across 180°', async () => {

@@ -6,12 +6,11 @@ import {unpackFeatures} from '@skyperch/domain/overlays/featureBatches';
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import {toIsoTime} from '@skyperch/domain/time';
 import {createGridProjection} from '@skyperch/server/grib/gridProjection';
-import {listLoopSteps, mergeSteps, type LoopStep} from '@skyperch/server/grids/loopSteps';
+import {listLoopSteps, mergeSteps, requireArchiveAccess, type LoopStep} from '@skyperch/server/grids/loopSteps';
 import {createDamagedDataError, createMissingDataError} from '@skyperch/server/grids/missingData';
 import {listForecastFiles, RAP_PRODUCT, selectForecast, type ForecastKey} from '@skyperch/server/grids/model/forecastFiles';
 import {createContourFeatures, createWindFeatures, type CreateFeatures} from '@skyperch/server/grids/model/modelFeatures';
 import {createNodeReader, getNearestNodeIndex, isBelowGround, isInsideGrid, type ModelField} from '@skyperch/server/grids/model/modelField';
-import type {ModelReader} from '@skyperch/server/grids/model/modelReader';
 import {describeForecast, getModelSelection, type ModelSelection} from '@skyperch/server/grids/model/modelSelection';
 import {createDirectionReader} from '@skyperch/server/grids/model/windBarbs';
 import {createPictureProvider, type PictureSource} from '@skyperch/server/grids/pictures/pictureProvider';
@@ -38,7 +37,8 @@ function readNearestNode(field: ModelField, point: LatLon): Pick<GridValue, 'val
   return {value, windDirection: field.quantity === 'wind' ? createDirectionReader(field)(index) : undefined};
 }
 
-function readModelValue(model: ModelReader, request: OverlayRequest, point: LatLon): Promise<GridValue> {
+async function readModelValue({clock, model}: ImageryContext, request: OverlayRequest, point: LatLon): Promise<GridValue> {
+  await requireArchiveAccess(request, clock);
   const {variable, level} = getModelSelection(request);
   return model.readForecast(request.time, async ({runTime, validTime, readField}) => ({
     ...readNearestNode(await readField(variable, level), point),
@@ -48,7 +48,7 @@ function readModelValue(model: ModelReader, request: OverlayRequest, point: LatL
   }));
 }
 
-function createShadingSource(context: ImageryContext, model: ModelReader): PictureSource<ModelSelection & {runTime: number}> {
+function createShadingSource(context: ImageryContext): PictureSource<ModelSelection & {runTime: number}> {
   return {
     name: 'model-shaded',
     findPictures: async (request, steps) => {
@@ -58,22 +58,22 @@ function createShadingSource(context: ImageryContext, model: ModelReader): Pictu
       return {pictures, failed};
     },
     loadPainter: async ({variable, level, runTime}, validTime, signal) => {
-      const field = await model.readForecast({runTime, validTime}, forecast => forecast.readField(variable, level));
+      const field = await context.model.readForecast({runTime, validTime}, forecast => forecast.readField(variable, level));
       const colorTable = MODEL_VARIABLES[variable].getColorTable(level === 'surface' ? 0 : level);
       return target => context.renderer.runTask('paintModelField', {field, colorTable, target}, signal);
     },
-    readValue: (request, point) => readModelValue(model, request, point),
+    readValue: (request, point) => readModelValue(context, request, point),
   };
 }
 
-function createVectorProvider(context: ImageryContext, model: ModelReader, createFeatures: CreateFeatures): OverlayProvider {
+function createVectorProvider(context: ImageryContext, createFeatures: CreateFeatures): OverlayProvider {
   const answer: OverlayProvider['answer'] = async request => {
     const steps = await listLoopSteps(request, context.clock);
     const {forecasts, failed} = await findStepForecasts(context, steps);
     const spans = mergeSteps(steps, forecasts);
     const results = await Promise.allSettled(
       spans.map(async ({source: {validTime}, validity}) => {
-        const contents = await model.readForecast(validTime, forecast => createFeatures(forecast, request, spans.length, context.renderer));
+        const contents = await context.model.readForecast(validTime, forecast => createFeatures(forecast, request, spans.length, context.renderer));
         return {validTime, features: contents.map((content): OverlayFeature => ({type: 'Feature', layerId: request.layer.id, ...validity, ...content}))};
       }),
     );
@@ -85,13 +85,13 @@ function createVectorProvider(context: ImageryContext, model: ModelReader, creat
     const features = hours.flatMap(hour => hour.features);
     return {featuresJson: JSON.stringify(request.packed ? features : unpackFeatures(features)), dataTime: hours[hours.length - 1].validTime, failed: failed || errors.length > 0};
   };
-  return {answer, readValue: (request, point) => readModelValue(model, request, point)};
+  return {answer, readValue: (request, point) => readModelValue(context, request, point)};
 }
 
-export function createModelProviders(context: ImageryContext, model: ModelReader): OverlayProviders {
+export function createModelProviders(context: ImageryContext): OverlayProviders {
   return {
-    'model-shaded': createPictureProvider(context, createShadingSource(context, model)),
-    'model-contours': createVectorProvider(context, model, createContourFeatures),
-    'model-wind': createVectorProvider(context, model, createWindFeatures),
+    'model-shaded': createPictureProvider(context, createShadingSource(context)),
+    'model-contours': createVectorProvider(context, createContourFeatures),
+    'model-wind': createVectorProvider(context, createWindFeatures),
   };
 }

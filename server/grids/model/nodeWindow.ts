@@ -1,6 +1,5 @@
 import {bboxWidth, type Bbox} from '@skyperch/domain/geo/coordinates';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
-import {clamp, interpolate} from '@skyperch/domain/numbers';
+import {clamp, createRange, interpolate} from '@skyperch/domain/numbers';
 import type {LambertGrid} from '@skyperch/server/grib/gridDefinition';
 import {createGridProjection, type GridPosition} from '@skyperch/server/grib/gridProjection';
 

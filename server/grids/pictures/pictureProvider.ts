@@ -1,4 +1,3 @@
-import {ApiError} from '@skyperch/domain/errors';
 import {bboxWidth, type Bbox} from '@skyperch/domain/geo/coordinates';
 import type {OverlayFeature, PropertiesOf, Shape} from '@skyperch/domain/overlays/overlay';
 import {HOUR, SECOND, toIsoTime} from '@skyperch/domain/time';
@@ -7,7 +6,7 @@ import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
 import {listLoopSteps, mergeSteps, type LoopStep} from '@skyperch/server/grids/loopSteps';
 import {findOverlayGrid} from '@skyperch/server/grids/pictures/overlayGrid';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
-import {requireView} from '@skyperch/server/imagery/queries';
+import {requireView, requireViewAccess} from '@skyperch/server/imagery/queries';
 import type {OverlayProvider, OverlayRequest} from '@skyperch/server/overlays/provider';
 import {tidyShape} from '@skyperch/server/overlays/shapes/shapes';
 import {paintTiles, type Canvas} from '@skyperch/server/render/canvas';
@@ -72,7 +71,7 @@ export function createPictureProvider<Subject>(context: ImageryContext, source: 
     const {layer, sat = 'east'} = request;
     const {tier} = await request.caller();
     const view = requireView(request.view ?? DEFAULT_VIEW.id, request.bbox);
-    if (view.tier === 'pro' && tier !== 'pro') throw new ApiError('pro_required', `The ${view.name} view needs Skyperch Pro.`);
+    requireViewAccess(view, tier);
 
     const steps = await listLoopSteps(request, context.clock);
     const newestFrameTime = Date.parse(steps[steps.length - 1].validFrom);

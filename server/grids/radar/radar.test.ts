@@ -106,3 +106,8 @@ test('a product that never loaded is 503', async () => {
 test.each([`time=${formatTime('20:03')}&view=state-ok`, `time=${formatTime('10:00')}`])('a free caller is refused %s', async query => {
   expect((await server.get(`/overlays/radar-reflectivity?${query}`)).status).toBe(403);
 });
+
+test.each(['radar-reflectivity', 'model-shaded', 'lightning-density'])('a %s value older than the free archive needs Pro', async layerId => {
+  const response = await server.get(`/overlays/${layerId}/value?lat=35&lon=-98&time=${formatTime('10:00')}`, 'free');
+  expect(await response.json()).toMatchObject({code: 'pro_required'});
+});

@@ -1,6 +1,7 @@
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import {MEGABYTE} from '@skyperch/server/cache/byteCache';
 import {createGridProjection} from '@skyperch/server/grib/gridProjection';
+import {requireArchiveAccess} from '@skyperch/server/grids/loopSteps';
 import {createDamagedDataError, createMissingDataError} from '@skyperch/server/grids/missingData';
 import {createPictureProvider, type PictureSource} from '@skyperch/server/grids/pictures/pictureProvider';
 import {readNearestCell} from '@skyperch/server/grids/pictures/sparseGrid';
@@ -40,7 +41,7 @@ async function findRadarFiles(index: BucketIndex, product: MrmsProduct, times: n
 }
 
 /** A picture's subject is the layer's variable. */
-function createRadarSource({sources, renderer}: ImageryContext, mosaicCache: MosaicCache, layerId: RadarLayerId): PictureSource<string> {
+function createRadarSource({clock, sources, renderer}: ImageryContext, mosaicCache: MosaicCache, layerId: RadarLayerId): PictureSource<string> {
   async function readMosaic(variable: string, time: number): Promise<{mosaic: Mosaic; dataTime: number}> {
     const {newestFile: file} = await findRadarFiles(sources.index, getMrmsProduct(layerId, variable), [time]);
     return {mosaic: await mosaicCache.forceFetch(fileIdentity(file), {context: {layerId, file}}), dataTime: file.time};
@@ -57,8 +58,9 @@ function createRadarSource({sources, renderer}: ImageryContext, mosaicCache: Mos
       const {mosaic} = await readMosaic(variable, dataTime);
       return target => renderer.runTask('paintMosaic', {mosaic, target}, signal);
     },
-    readValue: async ({variable = '', time}, point) => {
-      const {mosaic, dataTime} = await readMosaic(variable, time);
+    readValue: async (request, point) => {
+      await requireArchiveAccess(request, clock);
+      const {mosaic, dataTime} = await readMosaic(request.variable ?? '', request.time);
       return {...readNearestCell(mosaic.cells, createGridProjection(mosaic.grid).toGrid(point)), unit: RADAR_LAYERS[layerId].unit, dataTime: toIsoTime(dataTime)};
     },
   };

@@ -1,11 +1,19 @@
-import {ApiError} from '@skyperch/domain/errors';
 import {frameListSchema, type FrameList} from '@skyperch/domain/frames';
 import {bboxTextSchema} from '@skyperch/domain/geo/coordinates';
 import type {Api} from '@skyperch/server/http/api';
 import {listFrames, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
 import {loopWindow, windowQuerySchema} from '@skyperch/server/imagery/frames/loopWindow';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
-import {colorTableParameter, flagParameter, idParameter, productParameter, requireInSight, requireView, satelliteParameter} from '@skyperch/server/imagery/queries';
+import {
+  colorTableParameter,
+  flagParameter,
+  idParameter,
+  productParameter,
+  requireInSight,
+  requireView,
+  requireViewAccess,
+  satelliteParameter,
+} from '@skyperch/server/imagery/queries';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {hash} from 'node:crypto';
 
@@ -36,7 +44,7 @@ export function addFramesRoute(api: Api, context: ImageryContext, onWatched: (ch
     const {sat: satellite, product, colorTable, rapid, parallax, ...query} = request.query;
     const {tier} = await request.caller();
     const view = requireView(query.view, query.bbox);
-    if (view.tier === 'pro' && tier !== 'pro') throw new ApiError('pro_required', `The ${view.name} view needs Skyperch Pro.`);
+    requireViewAccess(view, tier);
     requireInSight(view, satellite);
 
     const choice = {satellite, view, product, colorTable, rapid, parallax};

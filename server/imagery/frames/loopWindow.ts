@@ -12,7 +12,7 @@ export const windowQuerySchema = z
     hours: numberTextSchema.pipe(z.number().min(0, 'expected 0 or more')).optional(),
     after: instantSchema.optional(),
   })
-  .refine(({from = -Infinity, to = Infinity}) => from <= to, {path: ['from'], error: 'must not be later than `to`'})
+  .refine(({from = -Infinity, to = Infinity}) => from <= to, {path: ['from'], error: 'must not be later than `to`', when: ({issues}) => issues.length === 0})
   .refine(({from, hours, after}) => [from, hours, after].filter(Boolean).length <= 1, 'give only one of `from`, `hours` and `after`');
 
 /** Which scans a loop holds: `count` of those between two instants, both included. */

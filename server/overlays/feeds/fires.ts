@@ -1,7 +1,8 @@
+import {roundTo} from '@skyperch/domain/numbers';
 import {fireSchema} from '@skyperch/domain/overlays/surfaceProperties';
 import {DAY, HOUR} from '@skyperch/domain/time';
 import {stampTime} from '@skyperch/server/overlays/parsing/dates';
-import {numberField, optional, rounded} from '@skyperch/server/overlays/parsing/fields';
+import {numberField, optional} from '@skyperch/server/overlays/parsing/fields';
 import {readBulletin} from '@skyperch/server/overlays/parsing/formats';
 import {joinParts, parseRecords} from '@skyperch/server/overlays/parsing/records';
 import type {Feed, FeedRecord, Parsed, Poll, Snapshot} from '@skyperch/server/overlays/polling/feed';
@@ -32,7 +33,7 @@ function parseDetection(row: unknown, satellite: string): FeedRecord {
     validFrom: time,
     validTo: time + DAY,
     shape: {type: 'Point', coordinates: [longitude, latitude]},
-    properties: {kind: 'fire', title: 'Fire Detection', satellite, confidence, megawatts: frp && rounded(frp, 1)},
+    properties: {kind: 'fire', title: 'Fire Detection', satellite, confidence, megawatts: frp && roundTo(frp, 1)},
   };
 }
 

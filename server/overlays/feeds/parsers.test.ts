@@ -7,6 +7,7 @@ import {createOval, writeCollection, writeKmz} from '@skyperch/dev/noaa/feeds/wr
 import {readFeed} from '@skyperch/dev/testing/readFeed';
 import {HOUR, SECOND, toIsoTime} from '@skyperch/domain/time';
 import {FEEDS} from '@skyperch/server/overlays/feeds/feeds';
+import {gunzipSync} from 'node:zlib';
 import {describe, expect, test} from 'vitest';
 
 const NOW = Date.parse('2027-05-31T22:00Z');
@@ -102,6 +103,12 @@ describe('METARs', () => {
     `<latitude>${latitude}</latitude><longitude>-97</longitude>${elements}</METAR>`;
   const parseMetars = (...records: string[]) => parseFiles('metars', {[FEED_ADDRESSES.metars]: writeCache(records)});
 
+  test('a cache file that was decompressed in transit is read', async () => {
+    const xml = gunzipSync(writeCache([writeMetar(35)]));
+
+    expect(await parseFiles('metars', {[FEED_ADDRESSES.metars]: xml})).toMatchObject({records: {length: 1}});
+  });
+
   test('a station at latitude -99.99 is skipped', async () => {
     expect(await parseMetars(writeMetar(35), writeMetar(-99.99))).toMatchObject({records: {length: 1}, skipped: 1});
   });
@@ -161,6 +168,15 @@ describe('tropical cyclones', () => {
     const {records} = await parseFiles('cyclones', {[FEED_ADDRESSES.cyclones]: index, [FEED_ADDRESSES.cycloneLayer(layer)]: body});
     return records.filter(record => record.properties.phase !== 'current');
   }
+
+  test.each([
+    ['PC', 'Potential Tropical Cyclone'],
+    ['PTC', 'Post-Tropical Cyclone'],
+  ])('classification %s is a %s', async (classification, expectedName) => {
+    const {records} = await parseFiles('cyclones', {[FEED_ADDRESSES.cyclones]: JSON.stringify({activeStorms: [{...storm, classification}]})});
+
+    expect(records[0].properties.classification).toBe(expectedName);
+  });
 
   test('a cone across 180° is split into two polygons', async () => {
     // prettier-ignore

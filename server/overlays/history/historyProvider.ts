@@ -6,9 +6,9 @@ import {claimRetry, readFeedStates} from '@skyperch/server/overlays/history/feed
 import type {Feed} from '@skyperch/server/overlays/polling/feed';
 import type {PollFeed} from '@skyperch/server/overlays/polling/pollFeed';
 import type {OverlayProvider, OverlayRequest} from '@skyperch/server/overlays/provider';
-import {setTimeout as sleep} from 'node:timers/promises';
+import {waitAtMost} from '@skyperch/server/sources/waitAtMost';
 
-const LONGEST_RETRY_WAIT = 5 * SECOND;
+const RETRY_TIMEOUT = 5 * SECOND;
 
 export interface StoredLayer extends Selection {
   companionLayerId?: string;
@@ -36,7 +36,7 @@ export function historyProvider(database: Database, feeds: Feed[], pollFeed: Pol
     retry: async request => {
       // A poll records its own failure, which the answer then reports.
       const polls = Promise.allSettled(feedsBehind(request).map(async feed => (await claimRetry(database, feed)) && pollFeed(feed)));
-      await Promise.race([polls, sleep(LONGEST_RETRY_WAIT, undefined, {ref: false})]);
+      await waitAtMost(RETRY_TIMEOUT, polls);
     },
   };
 }

@@ -1,4 +1,4 @@
-import {numberTextSchema} from '@skyperch/domain/numbers';
+import {numberTextSchema, roundTo} from '@skyperch/domain/numbers';
 import {SECOND} from '@skyperch/domain/time';
 import {KILOMETERS_PER_MILE, KILOMETERS_PER_NAUTICAL_MILE} from '@skyperch/domain/units';
 import {z} from 'zod';
@@ -13,11 +13,7 @@ export function optional<Value>(schema: z.ZodType<Value>): z.ZodType<Value | und
   return z.optional(schema.optional().catch(undefined));
 }
 
-export function rounded(value: number, decimals: number): number {
-  return Math.round(value * 10 ** decimals) / 10 ** decimals;
-}
-
 /** Keeps a decimal, so that the speed reads as issued when it is turned back. */
 export function knotsFromMph(mph: number): number {
-  return rounded((mph * KILOMETERS_PER_MILE) / KILOMETERS_PER_NAUTICAL_MILE, 1);
+  return roundTo((mph * KILOMETERS_PER_MILE) / KILOMETERS_PER_NAUTICAL_MILE, 1);
 }

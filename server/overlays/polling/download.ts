@@ -1,7 +1,7 @@
 import {clamp} from '@skyperch/domain/numbers';
 import {HOUR, SECOND} from '@skyperch/domain/time';
 import type {ServerContext} from '@skyperch/server/capability';
-import {fetchSource} from '@skyperch/server/sources/fetchSource';
+import {fetchSource, type SourceResponse} from '@skyperch/server/sources/fetchSource';
 import {LRUCache} from 'lru-cache';
 
 /** For a reply, and for what it unpacks to. The largest real ones are a few megabytes. */
@@ -22,15 +22,15 @@ export function allowMissing(error: unknown): undefined {
   if (!(error instanceof MissingFileError)) throw error;
 }
 
-async function readBody(response: Response, address: string): Promise<Buffer> {
+async function bufferResponse(response: SourceResponse, address: string): Promise<Omit<SourceResponse, 'body'> & {body: Buffer}> {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+  for await (const chunk of response.body) {
     size += chunk.length;
     if (size > MOST_FEED_BYTES) throw new Error(`${address} is larger than ${MOST_FEED_BYTES} bytes`);
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks);
+  return {...response, body: Buffer.concat(chunks)};
 }
 
 function conditionsFrom(headers: Headers): Record<string, string> {
@@ -49,8 +49,7 @@ export function createDownload({settings, clock}: Pick<ServerContext, 'settings'
     if (clock.now() < (pausedUntil.get(service) ?? 0)) throw new Error(`${service} asked for a pause`);
 
     const previous = kept.get(address);
-    const response = await fetchSource(settings, address, {signal, headers: previous?.conditions});
-    const body = await readBody(response, address);
+    const {body, ...response} = await fetchSource(settings, {url: address, signal, headers: previous?.conditions}, streamed => bufferResponse(streamed, address));
     if (response.status === 304 && previous) return previous.body;
     if (response.status === 429) pausedUntil.set(service, clock.now() + clamp(Number(response.headers.get('retry-after')) * SECOND || 0, LEAST_PAUSE, HOUR));
     if (response.status === 404) throw new MissingFileError(`${address} does not exist`);

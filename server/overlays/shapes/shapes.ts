@@ -1,6 +1,6 @@
 import {bboxWidth, type Bbox} from '@skyperch/domain/geo/coordinates';
+import {roundTo} from '@skyperch/domain/numbers';
 import type {Shape} from '@skyperch/domain/overlays/overlay';
-import {rounded} from '@skyperch/server/overlays/parsing/fields';
 import {splitLine, splitPolygon} from '@skyperch/server/overlays/shapes/antimeridian';
 import {simplify} from '@turf/simplify';
 import type {Position} from 'geojson';
@@ -13,7 +13,7 @@ const FEW_POINTS = 32;
 
 function tidyPoint([lon, lat]: Position): Position {
   if (!(Math.abs(lon) <= 180 && Math.abs(lat) <= 90)) throw new Error(`${lat}, ${lon} is not a place on Earth`);
-  return [rounded(lon, DECIMALS), rounded(lat, DECIMALS)];
+  return [roundTo(lon, DECIMALS), roundTo(lat, DECIMALS)];
 }
 
 function tidyLine(line: Position[]): Position[] {

@@ -2,7 +2,7 @@ import {toPathData} from '@skyperch/app/components/charts/chartGeometry';
 import {ChartLabel} from '@skyperch/app/components/charts/ChartLabel';
 import {BOTTOM_PRESSURE, TOP_PRESSURE, type SkewTScale} from '@skyperch/app/components/charts/skewT/skewTScale';
 import {CHART_COLORS} from '@skyperch/app/theme/chartColors';
-import {createRange} from '@skyperch/domain/grids/bandedTable';
+import {createRange} from '@skyperch/domain/numbers';
 import {followDryAdiabat, followMoistAdiabat, REFERENCE_PRESSURE} from '@skyperch/domain/thermodynamics/adiabats';
 import {getDewpointFromMixingRatio} from '@skyperch/domain/thermodynamics/moisture';
 import {formatNumber} from '@skyperch/domain/units';

@@ -5,14 +5,14 @@ import {readJson} from '@skyperch/server/overlays/parsing/formats';
 import {allowMissing} from '@skyperch/server/overlays/polling/download';
 import type {Poll} from '@skyperch/server/overlays/polling/feed';
 import {polygonsOf, tidyShape} from '@skyperch/server/overlays/shapes/shapes';
+import {waitAtMost} from '@skyperch/server/sources/waitAtMost';
 import type {Position} from 'geojson';
 import {sql} from 'kysely';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {z} from 'zod';
 
 const CONNECTIONS = 3;
 /** A round ends before the next list of alerts is due, and the next one goes on from there. */
-const LONGEST_ROUND = 15 * SECOND;
+const ROUND_TIMEOUT = 15 * SECOND;
 /** Zones are redrawn about twice a year. */
 const KEEP_SHAPE = 90 * DAY;
 const KEEP_ABSENCE = 15 * MINUTE;
@@ -52,9 +52,9 @@ async function fetchZone({database, download, now}: Poll, path: string): Promise
 /** Fetches as many as one round allows, in order. Each connection gives up at its first refusal. */
 export async function fetchZones(poll: Poll, paths: string[]): Promise<void> {
   const waiting = [...paths];
-  const work = async (): Promise<void> => {
+  const fetchQueuedZones = async (): Promise<void> => {
     for (let path = waiting.shift(); path; path = waiting.shift()) await fetchZone(poll, path);
   };
-  await Promise.race([Promise.allSettled(Array.from({length: CONNECTIONS}, work)), sleep(LONGEST_ROUND, undefined, {ref: false})]);
+  await waitAtMost(ROUND_TIMEOUT, Promise.allSettled(Array.from({length: CONNECTIONS}, fetchQueuedZones)));
   waiting.length = 0;
 }

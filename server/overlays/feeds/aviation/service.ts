@@ -7,6 +7,7 @@ import {gunzip} from 'node:zlib';
 import {z} from 'zod';
 
 const HOST = 'https://aviationweather.gov';
+const GZIP_FIRST_BYTE = 0x1f;
 const xmlParser = new XMLParser({ignoreAttributes: false, attributeNamePrefix: '', parseTagValue: false, isArray: name => name === 'sky_condition'});
 
 /** The data API answers 204, with no body, when it has nothing. */
@@ -17,8 +18,9 @@ export async function downloadList({download}: Poll, product: string, parameters
 
 /** The XML of each record in a cache file. They are parsed one at a time, so that a broken one spoils no other and requests get their turn. */
 export async function downloadCache({download}: Poll, element: 'METAR' | 'TAF'): Promise<string[]> {
-  const packed = await download(`${HOST}/data/cache/${element.toLowerCase()}s.cache.xml.gz`);
-  const text = readText(await promisify(gunzip)(packed, {maxOutputLength: MOST_FEED_BYTES}));
+  const body = await download(`${HOST}/data/cache/${element.toLowerCase()}s.cache.xml.gz`);
+  // If the host labels the file with `Content-Encoding: gzip`, fetch has already decompressed it.
+  const text = readText(body[0] === GZIP_FIRST_BYTE ? await promisify(gunzip)(body, {maxOutputLength: MOST_FEED_BYTES}) : body);
   const [, ...records] = text.split(`<${element}>`);
   if (records.length === 0 || !text.includes('</response>')) throw new Error(`The ${element} cache is empty or cut short`);
   return records.map(record => record.split(`</${element}>`)[0]);
