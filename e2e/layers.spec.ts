@@ -4,12 +4,7 @@ import {getLoopSlider, waitForLoop} from '@skyperch/e2e/support/viewer';
 
 const getLayerRow = (page: Page, name: string) => page.getByRole('listitem', {name, exact: true});
 
-/** `index` counts from the bottom overlay. The base map's and the imagery's canvases come first. */
-const getOverlayCanvas = (page: Page, index: number) =>
-  page
-    .frameLocator('iframe')
-    .locator('.canvas-layer')
-    .nth(2 + index);
+const getLayerCanvas = (page: Page, layerId: string) => page.frameLocator('iframe').locator(`[data-layer-id="${layerId}"]`);
 
 async function openLayersSheet(page: Page) {
   await page.getByRole('button', {name: /^Layers, /}).click();
@@ -35,13 +30,13 @@ test('a failing feed shows its error and recovers on Retry while other layers ke
   const failingRow = getLayerRow(page, 'Surface analysis');
   await expect(failingRow).toContainText(/Could not get.* from NOAA Weather Prediction Center/);
   await expect(getLayerRow(page, 'Watches')).toContainText('Updated');
-  await expect.poll(() => findDrawnPixel(getOverlayCanvas(page, 0))).toBeDefined();
+  await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'watches'))).toBeDefined();
 
   await request.post('/dev/outage', {data: {}});
   await failingRow.getByRole('button', {name: 'Retry'}).click();
 
   await expect(page.getByRole('button', {name: 'Layers, 2 on', exact: true})).toBeVisible();
-  await expect.poll(() => findDrawnPixel(getOverlayCanvas(page, 1))).toBeDefined();
+  await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'surface-analysis'))).toBeDefined();
 });
 
 test('dragging a layer’s handle changes the order, which survives a reload', async ({page}) => {
@@ -65,7 +60,7 @@ test('dragging a layer’s handle changes the order, which survives a reload', a
 
 test('a tap on a watch opens its card and its official text', async ({page}) => {
   await page.goto('/?layers=watches');
-  const watchCanvas = getOverlayCanvas(page, 0);
+  const watchCanvas = getLayerCanvas(page, 'watches');
   await waitForLoop(page);
   await expect.poll(() => findDrawnPixel(watchCanvas)).toBeDefined();
   // The northernmost drawn pixel lies on the outline of the simulated tornado watch.
@@ -82,7 +77,7 @@ test('a tap on a watch opens its card and its official text', async ({page}) => 
 test('fast scrubbing never pairs a frame with the features of another time', async ({page}) => {
   await page.goto('/?layers=probsevere');
   await waitForLoop(page);
-  await expect.poll(() => findDrawnPixel(getOverlayCanvas(page, 0))).toBeDefined();
+  await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'probsevere'))).toBeDefined();
   const track = (await getLoopSlider(page).boundingBox())!;
   const moveTo = (fraction: number) => page.mouse.move(track.x + fraction * track.width, track.y + track.height / 2, {steps: 20});
   await moveTo(0.1);
@@ -93,11 +88,15 @@ test('fast scrubbing never pairs a frame with the features of another time', asy
   // Records, at every animation frame, the overlay pixels that accompany each imagery frame.
   const overlaysByImagery = await page
     .frameLocator('iframe')
-    .locator('.pane')
-    .evaluateHandle(pane => {
-      const [, imagery, overlay] = pane.querySelectorAll<HTMLCanvasElement>('.canvas-layer');
+    .locator('body')
+    .evaluateHandle(body => {
+      const pane = body.querySelector<HTMLCanvasElement>('.pane-canvas')!;
+      const overlay = body.querySelector<HTMLCanvasElement>('[data-layer-id="probsevere"]')!;
+      // The eastern third of the pane has no storms, so its pixels identify the imagery alone.
+      const imagery = Object.assign(document.createElement('canvas'), {width: pane.width / 3, height: pane.height});
       const samples = new Map<string, Set<string>>();
       requestAnimationFrame(function recordSample() {
+        imagery.getContext('2d')!.drawImage(pane, imagery.width - pane.width, 0);
         const key = imagery.toDataURL('image/jpeg');
         samples.set(key, (samples.get(key) ?? new Set()).add(overlay.toDataURL()));
         requestAnimationFrame(recordSample);

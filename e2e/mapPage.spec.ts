@@ -1,6 +1,6 @@
 import {createLayerStates, createWarning, getScanTime} from '@skyperch/dev/testing/mapFixtures';
 import type {Bbox} from '@skyperch/domain/geo/coordinates';
-import {createGrayFrames, openMapPage, recordPaneSamples, waitForPaint} from '@skyperch/e2e/support/mapPage';
+import {createGrayFrames, createGrayTile, openMapPage, recordPaneSamples, waitForPaint} from '@skyperch/e2e/support/mapPage';
 import {MapPageHost} from '@skyperch/e2e/support/MapPageHost';
 import {expect, test} from '@skyperch/e2e/support/test';
 
@@ -93,7 +93,7 @@ test('overlays and markers of a paused loop are redrawn after a resize', async (
   await host.send({type: 'setOverlay', key: 'key', features: [createWarning({id: 'a', bbox: getColumnBox(1)})]});
 
   await page.setViewportSize({width: 600, height: 700});
-  await expect(host.mapFrame.locator('canvas').first()).toHaveAttribute('width', '600');
+  await expect(host.mapFrame.locator('.pane-canvas')).toHaveAttribute('width', '600');
 
   const [[{drawnColumns}]] = await (await recordPaneSamples(host))();
   expect(drawnColumns.flatMap((isDrawn, column) => (isDrawn ? column : []))).toEqual([1, 8]);
@@ -136,7 +136,7 @@ test('a current warning is drawn when the imagery fails to load', async ({page})
     {type: 'setOverlay', key: 'key', features: [createWarning({id: 'a', bbox: getColumnBox(3)})]},
   );
 
-  await expect(host.mapFrame.locator('canvas')).toHaveCount(3);
+  await expect(host.mapFrame.locator('.pane-canvas')).toBeVisible();
   const getSamples = await recordPaneSamples(host);
   await expect.poll(async () => (await getSamples()).at(-1)![0].drawnColumns[3]).toBe(true);
 });
@@ -150,4 +150,43 @@ test('the mouse wheel zooms the map', async ({page}) => {
   await page.mouse.wheel(0, 120);
 
   await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.zoom).toBeLessThan(6.9);
+});
+
+test('a wheel zoom completes although the padding changes during it', async ({page}) => {
+  const host = await openMapPage(page, {loops: [createGrayFrames(1)]});
+  await host.send({type: 'moveCamera', center: {lat: 0, lon: -80}, zoom: 7});
+  await expect.poll(() => host.getMessages('cameraMoved')).not.toEqual([]);
+  // OpenLayers starts the zoom animation 80 ms after the wheel event.
+  await host.mapFrame.evaluate(
+    data => addEventListener('wheel', () => setTimeout(() => dispatchEvent(new MessageEvent('message', {data})), 90)),
+    JSON.stringify({type: 'state', state: {padding: {top: 0, right: 0, bottom: 50, left: 0}}}),
+  );
+
+  await page.mouse.move(200, 200);
+  await page.mouse.wheel(0, 300);
+
+  await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.zoom).toBeCloseTo(6, 1);
+});
+
+test('the first frame is painted before any boundary data is read', async ({page}) => {
+  const host = await MapPageHost.open(page, createGrayTile);
+  const eventsHandle = await host.mapFrame.evaluateHandle(() => {
+    const events: string[] = [];
+    const getElementById = document.getElementById.bind(document);
+    document.getElementById = id => {
+      events.push(id);
+      return getElementById(id);
+    };
+    CanvasRenderingContext2D.prototype.drawImage = image => void (image instanceof ImageBitmap && events.push('frame'));
+    return events;
+  });
+  const url = 'c13/0/0/0/0';
+
+  await host.send(
+    {type: 'state', state: {loops: [createGrayFrames(1)], layers: [createLayerStates(['states'])]}},
+    {type: 'tile', url, data: (await createGrayTile(url)).toString('base64')},
+  );
+
+  await expect.poll(() => eventsHandle.jsonValue()).toContain('states.json');
+  expect((await eventsHandle.jsonValue())[0]).toBe('frame');
 });

@@ -1,4 +1,5 @@
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
+import {BoundaryDelay} from '@skyperch/map/boundaries/BoundaryDelay';
 import type {Send} from '@skyperch/map/bridge';
 import {Camera} from '@skyperch/map/camera/Camera';
 import type {CameraPosition} from '@skyperch/map/camera/viewState';
@@ -23,6 +24,7 @@ const INITIAL_STATE: PageState = {
   layers: [],
   pictures: [],
   overlays: new Map(),
+  showsBoundaries: false,
   overlayKeys: [],
   selectedFeature: null,
   liveNow: null,
@@ -45,6 +47,7 @@ export class MapPage {
   private readonly camera: Camera;
   private readonly loop: Loop;
   private readonly shares: ShareJobs;
+  private readonly boundaryDelay = new BoundaryDelay(() => this.showBoundaries());
 
   constructor(private readonly send: Send) {
     this.tiles = new TileStore(send);
@@ -57,7 +60,7 @@ export class MapPage {
       {getViewports: () => this.paneGrid.getViewports(), isCameraMoving: () => this.paneGrid.isMoving(), show: step => this.showStep(step)},
       send,
     );
-    this.camera = new Camera(this.paneGrid, {onIdle: () => this.loop.updateTilePlan(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
+    this.camera = new Camera(this.paneGrid, {onIdle: () => this.handleCameraIdle(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
     this.shares = new ShareJobs(send);
     // The satellite is unknown until the first `state` message.
     document.body.hidden = true;
@@ -118,6 +121,12 @@ export class MapPage {
     const trackedPosition = step && this.state.cameraTrack?.[step.scanTime];
     if (trackedPosition) this.camera.centerOn(trackedPosition);
     this.paneGrid.show(step, this.state);
+    this.boundaryDelay.update(step !== undefined);
+  }
+
+  private showBoundaries(): void {
+    this.state = {...this.state, showsBoundaries: true};
+    this.showStep(this.loop.shown);
   }
 
   private getLayout(projection: MapProjection): Layout {
@@ -128,7 +137,14 @@ export class MapPage {
     const layout = this.getLayout(projection);
     // A hidden page has zero size. Keeping the previous size preserves the camera.
     const {width, height} = layout.width * layout.height > 0 ? layout : this.paneGrid.layout;
-    if (this.paneGrid.arrange({...layout, width, height})) this.camera.applyTarget();
+    // OpenLayers cancels a zoom or a kinetic pan when the padding changes, so new padding waits for `handleCameraIdle`.
+    const {padding} = this.camera.isMovedByUser() ? this.paneGrid.layout : layout;
+    if (this.paneGrid.arrange({...layout, width, height, padding})) this.camera.applyTarget();
+  }
+
+  private handleCameraIdle(): void {
+    this.arrange(this.paneGrid.projection);
+    this.loop.updateTilePlan();
   }
 
   private reportCamera(position: CameraPosition, byUser: boolean): void {

@@ -6,8 +6,9 @@ window.addEventListener('error', ({message}) => sendToApp({type: 'error', messag
 window.addEventListener('unhandledrejection', ({reason}) => sendToApp({type: 'error', message: String(reason)}));
 
 // Canvas text does not wait for its font to load.
-void document.fonts.load(getFont(12)).finally(() => {
-  const page = new MapPage(sendToApp);
+const fontLoad = document.fonts.load(getFont(12));
+const page = new MapPage(sendToApp);
+void fontLoad.finally(() => {
   listenToApp(message => page.receive(message));
   sendToApp({type: 'ready'});
 });

@@ -20,7 +20,7 @@ body {
   position: absolute;
 }
 
-.canvas-layer {
+.pane-canvas {
   position: absolute;
   transform-origin: top left;
 }

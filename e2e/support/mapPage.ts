@@ -14,7 +14,7 @@ const GRAY_STEP = 20;
 export interface PaneSample {
   /** -1 if the imagery is blank. */
   frameIndex: number;
-  /** For each degree of longitude along the equator, whether a layer above the imagery drew there. */
+  /** For each degree of longitude along the equator, whether a red feature or an annotation is drawn there. */
   drawnColumns: boolean[];
 }
 
@@ -25,7 +25,7 @@ export function createGrayFrames(frameCount: number, productId?: string): Frame[
   return createFrames(frameCount, {productId, projection: '+proj=merc +lon_0=-80', extent: [-halfSize, -halfSize, halfSize, halfSize], levels});
 }
 
-function createGrayTile(url: string): Promise<Buffer> {
+export function createGrayTile(url: string): Promise<Buffer> {
   const gray = (parseTileUrl(url).frameIndex + 1) * GRAY_STEP;
   return sharp({create: {width: TILE_SIZE, height: TILE_SIZE, channels: 3, background: {r: gray, g: gray, b: gray}}})
     .png()
@@ -53,15 +53,20 @@ export async function recordPaneSamples({mapFrame}: MapPageHost): Promise<() => 
     const context = new OffscreenCanvas(1, 1).getContext('2d', {willReadFrequently: true}) as OffscreenCanvasRenderingContext2D;
     const samples: PaneSample[][] = [];
 
-    function readPixel(canvas: HTMLCanvasElement, column: number): Uint8ClampedArray {
+    function readPixel(canvas: HTMLCanvasElement, column: number, heightFraction: number = 0.5): Uint8ClampedArray {
       context.clearRect(0, 0, 1, 1);
-      context.drawImage(canvas, -Math.round((canvas.width * (column + 0.5)) / columnCount), -Math.round(canvas.height / 2));
+      context.drawImage(canvas, -Math.round((canvas.width * (column + 0.5)) / columnCount), -Math.round(canvas.height * heightFraction));
       return context.getImageData(0, 0, 1, 1).data;
     }
     function samplePane(pane: Element): PaneSample {
-      const [, imagery, ...layers] = Array.from(pane.querySelectorAll('canvas'));
-      const drawnColumns = Array.from({length: columnCount}, (_, column) => layers.some(layer => readPixel(layer, column)[3] > 0));
-      return {frameIndex: Math.round(readPixel(imagery, columnCount / 2)[0] / grayStep) - 1, drawnColumns};
+      const [paneCanvas, ...annotationCanvases] = Array.from(pane.querySelectorAll('canvas'));
+      const drawnColumns = Array.from({length: columnCount}, (_, column) => {
+        const [red, green] = readPixel(paneCanvas, column);
+        return red > green || annotationCanvases.some(canvas => readPixel(canvas, column)[3] > 0);
+      });
+      // Read north of the equator, where no feature tints the imagery.
+      const [red, , blue] = readPixel(paneCanvas, columnCount / 2, 0.25);
+      return {frameIndex: red === blue ? Math.round(red / grayStep) - 1 : -1, drawnColumns};
     }
     function sampleContinuously(): void {
       samples.push(Array.from(document.querySelectorAll('.pane'), samplePane));

@@ -1,7 +1,7 @@
 import type {DetailLevel} from '@skyperch/map/boundaries/detailLevels';
 import {getProjectedFeatures} from '@skyperch/map/boundaries/shapes';
 import {getZoom} from '@skyperch/map/camera/viewState';
-import type {PaneContext} from '@skyperch/map/panes/paneContext';
+import type {GridContext} from '@skyperch/map/panes/paneContext';
 import {intersectsExtent, isPoint} from '@skyperch/map/projection/geometry';
 import {CanvasLayer} from '@skyperch/map/rendering/CanvasLayer';
 import type {PathGeometry} from '@skyperch/map/rendering/paths';
@@ -20,26 +20,32 @@ function queueGridLabel(surface: Surface, text: string, [x, y]: Pixel): void {
 const LABEL_WRITERS = {city: queueCityLabel, grid: queueGridLabel};
 
 export class BoundaryLayer extends CanvasLayer {
-  /** Wider than the default, because boundaries are slow to paint and do not change between steps. */
-  protected override readonly movingMargin = 128;
+  /** Wide, because boundaries are slow to paint and do not change between steps. */
+  protected readonly movingMargin = 144;
 
   constructor(
-    pane: PaneContext,
+    grid: GridContext,
+    layerId: string,
     private readonly levels: DetailLevel[],
   ) {
-    super(pane);
+    super(grid, layerId);
+  }
+
+  protected hasContent(target: Surface): boolean {
+    return this.getVisibleLevels(target).length > 0;
   }
 
   protected paint(surface: Surface): void {
-    const zoom = getZoom(surface.resolution / this.pane.projection.typicalScale);
-    for (const level of this.levels) {
-      const {minZoom = -Infinity, maxZoom = Infinity} = level;
-      if (zoom >= minZoom && zoom < maxZoom) this.paintLevel(surface, level);
-    }
+    for (const level of this.getVisibleLevels(surface)) this.paintLevel(surface, level);
+  }
+
+  private getVisibleLevels({resolution}: Surface): DetailLevel[] {
+    const zoom = getZoom(resolution / this.grid.projection.typicalScale);
+    return this.levels.filter(({minZoom = -Infinity, maxZoom = Infinity}) => zoom >= minZoom && zoom < maxZoom);
   }
 
   private paintLevel(surface: Surface, {read, line, fill, label}: DetailLevel): void {
-    const visibleFeatures = getProjectedFeatures(read, this.pane.projection).filter(({geometry}) => intersectsExtent(geometry, surface.extent));
+    const visibleFeatures = getProjectedFeatures(read, this.grid.projection).filter(({geometry}) => intersectsExtent(geometry, surface.extent));
     const geometries: PathGeometry[] = [];
     // Reversed so that the most populous city is queued last and wins a label collision.
     for (const {geometry, name} of visibleFeatures.reverse()) {

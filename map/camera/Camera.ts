@@ -78,7 +78,12 @@ export class Camera {
     if (!hasMoved) return;
     const isSameSector = newest.satellite === last?.satellite && newest.viewId === last.viewId && findView(newest.viewId)?.grid.kind === 'meso';
     if (isSameSector) this.fit(null);
-    else this.applyTarget();
+    else if (!this.isMovedByUser()) this.applyTarget();
+  }
+
+  /** True during a gesture and during the animation that follows it. */
+  isMovedByUser(): boolean {
+    return this.animationCount === 0 && this.paneGrid.isMoving();
   }
 
   applyTarget(): void {

@@ -6,7 +6,6 @@ import type {FrameFeature, FrameTime} from '@skyperch/map/overlays/frameFeatures
 import {findFeaturesAt} from '@skyperch/map/overlays/hitTest';
 import {layoutFeatures, type ProjectedFeature} from '@skyperch/map/overlays/layout';
 import type {PageState} from '@skyperch/map/pageState';
-import type {PaneContext} from '@skyperch/map/panes/paneContext';
 import {intersectsExtent} from '@skyperch/map/projection/geometry';
 import {CanvasLayer} from '@skyperch/map/rendering/CanvasLayer';
 import type {Surface} from '@skyperch/map/rendering/Surface';
@@ -25,19 +24,13 @@ function getFrameTime(step: Step | undefined, liveNow: number | undefined): Fram
 
 /** Draws the features of one vector layer that belong on the displayed frame. */
 export class OverlayLayer extends CanvasLayer {
+  protected readonly movingMargin = 96;
   private frameFeatures = NO_FEATURES;
   private selectedSeriesId?: string;
   private units: UnitSystem = 'metric';
 
-  constructor(
-    pane: PaneContext,
-    private readonly layerId: string,
-  ) {
-    super(pane);
-  }
-
-  show(step: Step | undefined, {overlays, overlayKeys, selectedFeature, liveNow, units}: PageState): void {
-    const key = overlayKeys.at(this.pane.index)?.[this.layerId];
+  show(step: Step | undefined, {overlays, overlayKeys, selectedFeature, liveNow, units}: PageState, paneIndex: number): void {
+    const key = overlayKeys.at(paneIndex)?.[this.layerId];
     const dataset = key === undefined ? undefined : overlays.get(key);
     const time = getFrameTime(step, liveNow ?? undefined);
     const frameFeatures = dataset && time ? dataset.getFrameFeatures(time) : NO_FEATURES;
@@ -54,15 +47,19 @@ export class OverlayLayer extends CanvasLayer {
     return findFeaturesAt(this.getLayout(resolution), coordinate, resolution);
   }
 
+  protected hasContent(): boolean {
+    return this.frameFeatures.length > 0;
+  }
+
   protected paint(surface: Surface): void {
     const extent = buffer(surface.extent, MAX_SYMBOL_RADIUS * surface.resolution);
-    const options = {projection: this.pane.projection, units: this.units};
+    const options = {projection: this.grid.projection, units: this.units};
     for (const item of this.getLayout(surface.resolution)) {
       if (intersectsExtent(item.shape, extent)) drawFeature(surface, item, options);
     }
   }
 
   private getLayout(resolution: number): ProjectedFeature[] {
-    return layoutFeatures(this.frameFeatures, {layerId: this.layerId, projection: this.pane.projection, resolution, selectedSeriesId: this.selectedSeriesId});
+    return layoutFeatures(this.frameFeatures, {layerId: this.layerId, projection: this.grid.projection, resolution, selectedSeriesId: this.selectedSeriesId});
   }
 }

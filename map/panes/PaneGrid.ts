@@ -4,10 +4,12 @@ import type {Step} from '@skyperch/map/loop/steps';
 import {paneBoxes} from '@skyperch/map/messages/paneBoxes';
 import type {Padding} from '@skyperch/map/messages/state';
 import type {PageState} from '@skyperch/map/pageState';
+import {LayerPool} from '@skyperch/map/panes/LayerPool';
 import {Pane} from '@skyperch/map/panes/Pane';
 import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {Viewport} from '@skyperch/map/pictures/tileRegions';
 import type {MapProjection} from '@skyperch/map/projection/projection';
+import {createEmpty, extend} from 'ol/extent.js';
 import type {Pixel} from 'ol/pixel.js';
 
 export interface Layout {
@@ -31,6 +33,7 @@ function getLayoutKey(layout: Layout): string {
 /** Lays out the panes and keeps their views synchronized. */
 export class PaneGrid {
   readonly panes: Pane[] = [];
+  private layerPool: LayerPool;
   private isArranging = false;
 
   constructor(
@@ -39,6 +42,7 @@ export class PaneGrid {
     private readonly bitmaps: BitmapCache,
     private readonly listener?: PaneGridListener,
   ) {
+    this.layerPool = this.createLayerPool(layout.projection);
     this.build();
   }
 
@@ -58,7 +62,10 @@ export class PaneGrid {
   arrange(layout: Layout): boolean {
     if (getLayoutKey(layout) === getLayoutKey(this.layout)) return false;
     const keepsProjection = layout.projection.key === this.projection.key;
-    if (!keepsProjection) this.clear();
+    if (!keepsProjection) {
+      this.clear();
+      this.layerPool = this.createLayerPool(layout.projection);
+    }
     this.layout = keepsProjection ? {...layout, projection: this.projection} : layout;
     this.build();
     return true;
@@ -71,7 +78,9 @@ export class PaneGrid {
   }
 
   show(step: Step | undefined, state: PageState): void {
+    this.layerPool.baseMap.show(state.showsBoundaries);
     for (const pane of this.panes) pane.show(step, state);
+    this.layerPool.retainOnly(this.panes.flatMap(pane => pane.layers));
   }
 
   /** Unprojects all `points` in the pane that contains the first, so that a stroke across a divider stays continuous. */
@@ -88,14 +97,29 @@ export class PaneGrid {
     });
   }
 
-  clear(startIndex: number = 0): void {
+  clear(): void {
+    this.removePanes(0);
+    this.layerPool.dispose();
+  }
+
+  private removePanes(startIndex: number): void {
     for (const pane of this.panes.splice(startIndex)) pane.dispose();
+  }
+
+  private createLayerPool(projection: MapProjection): LayerPool {
+    return new LayerPool({
+      projection,
+      bitmaps: this.bitmaps,
+      isCameraMoving: () => this.isMoving(),
+      getVisibleExtent: () => this.getViewports().reduce((union, {extent}) => extend(union, extent), createEmpty()),
+      invalidatePanes: () => this.panes.forEach(pane => pane.canvas.invalidate()),
+    });
   }
 
   private build(): void {
     const {paneCount, width, height, padding, pixelRatio} = this.layout;
     this.isArranging = true;
-    this.clear(paneCount);
+    this.removePanes(paneCount);
     for (const [index, box] of paneBoxes(paneCount, {width, height}, padding).entries()) {
       const pane = this.panes.at(index) ?? this.addPane(index);
       pane.map.setPixelRatio(pixelRatio);
@@ -110,7 +134,7 @@ export class PaneGrid {
   }
 
   private addPane(index: number): Pane {
-    const pane = new Pane({index, projection: this.projection, bitmaps: this.bitmaps, isCameraMoving: () => this.isMoving()});
+    const pane = new Pane({...this.layerPool.grid, index}, this.layerPool);
     this.panes.push(pane);
     this.container.append(pane.element);
     pane.view.on(['change:center', 'change:resolution'], () => {

@@ -1,11 +1,17 @@
 import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {MapProjection} from '@skyperch/map/projection/projection';
+import type {Extent} from 'ol/extent.js';
 
-/** Constant for the lifetime of a pane. A change of projection creates new panes. */
-export interface PaneContext {
-  index: number;
+/** What all panes and layers of a grid share. */
+export interface GridContext {
   projection: MapProjection;
   bitmaps: BitmapCache;
-  /** True during a gesture or an animation in any pane. */
   isCameraMoving: () => boolean;
+  /** The union of the panes' extents, which differ by their padding. */
+  getVisibleExtent: () => Extent;
+  invalidatePanes: () => void;
+}
+
+export interface PaneContext extends GridContext {
+  index: number;
 }

@@ -1,110 +1,68 @@
-import {createContext} from '@skyperch/map/canvas';
-import type {PaneContext} from '@skyperch/map/panes/paneContext';
-import {Surface} from '@skyperch/map/rendering/Surface';
-import {buffer, containsExtent, equals, getHeight, getWidth, type Extent} from 'ol/extent.js';
-import Layer from 'ol/layer/Layer.js';
-import type {FrameState} from 'ol/Map.js';
+import {createContext, releaseCanvas} from '@skyperch/map/canvas';
+import type {GridContext} from '@skyperch/map/panes/paneContext';
+import {resizeSurface, type Surface} from '@skyperch/map/rendering/Surface';
+import {buffer, containsExtent, getTopLeft, type Extent} from 'ol/extent.js';
 
-/** A ratio of 3 would take 2.25 times the canvas memory for a barely visible gain. */
-export const MAX_PIXEL_RATIO = 2;
-/** In points. A smaller remaining margin makes a repaint due. */
-const MIN_MARGIN = 12;
-/** In points. A wider unpainted strip along an edge makes a repaint urgent. */
-const MAX_UNPAINTED_WIDTH = 32;
 const MAX_MOVING_UPSCALE = 1.4;
 
-/** Each pane does one non-urgent repaint per animation frame, so that they do not add up to a late loop step. */
-const framesWithDeferrableRepaint = new WeakSet<FrameState>();
+/** Whether `surface` can be displayed at `resolution`. Only a moving camera tolerates scaling. */
+export function isSharpEnough(surface: Surface, resolution: number, isCameraMoving: boolean): boolean {
+  return isCameraMoving ? surface.resolution <= resolution * MAX_MOVING_UPSCALE : surface.resolution === resolution;
+}
 
-/**
- * A layer with its own canvas, so that a loop step repaints only the layers whose content changed.
- * While the camera moves, the canvas is repositioned with a CSS transform and repainted only when its margin runs low.
- */
+/** A layer that caches its pixels in a hidden canvas. It repaints only when its content changes or the camera leaves the painted extent. */
 export abstract class CanvasLayer {
-  readonly layer: Layer = new Layer({render: frameState => this.render(frameState)});
-  /** Points painted beyond each edge of the pane while the camera moves. */
-  protected readonly movingMargin: number = 48;
-  private readonly canvasContext = createContext(1, 1);
-  /** Given a bare canvas, OpenLayers would draw the next vector layer into it. */
-  private readonly container = document.createElement('div');
+  /** Points painted beyond each edge of the visible extent while the camera moves. At least PANE_MARGIN. */
+  protected abstract readonly movingMargin: number;
+  private readonly context = createContext(1, 1);
   private paintedSurface?: Surface;
-  private wasPaintedMoving = false;
 
-  constructor(protected readonly pane: PaneContext) {
-    this.canvas.className = 'canvas-layer';
-    this.container.append(this.canvas);
+  constructor(
+    protected readonly grid: GridContext,
+    protected readonly layerId: string,
+  ) {
+    // In the document, so that browser tests and developer tools can inspect a single layer.
+    const {canvas} = this.context;
+    canvas.hidden = true;
+    canvas.dataset.layerId = layerId;
+    document.body.append(canvas);
   }
 
-  get canvas(): HTMLCanvasElement {
-    return this.canvasContext.canvas;
+  /** Draws the layer in the canvas pixels of `target`. A repaint covers `visibleExtent`, which spans all panes that share the layer. */
+  drawOnto(target: Surface, visibleExtent: Extent): void {
+    if (!this.hasContent(target)) return;
+    const surface = this.paintedSurface && this.isReusable(this.paintedSurface, target) ? this.paintedSurface : this.repaint(target, visibleExtent);
+    // At a whole-pixel offset, the copy needs no resampling.
+    const [left, top] = target.toPixel(getTopLeft(surface.extent)).map(points => Math.round(points * target.pixelRatio));
+    const scale = surface.resolution / target.resolution;
+    const {canvas} = this.context;
+    target.context.drawImage(canvas, left, top, canvas.width * scale, canvas.height * scale);
   }
 
   dispose(): void {
-    this.layer.dispose();
-    // WebKit counts an unreferenced canvas against its memory limit until it is resized.
-    Object.assign(this.canvas, {width: 0, height: 0});
+    this.context.canvas.remove();
+    releaseCanvas(this.context.canvas);
   }
+
+  protected abstract hasContent(target: Surface): boolean;
 
   protected abstract paint(surface: Surface): void;
 
-  /** Schedules a repaint for the next animation frame, in which all layers and panes update together. */
   protected invalidate(): void {
     this.paintedSurface = undefined;
-    this.layer.changed();
+    this.grid.invalidatePanes();
   }
 
-  private render(frameState: FrameState): HTMLElement {
-    const extent = frameState.extent as Extent;
-    const {resolution} = frameState.viewState;
-    const surface = this.updateSurface(frameState);
-    const left = Math.round((surface.extent[0] - extent[0]) / resolution);
-    const top = Math.round((extent[3] - surface.extent[3]) / resolution);
-    this.canvas.style.transform = `translate(${left}px, ${top}px) scale(${surface.resolution / resolution})`;
-    this.canvas.style.opacity = `${this.layer.getOpacity()}`;
-    return this.container;
+  private isReusable(surface: Surface, {extent, resolution, pixelRatio}: Surface): boolean {
+    return surface.pixelRatio === pixelRatio && containsExtent(surface.extent, extent) && isSharpEnough(surface, resolution, this.grid.isCameraMoving());
   }
 
-  private updateSurface(frameState: FrameState): Surface {
-    const surface = this.paintedSurface;
-    if (!surface) return this.repaint(frameState);
-    if (this.isUpToDate(surface, frameState)) return surface;
-    if (!this.canDeferRepaint(surface, frameState)) return this.repaint(frameState);
-    if (framesWithDeferrableRepaint.has(frameState)) {
-      frameState.animate = true;
-      return surface;
-    }
-    framesWithDeferrableRepaint.add(frameState);
-    return this.repaint(frameState);
-  }
-
-  private isUpToDate(surface: Surface, {extent, viewState: {resolution}}: FrameState): boolean {
-    if (!this.pane.isCameraMoving()) return equals(surface.extent, extent as Extent) && surface.resolution === resolution;
-    return containsExtent(surface.extent, buffer(extent as Extent, MIN_MARGIN * resolution)) && surface.resolution <= resolution * MAX_MOVING_UPSCALE;
-  }
-
-  private canDeferRepaint(surface: Surface, {extent, viewState: {resolution}}: FrameState): boolean {
-    const isInGesture = this.pane.isCameraMoving() || this.wasPaintedMoving;
-    return isInGesture && containsExtent(buffer(surface.extent, MAX_UNPAINTED_WIDTH * resolution), extent as Extent);
-  }
-
-  private repaint(frameState: FrameState): Surface {
-    const {canvas, canvasContext} = this;
-    const {resolution} = frameState.viewState;
-    this.wasPaintedMoving = this.pane.isCameraMoving();
-    const extent = buffer(frameState.extent as Extent, this.wasPaintedMoving ? this.movingMargin * resolution : 0);
-    const size = [getWidth(extent), getHeight(extent)].map(length => Math.round(length / resolution));
-    const pixelRatio = Math.min(frameState.pixelRatio, MAX_PIXEL_RATIO);
-    const [width, height] = size.map(length => Math.round(length * pixelRatio));
-    if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, {width, height});
-    Object.assign(canvas.style, {width: `${size[0]}px`, height: `${size[1]}px`});
-
-    const surface = new Surface(canvasContext, extent, resolution, pixelRatio);
-    canvasContext.clearRect(0, 0, width, height);
-    canvasContext.save();
-    canvasContext.scale(pixelRatio, pixelRatio);
-    this.paint(surface);
-    surface.drawQueuedLabels();
-    canvasContext.restore();
+  private repaint({resolution, pixelRatio}: Surface, visibleExtent: Extent): Surface {
+    const {context} = this;
+    const margin = this.grid.isCameraMoving() ? this.movingMargin : 0;
+    const surface = resizeSurface(context, buffer(visibleExtent, margin * resolution), resolution, pixelRatio);
+    context.clearRect(0, 0, context.canvas.width, context.canvas.height);
+    surface.drawInPoints(() => this.paint(surface));
     this.paintedSurface = surface;
     return surface;
   }

@@ -39,6 +39,15 @@ export class Surface {
     readonly pixelRatio: number,
   ) {}
 
+  /** Runs `draw` with the context scaled from pixels to points, and draws the labels that it queued. */
+  drawInPoints(draw: () => void): void {
+    this.context.save();
+    this.context.scale(this.pixelRatio, this.pixelRatio);
+    draw();
+    this.drawQueuedLabels();
+    this.context.restore();
+  }
+
   toPixel([x, y]: Coordinate): Pixel {
     return [(x - this.extent[0]) / this.resolution, (this.extent[3] - y) / this.resolution];
   }
@@ -122,7 +131,7 @@ export class Surface {
     this.queuedLabels.push(label);
   }
 
-  drawQueuedLabels(): void {
+  private drawQueuedLabels(): void {
     const occupiedBoxes: Extent[] = [];
     for (const label of this.queuedLabels.splice(0).reverse()) {
       const box = this.measureLabel(label);
@@ -160,4 +169,12 @@ export class Surface {
     context.textAlign = align;
     context.textBaseline = 'middle';
   }
+}
+
+/** Sizes the canvas of `context` to cover `extent`, and returns it as a Surface. */
+export function resizeSurface(context: CanvasRenderingContext2D, extent: Extent, resolution: number, pixelRatio: number): Surface {
+  const {canvas} = context;
+  const [width, height] = [getWidth(extent), getHeight(extent)].map(length => Math.round(Math.round(length / resolution) * pixelRatio));
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, {width, height});
+  return new Surface(context, extent, resolution, pixelRatio);
 }

@@ -26,6 +26,7 @@ export async function buildPage(): Promise<string> {
   const names = (await readdir(join(ROOT, 'data'))).filter(name => name.endsWith('.json'));
   const data = await Promise.all(names.map(async name => embed(name, escapeJson(await readFile(join(ROOT, 'data', name), 'utf8')))));
   const [script, styles, gifWorker] = await Promise.all(['main.ts', 'page.css', 'share/gifWorker.ts'].map(bundle));
+  // The script precedes the data, so that `ready` does not wait for megabytes of HTML to be parsed.
   return `<!doctype html>
 <html lang="en" style="background: ${COLORS.page}">
 <head>
@@ -35,6 +36,6 @@ export async function buildPage(): Promise<string> {
 <title>Map</title>
 <style>${styles}</style>
 </head>
-<body>${data.join('')}${embed('gifWorker.js', gifWorker)}<script>${script}</script></body>
+<body><script>${script}</script>${embed('gifWorker.js', gifWorker)}${data.join('')}</body>
 </html>`;
 }

@@ -9,6 +9,7 @@ import type {Pane} from '@skyperch/map/panes/Pane';
 import {PaneGrid} from '@skyperch/map/panes/PaneGrid';
 import {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {TileStore} from '@skyperch/map/pictures/TileStore';
+import {Surface} from '@skyperch/map/rendering/Surface';
 import {CAPTION_POINTS, drawCaption, drawPaneName} from '@skyperch/map/share/caption';
 import {frameVisibleArea, frameWholeView} from '@skyperch/map/share/framing';
 import {getShareScale} from '@skyperch/map/share/size';
@@ -38,7 +39,7 @@ export class ShareRenderer {
     steps: Step[],
   ) {
     // The device's position is never part of a share.
-    this.state = {...state, drawings: options.withDrawings ? state.drawings : [], markers: state.markers.filter(({kind}) => kind !== 'location')};
+    this.state = {...state, showsBoundaries: true, drawings: options.withDrawings ? state.drawings : [], markers: state.markers.filter(({kind}) => kind !== 'location')};
     const imageryExtent = steps.at(-1)?.panes[0].frame?.extent;
     if (!imageryExtent) throw new Error('No imagery has loaded yet.');
     // A video's crop goes to the server, so it must not reveal a center that is the user's location.
@@ -47,8 +48,9 @@ export class ShareRenderer {
 
     const {width, height} = layout;
     this.scale = getShareScale(options, width * height, steps.length);
-    this.captionHeight = options.caption ? roundToEven(CAPTION_POINTS * Math.max(this.scale, 1)) : 0;
-    this.size = {width: roundToEven(width * this.scale), height: roundToEven(height * this.scale) + this.captionHeight};
+    const pixelWidth = roundToEven(width * this.scale);
+    this.captionHeight = options.caption ? roundToEven(CAPTION_POINTS * Math.max(pixelWidth / width, 1)) : 0;
+    this.size = {width: pixelWidth, height: roundToEven(height * this.scale) + this.captionHeight};
     this.context = createContext(this.size.width, this.size.height, {willReadFrequently: true});
 
     this.container.style.visibility = 'hidden';
@@ -56,6 +58,8 @@ export class ShareRenderer {
     this.bitmaps = new BitmapCache(tiles, 0);
     this.paneGrid = new PaneGrid(this.container, {...layout, pixelRatio: this.scale}, this.bitmaps);
     this.paneGrid.setViewState(viewState);
+    // `drawPane` merges the layers directly into the share's canvas.
+    for (const pane of this.paneGrid.panes) pane.canvas.layer.setVisible(false);
   }
 
   /** In the share's pixels. */
@@ -98,14 +102,16 @@ export class ShareRenderer {
   private drawPane(pane: Pane, imageryOperation: GlobalCompositeOperation): void {
     const {context, scale} = this;
     const box = this.getPaneBox(pane);
-    pane.map.renderSync();
     context.save();
-    for (const canvas of pane.element.querySelectorAll('canvas')) {
-      context.globalAlpha = Number(canvas.style.opacity || 1);
-      context.globalCompositeOperation = canvas === pane.imagery.canvas ? imageryOperation : 'source-over';
-      context.drawImage(canvas, box.left, box.top, box.width, box.height);
-    }
+    context.beginPath();
+    context.rect(box.left, box.top, box.width, box.height);
+    context.clip();
+    // The layers are stretched by up to a pixel, because `box` has even sides.
+    context.setTransform(box.width / Math.round(pane.box.width * scale), 0, 0, box.height / Math.round(pane.box.height * scale), box.left, box.top);
+    pane.drawLayers(new Surface(context, pane.viewport.extent, pane.viewState.resolution, scale), imageryOperation);
     context.restore();
+    pane.map.renderSync();
+    for (const annotationCanvas of pane.element.querySelectorAll('canvas')) context.drawImage(annotationCanvas, box.left, box.top, box.width, box.height);
 
     context.fillStyle = COLORS.page;
     context.fillRect(box.left, box.top, -DIVIDER_WIDTH * scale, box.height);

@@ -32,17 +32,19 @@ function addGifFrame(worker: Worker, frame: GifFrame): Promise<Blob | null> {
 async function composeGif({renderer, steps, fps, onProgress}: Job): Promise<ShareResult> {
   const script = URL.createObjectURL(new Blob([readEmbedded('gifWorker.js')], {type: 'text/javascript'}));
   let worker: Worker | undefined;
-  let file: Blob | null = null;
+  let encoding: Promise<Blob | null> = Promise.resolve(null);
   try {
     for (const [index, step] of steps.entries()) {
-      const image = (await renderer.drawFrame(step)).getImageData(0, 0, renderer.size.width, renderer.size.height);
+      // Each frame is drawn while the worker encodes the previous one.
+      const [context] = await Promise.all([renderer.drawFrame(step), encoding]);
+      const image = context.getImageData(0, 0, renderer.size.width, renderer.size.height);
       const isLast = index === steps.length - 1;
-      // Started only now, so that a failure to start finds someone listening.
+      // Created in the same task as its error handler, so that a failure to start is reported.
       worker ??= new Worker(script);
-      file = await addGifFrame(worker, {image, delay: getStepDuration(fps, isLast), isLast});
+      encoding = addGifFrame(worker, {image, delay: getStepDuration(fps, isLast), isLast});
       onProgress(index + 1);
     }
-    return {format: 'gif', gif: await toBase64(file as Blob)};
+    return {format: 'gif', gif: await toBase64((await encoding) as Blob)};
   } finally {
     worker?.terminate();
     URL.revokeObjectURL(script);

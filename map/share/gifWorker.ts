@@ -1,4 +1,5 @@
-import {applyPalette, GIFEncoder, quantize} from 'gifenc';
+import {GifQuantizer} from '@skyperch/map/share/GifQuantizer';
+import {GIFEncoder} from 'gifenc';
 
 /** The worker answers each frame with null, and the last with the file. */
 export interface GifFrame {
@@ -8,10 +9,11 @@ export interface GifFrame {
 }
 
 const encoder = GIFEncoder();
+const quantizer = new GifQuantizer();
 
 self.onmessage = ({data: {image, delay, isLast}}: MessageEvent<GifFrame>) => {
-  const palette = quantize(image.data, 256);
-  encoder.writeFrame(applyPalette(image.data, palette), image.width, image.height, {palette, delay});
+  const {palette, indexes} = quantizer.quantizeFrame(image.data);
+  encoder.writeFrame(indexes, image.width, image.height, {palette, delay});
   if (isLast) encoder.finish();
   self.postMessage(isLast ? new Blob([encoder.bytesView()]) : null);
 };

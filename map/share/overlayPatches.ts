@@ -1,6 +1,6 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import type {OverlayPatch} from '@skyperch/domain/videoExport';
-import {createContext} from '@skyperch/map/canvas';
+import {createContext, releaseCanvas} from '@skyperch/map/canvas';
 
 const CELL_SIZE = 128;
 const WEBP_QUALITY = 0.9;
@@ -32,8 +32,7 @@ function encodeCell(cell: PixelBox, image: ImageData): OverlayPatch {
   context.putImageData(image, -cell.left, -cell.top, cell.left, cell.top, cell.width, cell.height);
   // WebKit cannot encode WebP and returns a PNG, which the server also accepts.
   const dataUrl = context.canvas.toDataURL('image/webp', WEBP_QUALITY);
-  // WebKit limits the total memory of canvases, and frees an unreferenced one late.
-  context.canvas.width = 0;
+  releaseCanvas(context.canvas);
   return {left: cell.left, top: cell.top, image: dataUrl.split(',')[1]};
 }
 
