@@ -125,3 +125,13 @@ test('a rectangle dragged on the map is saved and synced as a region', async ({p
   expect(name).toBe('竜巻街道 🌪️');
   expect([bboxContains(bbox, wichita), bboxContains(bbox, seattle)]).toEqual([true, false]);
 });
+
+test('the Viewer’s star saves a favorite', async ({page}) => {
+  await page.goto('/?product=c13');
+
+  await clickButton(page, 'Save as favorite');
+  await clickButton(page, 'Save');
+  await page.getByRole('tab', {name: 'Favorites'}).click();
+
+  await expect(getCards(page)).toContainText(['CONUS · Clean IR']);
+});

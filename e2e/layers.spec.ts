@@ -1,4 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
+import {setFrameCount} from '@skyperch/e2e/support/field';
 import {expect, test} from '@skyperch/e2e/support/test';
 import {getLoopSlider, waitForLoop} from '@skyperch/e2e/support/viewer';
 
@@ -111,3 +112,12 @@ test('fast scrubbing never pairs a frame with the features of another time', asy
   expect(new Set(overlaySets.flat()).size).toBeGreaterThan(4);
   expect(overlaySets.map(overlays => overlays.length).filter(count => count > 1)).toEqual([]);
 });
+
+for (const layerId of ['radar-reflectivity', 'lightning-density', 'model-contours']) {
+  test(`the gridded layer ${layerId} draws on the map`, async ({page}) => {
+    await page.goto(`/?product=c13&layers=${layerId}`);
+    await setFrameCount(page, 6);
+
+    await expect.poll(() => findDrawnPixel(getOverlayCanvas(page, 0))).toBeDefined();
+  });
+}

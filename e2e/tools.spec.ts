@@ -2,11 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 import {openSignedIn} from '@skyperch/e2e/support/accounts';
 import {dragPointer, findScreenPoint, setFrameCount} from '@skyperch/e2e/support/field';
 import {expect, test} from '@skyperch/e2e/support/test';
-import {getLoopSlider} from '@skyperch/e2e/support/viewer';
-
-/** A view about 100 km wide, which the simulated sky's strongest storm fills. */
-const STORM_VIEW = '/?view=custom&bbox=-98.6,34.9,-97.4,35.6&product=c13';
-const STORM_TOP = {lat: 35.25, lon: -98};
+import {getLoopSlider, STORM_TOP, STORM_VIEW} from '@skyperch/e2e/support/viewer';
 
 async function startTool(page: Page, title: string) {
   await openSignedIn(page, 'pro', STORM_VIEW);

@@ -127,3 +127,14 @@ test('a custom region opens from the view picker under its own name', async ({pa
   expect((await frameList).frames[0]).toMatchObject({width: 2500, height: 1500});
   await expect(getButton(page, 'View: Chase area')).toBeVisible();
 });
+
+test('the loop controls stay at the bottom when the window grows', async ({page}) => {
+  await page.goto(INFRARED_PATH);
+  await expect(page.getByTestId('frame-time')).toBeVisible();
+
+  await page.setViewportSize(SCREEN_SIZES.tablet);
+
+  // The Layers button moves to the right edge once the new size is measured.
+  await expect.poll(async () => (await getButton(page, /^Layers, /).boundingBox()).x).toBeGreaterThan(900);
+  expect((await getLoopSlider(page).boundingBox()).y).toBeGreaterThan(SCREEN_SIZES.tablet.height - 120);
+});

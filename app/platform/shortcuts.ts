@@ -9,11 +9,19 @@ const TAKES_SPACE = 'button, a, [role=button], [role=radio], [role=switch]';
 
 export const ignoreShortcuts: AddShortcuts = () => () => {};
 
+/** React Native for Web presses only buttons on Space, but ARIA also requires it of radios and switches. */
+function pressToggleOnSpace(event: KeyboardEvent): void {
+  if (event.key !== ' ' || !(event.target instanceof HTMLElement) || !event.target.matches('[role=radio], [role=switch]')) return;
+  event.preventDefault();
+  event.target.click();
+}
+
 export function listenForShortcuts(): AddShortcuts {
   // Space belongs to a control that was reached with Tab, but not to one that a click happened to leave focused.
   let isTabbing = false;
   document.addEventListener('pointerdown', () => (isTabbing = false), {capture: true});
   document.addEventListener('keydown', ({key}) => (isTabbing ||= key === 'Tab'), {capture: true});
+  document.addEventListener('keydown', pressToggleOnSpace);
 
   function belongsToFocus({key, target}: KeyboardEvent): boolean {
     const isWithin = (selector: string): boolean => target instanceof Element && target.closest(selector) !== null;

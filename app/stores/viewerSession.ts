@@ -10,6 +10,7 @@ export type ArchivePage = {to: string} | {after: string};
 export interface ViewerSession {
   sheet: SheetName | null;
   mode: ModeName | null;
+  isCardOpen: boolean;
   /** The pane that was touched last. */
   activePane: number;
   playing: boolean;
@@ -22,5 +23,5 @@ export interface ViewerSession {
 }
 
 export function createViewerSession(): StoreApi<ViewerSession> {
-  return createStore<ViewerSession>(() => ({sheet: null, mode: null, activePane: 0, playing: true, archivePage: null, seek: {scanTime: null}, cameraOrders: 0}));
+  return createStore<ViewerSession>(() => ({sheet: null, mode: null, isCardOpen: false, activePane: 0, playing: true, archivePage: null, seek: {scanTime: null}, cameraOrders: 0}));
 }

@@ -5,6 +5,7 @@ export const COLORS = {
   'page.faded': '#0A122000',
   surface: '#121E33',
   'surface.raised': '#1B2B47',
+  'surface.hovered': '#23334F',
   'surface.pressed': '#2A3B57',
   scrim: '#00000080',
   rule: '#2A3B57',

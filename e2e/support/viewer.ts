@@ -1,5 +1,9 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 
+/** A view about 100 km wide, which the simulated sky's strongest storm fills. */
+export const STORM_VIEW = '/?view=custom&bbox=-98.6,34.9,-97.4,35.6&product=c13';
+export const STORM_TOP = {lat: 35.25, lon: -98};
+
 export function getLoopSlider(page: Page): Locator {
   return page.getByRole('slider', {name: 'Loop position'});
 }

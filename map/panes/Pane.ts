@@ -106,6 +106,7 @@ export class Pane {
     this.padding = padding;
     Object.assign(this.element.style, {left: `${box.left}px`, top: `${box.top}px`, width: `${box.width}px`, height: `${box.height}px`});
     this.view.padding = [padding.top, padding.right, padding.bottom, padding.left];
+    this.element.style.setProperty('--content-inset', this.view.padding.map(points => `${points}px`).join(' '));
     this.map.updateSize();
   }
 

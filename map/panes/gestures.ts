@@ -1,6 +1,7 @@
 import {createMarkerDrag} from '@skyperch/map/annotations/markerDrag';
 import type {Send} from '@skyperch/map/bridge';
 import type {FromPage} from '@skyperch/map/messages/fromPage';
+import {addKeyboardControls} from '@skyperch/map/panes/keyboard';
 import type {Pane} from '@skyperch/map/panes/Pane';
 import type {Coordinate} from 'ol/coordinate.js';
 import DragPan from 'ol/interaction/DragPan.js';
@@ -39,6 +40,7 @@ function listenForTaps(pane: Pane, send: Send): void {
 export function addGestures(pane: Pane, send: Send): void {
   pane.map.getInteractions().extend([new DragPan({kinetic: new Kinetic(-0.005, 0.05, 100)}), new PinchZoom(), new MouseWheelZoom(), createMarkerDrag(pane, send)]);
   listenForTaps(pane, send);
+  addKeyboardControls(pane, coordinate => send(readTap(pane, pane.map.getPixelFromCoordinate(coordinate), coordinate)));
   // Keeps keyboard focus in the app, so that its shortcuts still work after a click on the map.
   pane.element.addEventListener('mousedown', event => event.preventDefault());
   // Pointer capture continues a drag under the app's floating controls.

@@ -7,11 +7,13 @@ import {ListRow} from '@skyperch/app/components/content/ListRow';
 import {Column, Icon, Row, Rule} from '@skyperch/app/components/core';
 import {SmallText, TitleText} from '@skyperch/app/components/text';
 import {describeSubscription} from '@skyperch/app/content/account';
+import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {TRIAL_DAYS} from '@skyperch/domain/accounts/entitlement';
 import type {ReactNode} from 'react';
 
 export function SubscriptionSection(): ReactNode {
   const navigation = useNavigation();
+  const {billing} = useRuntime().account;
   const status = useAccountStatus();
   const {restorePurchases, isRestoring} = useRestorePurchases();
   const manageSubscription = useManageSubscription();
@@ -27,7 +29,7 @@ export function SubscriptionSection(): ReactNode {
           {isPro && <Icon name="checkmark-circle" size={20} color="success" />}
         </Row>
         <SmallText color="text.secondary">{describeSubscription(status)}</SmallText>
-        {!isPro && <Button label={upgradeLabel} mt={8} onPress={openPaywall} />}
+        {!isPro && <Button label={billing ? upgradeLabel : 'See what Pro adds'} mt={8} onPress={openPaywall} />}
       </Column>
       <Rule />
       {isPro && <ListRow title="Manage subscription" onPress={manageSubscription} />}

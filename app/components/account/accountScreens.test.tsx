@@ -102,7 +102,7 @@ describe('Paywall', () => {
   test('says that purchases are unavailable without a BillingService', async () => {
     await launchApp();
     await pressText('Account');
-    await pressText('Try Pro free for 14 days');
+    await pressText('See what Pro adds');
 
     expect(await screen.findByText('Purchases are unavailable here')).toBeVisible();
   });

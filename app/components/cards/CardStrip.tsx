@@ -51,7 +51,7 @@ function useMapHighlight({feature}: CardSubject, position: LatLon): void {
 }
 
 export function CardStrip({selection: {subjects, position, paneIndex}, onClose}: {selection: Selection; onClose: () => void}): ReactNode {
-  const {map} = useViewer();
+  const {map, session} = useViewer();
   const container = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
@@ -61,6 +61,10 @@ export function CardStrip({selection: {subjects, position, paneIndex}, onClose}:
   const pageWidth = hasMultiple && !isWide ? Math.round(stripWidth * CARD_WIDTH_FRACTION) : stripWidth;
   useMapHighlight(subjects[clamp(scrollIndex, 0, subjects.length - 1)], position);
   useBackAction(onClose);
+  useEffect(() => {
+    session.setState({isCardOpen: true});
+    return () => session.setState({isCardOpen: false});
+  }, [session]);
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // A browser reports zero width while another screen covers the Viewer.

@@ -10,8 +10,8 @@ type NoticeKind = 'success' | 'info' | 'warning' | 'error';
 
 const ICONS: Record<NoticeKind, IconName> = {success: 'checkmark-circle-outline', info: 'information-circle-outline', warning: 'warning-outline', error: 'alert-circle-outline'};
 
-// Clear of the tab bar and the loop controls.
-const BOTTOM_OFFSET = 132;
+// Clear of the tab bar, the loop controls and the row of buttons above them.
+const BOTTOM_OFFSET = 160;
 const TOP_OFFSET = 8;
 
 export function notify(kind: NoticeKind, message: string): void {

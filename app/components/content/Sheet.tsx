@@ -12,7 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const PANEL_WIDTH = 380;
 // Rows inserted above the viewport must not shift the content, which browsers already ensure.
-const SCROLL_PROPS = {keyboardShouldPersistTaps: 'handled', maintainVisibleContentPosition: {minIndexForVisible: 0}} as const;
+const SCROLL_PROPS = {tabIndex: 0, keyboardShouldPersistTaps: 'handled', maintainVisibleContentPosition: {minIndexForVisible: 0}} as const;
 const HALF_AND_FULL = ['50%', '100%'];
 const ROUNDED_TOP = {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet};
 

@@ -7,12 +7,13 @@ import {Pressable, type PressableProps, type PressableStateCallbackType, type St
 export type TappableProps = LayoutProps & Omit<PressableProps, 'style' | 'children'> & {pressedBg?: ColorToken; children?: ReactNode};
 
 /** The base of every control: a button of at least a thumb's size that shows when it is pressed. */
-export function Tappable({pressedBg = 'surface.pressed', ...props}: TappableProps): ReactNode {
+export function Tappable({pressedBg, ...props}: TappableProps): ReactNode {
   const [layout, pressableProps] = splitLayoutProps(props);
-  const style = ({pressed}: PressableStateCallbackType): StyleProp<ViewStyle> => [
+  const style = ({hovered, pressed}: PressableStateCallbackType): StyleProp<ViewStyle> => [
     {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center'},
     layout,
-    pressed && {backgroundColor: COLORS[pressedBg]},
+    hovered && {backgroundColor: COLORS[pressedBg ?? 'surface.hovered']},
+    pressed && {backgroundColor: COLORS[pressedBg ?? 'surface.pressed']},
     props.disabled && {opacity: 0.45},
   ];
   return <Pressable role="button" {...pressableProps} style={style} />;

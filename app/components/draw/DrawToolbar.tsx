@@ -1,4 +1,5 @@
 import {IconButton} from '@skyperch/app/components/content/IconButton';
+import {IconRadio} from '@skyperch/app/components/content/IconRadio';
 import {Box, Centered, Column, Row, Tappable, type IconName} from '@skyperch/app/components/core';
 import {BoldSmallText} from '@skyperch/app/components/text';
 import {DoneButton} from '@skyperch/app/components/viewer/DoneButton';
@@ -20,9 +21,8 @@ const TOOLS: Record<DrawingTool, {label: string; icon: IconName; hint: string}> 
 function ToolButton({tool}: {tool: DrawingTool}): ReactNode {
   const {tool: selectedTool, selectTool} = useStore(useRuntime().field.drawingStore);
   const {label, icon} = TOOLS[tool];
-  const isSelected = tool === selectedTool;
   const handlePress = (): void => selectTool(tool);
-  return <IconButton role="radio" aria-checked={isSelected} icon={icon} size={22} label={label} onPress={handlePress} bg={isSelected ? 'accent.fill' : 'clear'} />;
+  return <IconRadio icon={icon} label={label} isChecked={tool === selectedTool} onPress={handlePress} />;
 }
 
 function ColorButton({name, color}: {name: string; color: string}): ReactNode {

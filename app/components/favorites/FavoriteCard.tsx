@@ -48,7 +48,7 @@ export function FavoriteCard({item, showsStatus, dragHandle}: FavoriteCardProps)
   const {favorite, status} = item;
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const regions = useCustomRegions();
+  const imageryText = describeImagery(favorite, useCustomRegions());
   const hasLockedView = useTier() === 'free' && findView(favorite.viewId, favorite.bbox)?.tier === 'pro';
   const thumbnailUri = useFavoriteThumbnail(favorite);
   const options = useDisclosure();
@@ -66,7 +66,7 @@ export function FavoriteCard({item, showsStatus, dragHandle}: FavoriteCardProps)
           <Thumbnail uri={thumbnailUri} size={THUMBNAIL_SIZE} opacity={status === 'readOnly' ? 0.5 : 1} />
           <Column flex={1}>
             <HeavyBodyText numberOfLines={2}>{favorite.name}</HeavyBodyText>
-            <SmallText color="text.secondary">{describeImagery(favorite, regions)}</SmallText>
+            {imageryText !== favorite.name && <SmallText color="text.secondary">{imageryText}</SmallText>}
             <CaptionText color="text.faint">{describeSetup(favorite)}</CaptionText>
             {showsStatus && <FavoriteBadge kind={status} />}
             {hasLockedView && status !== 'readOnly' && <FavoriteBadge kind="lockedView" />}

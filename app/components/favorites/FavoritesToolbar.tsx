@@ -21,7 +21,7 @@ export function FavoritesToolbar({favoriteCount}: {favoriteCount: number}): Reac
           </Row>
           {user ? <SyncStatusLine /> : <SmallText color="text.secondary">Kept on this device</SmallText>}
         </Column>
-        <AddFavoriteButton favoriteCount={favoriteCount} />
+        <AddFavoriteButton />
       </Row>
     </Box>
   );

@@ -133,3 +133,11 @@ describe('sheet', () => {
     expect(screen.queryByLabelText('Retry Warnings')).toBeNull();
   });
 });
+
+test('the imagery moves above the open sheet', async () => {
+  const app = await launch();
+  await openLayersSheet();
+
+  const screenHeight = 844;
+  expect(app.page.state.padding.bottom).toBe(screenHeight / 2);
+});

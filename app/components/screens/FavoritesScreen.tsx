@@ -17,7 +17,7 @@ function EmptyFavorites(): ReactNode {
   const openSignIn = (): void => navigation.navigate('signIn');
   return (
     <ScrollingPage>
-      <StatusView inline={isShortWindow} art="favorite" headline="No favorites yet" message="Set up the Viewer the way you like it, then tap Add to save it here.">
+      <StatusView inline={isShortWindow} art="favorite" headline="No favorites yet" message="Set up the Viewer the way you like it, then tap its star to save it here.">
         {!user && <Button label="Sign in to sync" onPress={openSignIn} />}
       </StatusView>
     </ScrollingPage>

@@ -206,3 +206,12 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+test('a notice explains the single pane when Pro expires', async () => {
+  const app = await launchSignedInApp('pro', services);
+  act(() => app.viewer.choosePaneLayout(2));
+
+  await app.setTier('free');
+
+  expect(await screen.findByText('Multiple panes need Pro, so this is the first one.')).toBeOnTheScreen();
+});

@@ -22,7 +22,7 @@ export function ToolCard({tool}: {tool: ToolName}): ReactNode {
     runWithPro(() => {
       startMode(tool);
       navigation.navigate('tabs', {screen: 'viewer'});
-    });
+    }, `${title} is a Pro tool.`);
   }
 
   return (

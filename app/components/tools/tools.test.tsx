@@ -29,6 +29,12 @@ describe('starting and ending a tool', () => {
     expect(page.state.markers).toEqual([]);
   });
 
+  test('the prompt switches to another tool', async () => {
+    await launchInspector();
+    fireEvent.press(screen.getByLabelText('Sounding'));
+    expect(screen.getByText('Tap the map where you want a sounding.')).toBeOnTheScreen();
+  });
+
   test('the tool ends when Pro expires', async () => {
     const {app} = await launchInspector();
     await app.setTier('free');

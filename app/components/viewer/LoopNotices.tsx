@@ -30,6 +30,12 @@ function ArchiveEdgeNotice(): ReactNode {
   return <ProNotice message={`The free archive ends ${free.archiveHours} hours back. Pro reaches ${pro.archiveHours}.`} />;
 }
 
+function LockedPanesNotice(): ReactNode {
+  const {tier} = useAllowedChoices();
+  const paneLayout = useStore(useViewer().choices, choices => choices.paneLayout);
+  return tier !== 'pro' && paneLayout > 1 && <ProNotice message="Multiple panes need Pro, so this is the first one." closable />;
+}
+
 function RapidScanOffer(): ReactNode {
   const {choose} = useViewer();
   const {rapid, view} = useAllowedChoices();
@@ -50,7 +56,7 @@ export function LoopNotices(): ReactNode {
   const chooseProduct = (productId: string): void => changePane(pane, {productId});
   return (
     <>
-      {lockedView && <ProNotice message={`${lockedView.name} needs Pro, so this is CONUS.`} closable />}
+      {lockedView ? <ProNotice message={`${lockedView.name} needs Pro, so this is CONUS.`} closable /> : <LockedPanesNotice />}
       {movedAt && <MapNotice icon="move-outline" message={`The sector moved at ${formatUtc(movedAt)}. The loop starts there.`} closable />}
       <RapidScanOffer />
       <DaylightNotice frame={loops[pane].frames.at(-1)} bbox={bbox} onSelectProduct={chooseProduct} />

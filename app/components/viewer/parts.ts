@@ -3,6 +3,7 @@ import {MapCards} from '@skyperch/app/components/cards/MapCards';
 import {DrawButton} from '@skyperch/app/components/draw/DrawButton';
 import {DrawSurface} from '@skyperch/app/components/draw/DrawSurface';
 import {DrawToolbar} from '@skyperch/app/components/draw/DrawToolbar';
+import {AddFavoriteRailButton} from '@skyperch/app/components/favorites/AddFavoriteButton';
 import {HazardNotice} from '@skyperch/app/components/layers/HazardNotice';
 import {LayersButton} from '@skyperch/app/components/layers/LayersButton';
 import {LayersSheet} from '@skyperch/app/components/layers/LayersSheet';
@@ -46,7 +47,7 @@ export const SHEETS: Partial<Record<SheetName, ComponentType>> = {
 };
 
 /** From the top. */
-export const RAIL_BUTTONS: ComponentType[] = [LayersButton, DrawButton, MeasureButton, ShareButton, PanesButton, LocateButton];
+export const RAIL_BUTTONS: ComponentType[] = [LayersButton, PanesButton, DrawButton, MeasureButton, ShareButton, AddFavoriteRailButton, LocateButton];
 
 /** Always mounted above the loop controls. One that only feeds the map renders nothing. */
 export const COMPANIONS: ComponentType[] = [LocationMarker, MapOverlays, HazardNotice, MapCards];

@@ -41,7 +41,8 @@ export function drawAlert(surface: Surface, geometry: PathGeometry, alert: Prope
   const lightCasing = isDark(color) ? COLORS.lightCasing : null;
   if (!isWarning) return drawArea(surface, geometry, {color, width: 1, casing: lightCasing}, 0.2);
 
-  const line = {color, casing: lightCasing ?? COLORS.casing, dash: isIssuedLater ? ISSUED_LATER_DASH : []};
+  // An opaque casing keeps a red or orange outline visible on infrared storm tops and radar cores of the same color.
+  const line = {color, casing: lightCasing ?? COLORS.space, dash: isIssuedLater ? ISSUED_LATER_DASH : []};
   const fillOpacity = isIssuedLater ? 0 : 0.14;
   if (!alert.emergency) return drawArea(surface, geometry, {...line, width: isSmall(surface, geometry) ? 1.5 : 2.25}, fillOpacity);
 

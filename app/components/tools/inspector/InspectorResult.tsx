@@ -3,7 +3,7 @@ import {CapitalsText} from '@skyperch/app/components/text';
 import {ProbeReadings} from '@skyperch/app/components/tools/inspector/ProbeReadings';
 import {ProbeSummary} from '@skyperch/app/components/tools/inspector/ProbeSummary';
 import {QueryResult} from '@skyperch/app/components/tools/QueryResult';
-import {NoImageryMessage} from '@skyperch/app/components/tools/ToolMessage';
+import {NoImageryMessage, ToolMessage} from '@skyperch/app/components/tools/ToolMessage';
 import {useProbe} from '@skyperch/app/tools/toolQueries';
 import {useToolState} from '@skyperch/app/tools/useToolState';
 import {useShownFrame} from '@skyperch/app/viewer/loopContext';
@@ -15,6 +15,8 @@ import type {ReactNode} from 'react';
 function FrameProbe({frame, hasSummary}: {frame: Frame; hasSummary: boolean}): ReactNode {
   const [[position]] = useToolState('markerPoints');
   const query = useProbe(frame.productId, position, frame.scanTime);
+  // The illustrated offline state, once per pane, would leave no room for the map.
+  if (query.isPaused && (query.isPending || query.isPlaceholderData)) return <ToolMessage message="You’re offline. The reading will load when the signal is back." />;
   return (
     <QueryResult query={query} dimsPreviousData={false}>
       {probe => (
