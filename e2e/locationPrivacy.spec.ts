@@ -41,7 +41,13 @@ function serializeRequest(request: Request) {
 
 async function locateAndPan(page: Page) {
   await pressButton(page, 'Locate');
-  await expect.poll(async () => getDistanceKm((await unprojectPoints(page, [[171, 440]]))[0], DEVICE)).toBeLessThan(200);
+  const {width, height} = page.viewportSize()!;
+  await expect(async () => {
+    const [deviceX, deviceY] = await findScreenPoint(page, DEVICE);
+    expect(deviceX).toBeCloseTo(width / 2, 0);
+    // The map centers between the top and bottom controls, whose heights differ.
+    expect(Math.abs(deviceY - height / 2)).toBeLessThan(30);
+  }).toPass();
 
   const [x, y] = await findScreenPoint(page, DEVICE);
   const fullSizeTile = page.waitForRequest(/\/tiles\/.*\/2\/\d\/\d$/);
