@@ -1,6 +1,8 @@
 import {commaListSchema, numberTextSchema} from '@skyperch/domain/numbers';
 import {z} from 'zod';
 
+export const EARTH_RADIUS_KM = 6371.0088;
+
 const LATITUDE_RANGE = 'latitude must be between -90 and 90';
 const LONGITUDE_RANGE = 'longitude must be between -180 and 180';
 export const latitudeSchema = z.number().min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);

@@ -3,8 +3,6 @@ import {bearing as getTurfBearing} from '@turf/bearing';
 import {destination as getTurfDestination} from '@turf/destination';
 import {distance as getTurfDistance} from '@turf/distance';
 
-export const EARTH_RADIUS_KM = 6371.0088;
-
 export function getDistanceKm(from: LatLon, to: LatLon): number {
   return getTurfDistance([from.lon, from.lat], [to.lon, to.lat]);
 }

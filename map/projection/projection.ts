@@ -1,7 +1,7 @@
 import type {TiledPicture} from '@skyperch/domain/frames';
-import {wrapLongitude, type LatLon} from '@skyperch/domain/geo/coordinates';
+import {EARTH_RADIUS_KM, wrapLongitude, type LatLon} from '@skyperch/domain/geo/coordinates';
 import {anglesToGround, groundToAngles, nominalViewpoint, type Viewpoint} from '@skyperch/domain/geo/fixedGrid';
-import {createRing, EARTH_RADIUS_KM, getDestination, getInitialBearing} from '@skyperch/domain/geo/greatCircle';
+import {createRing, getDestination, getInitialBearing} from '@skyperch/domain/geo/greatCircle';
 import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {SATELLITES, type Satellite} from '@skyperch/domain/satellites';
 import type {Coordinate} from 'ol/coordinate.js';

@@ -1,11 +1,10 @@
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
+import {EARTH_RADIUS_KM} from '@skyperch/domain/geo/coordinates';
 import {groundToAngles} from '@skyperch/domain/geo/fixedGrid';
 import {solarZenithCosine as arcCosine} from '@skyperch/domain/geo/sun';
 import type {AbiImage} from '@skyperch/server/abi/abiImage';
 import {pixelSize, toPixel, windowWithin} from '@skyperch/server/render/sampling/layout';
 import {pixelToGround} from '@skyperch/server/render/viewGrid';
-
-const EARTH_RADIUS_KM = 6371.0088;
 
 /** The lowest value among the pixel that holds the place and those whose centers lie within the radius. */
 export function minimumWithin({layout, valueOfCount, readRows}: AbiImage, place: LatLon, radiusKm: number): number | null {

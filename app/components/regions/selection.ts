@@ -1,5 +1,5 @@
-import {type Bbox, type LatLon, bboxCenter, bboxWidth, wrapLongitude} from '@skyperch/domain/geo/coordinates';
-import {EARTH_RADIUS_KM} from '@skyperch/domain/geo/greatCircle';
+import {type Bbox, EARTH_RADIUS_KM, type LatLon, bboxCenter, bboxWidth, wrapLongitude} from '@skyperch/domain/geo/coordinates';
+import {} from '@skyperch/domain/geo/greatCircle';
 import {RADIANS_PER_DEGREE} from '@skyperch/domain/numbers';
 import {SATELLITES, type Satellite} from '@skyperch/domain/satellites';
 import {type UnitSystem, formatDistance} from '@skyperch/domain/units';
