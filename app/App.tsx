@@ -16,8 +16,12 @@ import {StatusBar} from 'expo-status-bar';
 import {maybeCompleteAuthSession} from 'expo-web-browser';
 import type {ComponentType, ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {Platform, type ViewStyle} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+// In a right-to-left system language, Android would mirror the pane controls, cursors and scale labels, but not the map or the charts under them.
+const ROOT_STYLE: ViewStyle = {flex: 1, backgroundColor: COLORS.page, ...(Platform.OS === 'android' && {direction: 'ltr'})};
 
 const DOCUMENT_TITLE: DocumentTitleOptions = {formatter: (options, route) => (route?.name === 'viewer' || !options ? 'Skyperch' : `${options.title} · Skyperch`)};
 
@@ -49,7 +53,7 @@ export function createApp(openRuntime: () => Promise<Runtime>): ComponentType {
 
   return function App(): ReactNode {
     return (
-      <GestureHandlerRootView style={{flex: 1, backgroundColor: COLORS.page}}>
+      <GestureHandlerRootView style={ROOT_STYLE}>
         <SafeAreaProvider testID="safe-area">
           <StatusBar style="light" />
           <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
