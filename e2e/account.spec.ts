@@ -28,7 +28,8 @@ test('a signed-out user signs in by email code, starts a trial and arrives in th
   await page.getByRole('button', {name: 'Verify and sign in'}).click();
   await page.getByRole('button', {name: 'Start free trial', exact: true}).click();
 
-  await page.getByRole('button', {name: /^Close Pixel inspector/i}).click();
+  await expect(page.getByText('Tap the map, then drag the crosshair.')).toBeVisible();
+  await page.getByRole('button', {name: 'Done'}).click();
   await page.getByRole('tab', {name: 'Account'}).click();
   await expect(page.getByText('Free trial until May 20, 2027.')).toBeVisible();
 });
