@@ -1,6 +1,6 @@
 import {AHEAD_OF_DEMAND, RenderQueue} from '@skyperch/server/tiles/renderQueue';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 
 function startQueue(limits) {
   const queue = new RenderQueue({running: 1, waiting: 100, ...limits});
@@ -68,4 +68,15 @@ test('a failure is not remembered', async () => {
   const demand = {caller: 'a', loop: 'x', time: 1, signal: new AbortController().signal};
   await expect(queue.run('x', demand, () => Promise.reject(new Error('once')))).rejects.toThrow('once');
   expect(await queue.run('x', demand, async () => 'drawn')).toBe('drawn');
+});
+
+test('many waiters on one render emit no listener warning', async () => {
+  const emitWarning = vi.spyOn(process, 'emitWarning');
+  onTestFinished(() => emitWarning.mockRestore());
+  const renderQueue = new RenderQueue({running: 1, waiting: 1});
+  const demands = Array.from({length: 20}, (_, index) => ({caller: `caller-${index}`, loop: 'conus', time: 0, signal: new AbortController().signal}));
+
+  await Promise.all(demands.map(demand => renderQueue.run('frame', demand, async () => 'tile')));
+
+  expect(emitWarning).not.toHaveBeenCalled();
 });

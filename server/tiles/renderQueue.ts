@@ -1,6 +1,7 @@
 import {ApiError} from '@skyperch/domain/errors';
 import {MINUTE} from '@skyperch/domain/time';
 import {LRUCache} from 'lru-cache';
+import {setMaxListeners} from 'node:events';
 
 /** The caller of work that nobody has asked for yet. It runs only while there is nothing else to do. */
 export const AHEAD_OF_DEMAND = 'ahead of demand';
@@ -42,6 +43,8 @@ export class RenderQueue<Result> {
   run(key: string, demand: Demand, work: Job<Result>['work']): Promise<Result> {
     if (demand.signal.aborted) return Promise.reject(busy());
     const job = this.jobs.get(key) ?? {key, work, waiters: new Set(), retired: new AbortController()};
+    // Each waiter adds a listener.
+    setMaxListeners(Infinity, job.retired.signal);
     this.jobs.set(key, job);
     this.newestAsked.set(loopOfCaller(demand), Math.max(demand.time, this.newestAsked.get(loopOfCaller(demand)) ?? demand.time));
 
