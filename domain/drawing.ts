@@ -1,5 +1,5 @@
 import {latitudeSchema, longitudeSchema} from '@skyperch/domain/geo/coordinates';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** A finished mark on the map. Its points are latitude then longitude; an arrow points at the last, and text is centered on the first. */
 export const drawingSchema = z.object({

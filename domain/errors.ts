@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const ERROR_STATUS = {
   invalid_request: 400,

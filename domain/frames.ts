@@ -1,6 +1,6 @@
 import {satelliteSchema} from '@skyperch/domain/satellites';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const levelSchema = z.object({width: z.int(), height: z.int(), columns: z.int(), rows: z.int()});
 export type Level = z.infer<typeof levelSchema>;

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 

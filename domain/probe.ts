@@ -1,7 +1,7 @@
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {isSolarChannel, type Channel} from '@skyperch/domain/products/channels';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const LARGEST_SERIES_RADIUS_KM = 200;
 

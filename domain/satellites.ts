@@ -1,5 +1,5 @@
 import {MINUTE} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const satelliteSchema = z.enum(['east', 'west']);
 export type Satellite = z.infer<typeof satelliteSchema>;

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const tierSchema = z.enum(['free', 'pro']);
 export type Tier = z.infer<typeof tierSchema>;

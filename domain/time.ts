@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 // Instants and durations are milliseconds in code, and ISO 8601 text on the wire and in storage.
 export const SECOND = 1000;

@@ -1,5 +1,5 @@
 import {SECOND} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const MAX_EXPORT_BODY_BYTES = 48 * 2 ** 20;
 const MAX_VIDEO_PIXELS = 1920 * 1080;

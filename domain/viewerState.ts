@@ -1,7 +1,7 @@
 import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {satelliteSchema} from '@skyperch/domain/satellites';
 import {TIER_LIMITS} from '@skyperch/domain/tiers';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const MOST_LAYERS = 64;
 

@@ -1,7 +1,7 @@
 import type {Viewer} from '@skyperch/app/viewer/openViewer';
 
 export const DEVICE_MARKER_ID = 'device-position';
-export const ANCHOR_MARKER_ID = 'location-anchor';
+const ANCHOR_MARKER_ID = 'location-anchor';
 
 /**
  * Keeps `centerIsLocation` true exactly while a located position is on screen.

@@ -1,5 +1,5 @@
 /** Actions by the name of their key, as in `ArrowLeft`. */
-export type Shortcuts = Partial<Record<string, () => void>>;
+type Shortcuts = Partial<Record<string, () => void>>;
 
 /** Returns the function that removes them. */
 export type AddShortcuts = (shortcuts: Shortcuts) => () => void;

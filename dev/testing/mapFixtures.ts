@@ -5,7 +5,7 @@ import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import {MINUTE, toIsoTime} from '@skyperch/domain/time';
 import type {LayerState} from '@skyperch/domain/viewerState';
 
-export const SCAN_INTERVAL = 5 * MINUTE;
+const SCAN_INTERVAL = 5 * MINUTE;
 
 const FIRST_SCAN_TIME = Date.parse('2027-05-06T18:00:00Z');
 const EAST_CONUS: Omit<Frame, 'productId' | 'scanTime' | 'tileUrlTemplate'> = {

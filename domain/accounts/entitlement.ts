@@ -1,11 +1,11 @@
 import type {Tier} from '@skyperch/domain/tiers';
 import {DAY, isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const TRIAL_DAYS = 14;
 const GRACE_PERIOD = 3 * DAY;
 
-export const planSchema = z.enum(['monthly', 'yearly']);
+const planSchema = z.enum(['monthly', 'yearly']);
 export type Plan = z.infer<typeof planSchema>;
 
 export const subscriptionSchema = z.object({

@@ -1,6 +1,6 @@
 import {tierSchema} from '@skyperch/domain/tiers';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -17,7 +17,7 @@ export const codeSchema = z
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_ADVICE);
 
-export const userSchema = z.object({id: z.string(), email: z.string(), createdAt: isoTimeSchema, tier: tierSchema});
+const userSchema = z.object({id: z.string(), email: z.string(), createdAt: isoTimeSchema, tier: tierSchema});
 export type User = z.infer<typeof userSchema>;
 
 export const tokensSchema = z.object({accessToken: z.string().min(1), refreshToken: z.string().min(1)});

@@ -2,7 +2,7 @@ import type {ColorTable} from '@skyperch/domain/colors/colorTable';
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {createTable, MOISTURE_COLORS, THERMAL_COLORS, WIND_COLORS} from '@skyperch/domain/grids/modelVariables';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const crossSectionVariableSchema = z.enum(['theta-e', 'theta', 'temperature', 'dewpoint', 'humidity', 'wind', 'vertical-velocity']);
 export type CrossSectionVariable = z.infer<typeof crossSectionVariableSchema>;

@@ -1,6 +1,6 @@
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Units: hPa, meters above sea level, °C, degrees true and knots. */
 const soundingLevelSchema = z.object({

@@ -1,6 +1,6 @@
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const trackPointSchema = latLonSchema.extend({scanTime: isoTimeSchema});
 export type TrackPoint = z.infer<typeof trackPointSchema>;

@@ -1,6 +1,6 @@
 import {ticksAt, type ColorStop, type ColorTable} from '@skyperch/domain/colors/colorTable';
 import {ZERO_CELSIUS_IN_KELVIN} from '@skyperch/domain/units';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const colorTableIdSchema = z.enum(['standard', 'gray', 'dvorak', 'color-blind']);
 export type ColorTableId = z.infer<typeof colorTableIdSchema>;

@@ -1,5 +1,5 @@
 import {commaListSchema, numberTextSchema} from '@skyperch/domain/numbers';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 

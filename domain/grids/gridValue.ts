@@ -1,5 +1,5 @@
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const gridUnitSchema = z.enum(['dBZ', 'mm', '10⁻³/s', 'flashes/5 min', 'km²', '°C', '%', 'm', 'kt', 'Pa/s', '10⁻⁵/s', 'hPa', 'J/kg', 'm²/s²']);
 export type GridUnit = z.infer<typeof gridUnitSchema>;

@@ -15,7 +15,7 @@ const UNKNOWN_COLOR = '#93A3BA';
 
 export const DISCUSSION_COLOR = '#4D9BFF';
 export const FRONT_COLORS = {cold: '#2F80FF', warm: '#FF3B30', occluded: '#C455F5', trough: '#FFA040'};
-export const PRESSURE_CENTER_COLORS = {high: '#4D9BFF', low: '#FF4D42'};
+const PRESSURE_CENTER_COLORS = {high: '#4D9BFF', low: '#FF4D42'};
 export const STORM_REPORT_COLORS = {tornado: '#FF3B30', hail: '#34D058', wind: '#4D9BFF'};
 export const FLIGHT_CATEGORY_COLORS = {VFR: '#34D058', MVFR: '#4D9BFF', IFR: '#FF3B30', LIFR: '#FF4DFF'};
 export const STATION_PLOT_COLORS = {temperature: '#FF9C94', dewpoint: '#8CF0A0', pressure: NEUTRAL_COLOR, gust: '#FFD666'};

@@ -1,5 +1,5 @@
 import {motionSchema} from '@skyperch/domain/overlays/severeProperties';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const intensitySchema = z.enum(['none', 'trace', 'light', 'moderate', 'severe', 'extreme']);
 export type Intensity = z.infer<typeof intensitySchema>;

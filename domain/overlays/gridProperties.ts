@@ -1,6 +1,6 @@
 import {tiledPictureSchema} from '@skyperch/domain/frames';
 import {isoTimeSchema} from '@skyperch/domain/time';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Set on every feature of a model layer. */
 const modelTimes = {runTime: isoTimeSchema.optional(), validTime: isoTimeSchema.optional()};

@@ -3,7 +3,7 @@ import {contourSchema, flashBatchSchema, flashSchema, pictureSchema, windBarbSch
 import {alertSchema, discussionSchema, outlookSchema, probSevereSchema, stormReportSchema} from '@skyperch/domain/overlays/severeProperties';
 import {fireSchema, frontSchema, pressureCenterSchema, stationSchema} from '@skyperch/domain/overlays/surfaceProperties';
 import {cycloneCoastSchema, cyclonePathSchema, cyclonePositionSchema, disturbanceSchema} from '@skyperch/domain/overlays/tropicalProperties';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const positionSchema = z.array(z.number()).min(2);
 const lineSchema = z.array(positionSchema);

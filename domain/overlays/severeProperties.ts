@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Degrees true that it moves toward, and knots. */
 export const motionSchema = z.object({heading: z.number(), speedKt: z.number()});

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** A METAR. Its title is the station's identifier, and `validFrom` is when it was observed. */
 export const stationSchema = z.object({

@@ -1,5 +1,5 @@
 import {motionSchema} from '@skyperch/domain/overlays/severeProperties';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const cyclonePartSchema = z.object({title: z.string(), stormId: z.string(), stormName: z.string(), advisory: z.string()});
 

@@ -1,7 +1,7 @@
 import {bboxSchema} from '@skyperch/domain/geo/coordinates';
 import {isoTimeSchema} from '@skyperch/domain/time';
 import {viewerStateSchema} from '@skyperch/domain/viewerState';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const MOST_NAME_CHARACTERS = 40;
 const MOST_NAME_CODE_UNITS = 16 * MOST_NAME_CHARACTERS;

@@ -26,11 +26,6 @@ export function getDewpoint(temperature: number, relativeHumidity: number): numb
   return getDewpointFromVaporPressure((getVaporPressure(temperature) * clamp(relativeHumidity, MIN_RELATIVE_HUMIDITY, 100)) / 100);
 }
 
-/** Returns percent. */
-export function getRelativeHumidity(temperature: number, dewpoint: number): number {
-  return (100 * getVaporPressure(dewpoint)) / getVaporPressure(temperature);
-}
-
 export function getMixingRatio(pressure: number, dewpoint: number): number {
   const vaporPressure = getVaporPressure(dewpoint);
   return (EPSILON * vaporPressure) / (pressure - vaporPressure);

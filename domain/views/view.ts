@@ -4,7 +4,7 @@ import type {Tier} from '@skyperch/domain/tiers';
 
 export type ViewGroup = 'wide' | 'meso' | 'hemisphere' | 'ocean' | 'region' | 'subregion' | 'state' | 'metro' | 'custom';
 
-export type ViewGrid =
+type ViewGrid =
   /** A whole scan on the satellite's own grid, or its north or south half. */
   | {kind: 'fixed'; sector: 'C' | 'F'; width: number; height: number; half?: 'north' | 'south'}
   /** The satellite's own grid wherever the sector points, at the resolution of the product's finest channel. */

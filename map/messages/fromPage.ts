@@ -1,6 +1,6 @@
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
 import {shareResultSchema} from '@skyperch/map/messages/share';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** A frame is loaded once every pane has its smallest level. */
 const loadStateSchema = z.enum(['loading', 'loaded', 'failed']);

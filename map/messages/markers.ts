@@ -1,5 +1,5 @@
 import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** A marker with a `scanTime` is drawn only on the frame with that scan time. */
 const baseSchema = z.object({id: z.string(), color: z.string().optional(), scanTime: z.string().optional()});

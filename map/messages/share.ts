@@ -1,5 +1,5 @@
 import {exportRequestSchema} from '@skyperch/domain/videoExport';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const formatSchema = z.enum(['still', 'gif', 'mp4']);
 

@@ -5,7 +5,7 @@ import {satelliteSchema} from '@skyperch/domain/satellites';
 import {unitSystemSchema} from '@skyperch/domain/units';
 import {viewerStateSchema} from '@skyperch/domain/viewerState';
 import {markerSchema} from '@skyperch/map/messages/markers';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** The page's whole state. The app sends the changed fields, and all fields after `ready`. */
 export const mapStateSchema = z.object({

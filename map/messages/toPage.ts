@@ -2,7 +2,7 @@ import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import {shareOptionsSchema} from '@skyperch/map/messages/share';
 import {mapStateSchema} from '@skyperch/map/messages/state';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** What the app sends to the page, as JSON text. */
 export const toPageSchema = z.discriminatedUnion('type', [

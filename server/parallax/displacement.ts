@@ -12,7 +12,7 @@ import {allocateFloats} from '@skyperch/server/render/sampling/scratch';
 // In the satellite's projection, parallax is radial: the cloud above the ground position p appears at p × (1 + displacement).
 
 /** The displacement per meter of height at the projected `position`. */
-export function getDisplacementPerMeter({height, equatorialRadius}: Viewpoint, position: Point): number {
+function getDisplacementPerMeter({height, equatorialRadius}: Viewpoint, position: Point): number {
   const orbitRadius = height + equatorialRadius;
   const scanAngle = Math.hypot(position.x, position.y) / height;
   const halfChord = Math.sqrt(Math.max(equatorialRadius ** 2 - (orbitRadius * Math.sin(scanAngle)) ** 2, 0));

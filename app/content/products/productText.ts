@@ -1,7 +1,7 @@
 /** A typical color in the picture, a word or two for the legend pill, and its meaning in full. */
 export type KeyEntry = [color: string, label: string, meaning: string];
 
-export interface ProductText {
+interface ProductText {
   /** One line for the picker. */
   goodFor: string;
   /** How to read the picture, and where it misleads. */

@@ -4,7 +4,7 @@ const SCRATCH_PATH = '/writing.nc';
 const MAX_CHUNK_LENGTH = 250;
 
 /** The array's type is the stored type. */
-export type Numbers = Int8Array | Int16Array | Int32Array | Float32Array | Float64Array;
+type Numbers = Int8Array | Int16Array | Int32Array | Float32Array | Float64Array;
 export type Attributes = Record<string, string | Numbers>;
 
 /** Returns `rowCount` rows of an image from `firstRow`, so that a full-disk image is never in memory at once. */

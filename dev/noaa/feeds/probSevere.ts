@@ -34,7 +34,7 @@ export function writeProbSevere(time: number): string {
   return writeCollection(features, {product: 'ProbSevere 3.0', validTime: `${formatTimestamp(time, 0, 8)}_${formatTimestamp(time, 8)} UTC`});
 }
 
-export function getProbSevereAddress(time: number): string {
+function getProbSevereAddress(time: number): string {
   return `${FEED_ADDRESSES.probSevere}${formatTimestamp(time, 0, 8)}/MRMS_PROBSEVERE_${formatTimestamp(time, 0, 8)}_${formatTimestamp(time, 8)}.json`;
 }
 

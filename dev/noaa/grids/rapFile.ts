@@ -3,7 +3,7 @@ import {packSimple, writeGribMessage} from '@skyperch/dev/noaa/grids/writeGrib';
 import {HOUR, toIsoTime} from '@skyperch/domain/time';
 import {describeStoredField, type ModelLevel, type StoredFieldName} from '@skyperch/server/grids/model/storedFields';
 
-export const RAP_HOST = 'noaa-rap-pds.s3.amazonaws.com';
+const RAP_HOST = 'noaa-rap-pds.s3.amazonaws.com';
 
 export interface RapForecast {
   runTime: number;

@@ -44,12 +44,12 @@ function scansInHour(satellite: Satellite, sector: Sector, hour: number, now: nu
 }
 
 /** Each sector skips its first scan after 01, 07, 13 and 19 UTC. This is when the latest would have started. */
-export function lastMissingScan(sector: Sector, time: number): number {
+function lastMissingScan(sector: Sector, time: number): number {
   return lastMishap(HOUR + START_SECOND[sector] * SECOND, time);
 }
 
 /** East's Meso 2 moves at 04, 10, 16 and 22 UTC. */
-export function lastMesoMove(time: number): number {
+function lastMesoMove(time: number): number {
   return lastMishap(4 * HOUR, time);
 }
 

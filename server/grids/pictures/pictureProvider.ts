@@ -26,7 +26,7 @@ export interface PaintTarget {
   block: Block;
 }
 
-export interface Picture<Subject> {
+interface Picture<Subject> {
   /** JSON that travels in the tile URL. With `dataTime`, it determines every pixel. */
   subject: Subject;
   dataTime: number;

@@ -38,7 +38,7 @@ export async function parseEach<Item, Result>(items: Item[], parse: (item: Item,
   return {records: results.flat(), skipped: errors.length};
 }
 
-export function tidyRecord(record: FeedRecord): FeedRecord {
+function tidyRecord(record: FeedRecord): FeedRecord {
   if (![record.validFrom, record.validTo].every(time => time > EARLIEST && time < LATEST)) throw new Error('a time is unreadable');
   return {...record, shape: tidyShape(record.shape)};
 }
