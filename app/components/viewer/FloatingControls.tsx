@@ -25,7 +25,7 @@ function RailButtons(): ReactNode {
 
 function getRailLayout({railPosition, legendPosition}: ControlLayout): BoxProps {
   if (railPosition !== 'right') return {flexDirection: 'row', justifyContent: 'space-between'};
-  // It wraps into more columns when it runs out of height. Unlike CSS, Yoga would stretch a single column to the full width.
+  // It wraps into more columns when it runs out of height.
   const columnLayout: BoxProps = {flexWrap: 'wrap-reverse', alignItems: 'flex-start', gap: MARGIN};
   return {...columnLayout, ...(legendPosition === 'bottom' ? {width: LEGEND_WIDTH} : {flex: 1})};
 }
