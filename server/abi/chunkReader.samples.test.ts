@@ -1,5 +1,5 @@
 import {samplePath} from '@skyperch/dev/testing/samples';
-import {ChunkReader} from '@skyperch/server/abi/chunkReader';
+import {ChunkReader, findChunkStorage} from '@skyperch/server/abi/chunkReader';
 import {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {readdirSync, readFileSync} from 'node:fs';
 import {expect, onTestFinished, test} from 'vitest';
@@ -31,7 +31,7 @@ test.each([
 ])('decodes the same counts as HDF5 from %s', (directory, name) => {
   const file = openFirstFile(directory);
   const {shape, chunks} = file.variable(name, variable => variable.metadata);
-  const reader = ChunkReader.open(file, name, file.attributes(name, ['_FillValue'])[0] & 0xffff);
+  const reader = new ChunkReader(file.bytes, findChunkStorage(file, name), file.attributes(name, ['_FillValue'])[0] & 0xffff);
 
   for (let chunkTop = 0; chunkTop < shape[0]; chunkTop += chunks[0]) {
     const band = {left: 3, top: chunkTop + 1, width: shape[1] - 10, height: chunks[0] - 2};

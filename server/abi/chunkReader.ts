@@ -5,6 +5,10 @@ import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
 import {inflateSync} from 'node:zlib';
 
+export interface ChunkStorage extends ChunkIndex {
+  filterNames: string[];
+}
+
 /** Consecutive chunks that one read covers. */
 interface ChunkRun {
   start: number;
@@ -43,37 +47,36 @@ function copyCounts(sourceIndex: number, targetIndex: number, length: number, st
   }
 }
 
+/** Undefined if the variable `name` is not stored the way NOAA stores images. */
+export function findChunkStorage(file: HdfFile, name: string): ChunkStorage | undefined {
+  return file.variable(name, variable => {
+    const {shape, littleEndian} = variable.metadata;
+    const filterNames = variable.filters.map(filter => filter.name);
+    // An object reference is the address of the object's header.
+    const index = findChunkIndex(file.bytes, Number(Buffer.from(variable.create_reference().ref_data).readBigUInt64LE()));
+    if (!index || !shape || !littleEndian || !SUPPORTED_PIPELINES.includes(filterNames.join())) return undefined;
+    const fitsBuffers = index.chunkHeight * index.chunkWidth <= MAX_CHUNK_PIXELS && index.chunkHeight * shape[1] <= MAX_BAND_PIXELS;
+    return fitsBuffers ? {...index, filterNames} : undefined;
+  });
+}
+
 /** Decodes the chunks of a 16-bit image with Node's zlib, which is more than twice as fast as HDF5's filters in WebAssembly. */
 export class ChunkReader {
-  private constructor(
+  constructor(
     private readonly file: BlockingFile,
-    private readonly index: ChunkIndex,
-    private readonly filterNames: string[],
+    private readonly storage: ChunkStorage,
     private readonly fill: number,
   ) {}
 
-  /** Undefined if the variable `name` is not stored the way NOAA stores images. */
-  static open(file: HdfFile, name: string, fill: number): ChunkReader | undefined {
-    return file.variable(name, variable => {
-      const {shape, littleEndian} = variable.metadata;
-      const filterNames = variable.filters.map(filter => filter.name);
-      // An object reference is the address of the object's header.
-      const index = findChunkIndex(file.bytes, Number(Buffer.from(variable.create_reference().ref_data).readBigUInt64LE()));
-      if (!index || !shape || !littleEndian || !SUPPORTED_PIPELINES.includes(filterNames.join())) return undefined;
-      const fitsBuffers = index.chunkHeight * index.chunkWidth <= MAX_CHUNK_PIXELS && index.chunkHeight * shape[1] <= MAX_BAND_PIXELS;
-      return fitsBuffers ? new ChunkReader(file.bytes, index, filterNames, fill) : undefined;
-    });
-  }
-
   prefetch(window: PixelBox): void {
-    for (const {start, end} of groupIntoRuns(listChunks(this.file, this.index, window))) this.file.prefetch(start, end);
+    for (const {start, end} of groupIntoRuns(listChunks(this.file, this.storage, window))) this.file.prefetch(start, end);
   }
 
   /** The counts of `band`, which must lie within one row of chunks. The next call on this thread overwrites the result. */
   readBand(band: PixelBox): Uint16Array {
     // A chunk that was never written is absent from the index, and reads as the fill value.
     const counts = bandCounts.subarray(0, band.width * band.height).fill(this.fill);
-    for (const run of groupIntoRuns(listChunks(this.file, this.index, band))) {
+    for (const run of groupIntoRuns(listChunks(this.file, this.storage, band))) {
       const bytes = this.file.readRange(run.start, run.end);
       for (const chunk of run.chunks) {
         chunkBytes.set(this.inflateChunk(chunk, bytes.subarray(chunk.start - run.start, chunk.end - run.start)));
@@ -84,12 +87,12 @@ export class ChunkReader {
   }
 
   private hasFilter({filterMask}: Chunk, name: string): boolean {
-    const filterIndex = this.filterNames.indexOf(name);
+    const filterIndex = this.storage.filterNames.indexOf(name);
     return filterIndex >= 0 && (filterMask & (1 << filterIndex)) === 0;
   }
 
   private inflateChunk(chunk: Chunk, stored: Uint8Array): Uint8Array {
-    const expectedLength = 2 * this.index.chunkWidth * this.index.chunkHeight;
+    const expectedLength = 2 * this.storage.chunkWidth * this.storage.chunkHeight;
     try {
       // With a `chunkSize` above the output length, zlib allocates a single buffer.
       const bytes = this.hasFilter(chunk, 'deflate') ? inflateSync(stored, {chunkSize: expectedLength + 64, maxOutputLength: expectedLength}) : stored;
@@ -101,7 +104,7 @@ export class ChunkReader {
   }
 
   private copyToBand(chunk: Chunk, band: PixelBox): void {
-    const {chunkWidth, chunkHeight} = this.index;
+    const {chunkWidth, chunkHeight} = this.storage;
     // The shuffle filter stores all low bytes first, then all high bytes.
     const [stride, highByteOffset] = this.hasFilter(chunk, 'shuffle') ? [1, chunkWidth * chunkHeight] : [2, 1];
     const left = Math.max(chunk.left, band.left);

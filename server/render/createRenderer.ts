@@ -9,9 +9,11 @@ import type {ChannelFile, EncodedPicture, FrameJob, Renderer} from '@skyperch/se
 import {availableParallelism} from 'node:os';
 
 const LOOKUP_THREADS = 2;
+/** Lowers the paint threads' priority, so that requests and lookups stay fast while every core renders. Only Linux has per-thread nice values. */
+const PAINT_NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 
 export function createRenderer({threads = availableParallelism(), ...source}: ByteSource & {threads?: number}): Renderer {
-  const paintPool = createWorkerPool(source, threads);
+  const paintPool = createWorkerPool(source, threads, PAINT_NICE_INCREMENT);
   // Lookups are short and latency-sensitive, so they have a pool of their own.
   const lookupPool = createWorkerPool(source, Math.min(threads, LOOKUP_THREADS));
 

@@ -14,8 +14,15 @@ export interface WorkerPool {
 }
 
 /** Threads start when they are first needed. */
-export function createWorkerPool(source: ByteSource, threads: number): WorkerPool {
-  const piscina = new Piscina({filename: new URL('workerEntry.js', import.meta.url).href, minThreads: 0, maxThreads: threads, idleTimeout: HOUR, resourceLimits: RESOURCE_LIMITS});
+export function createWorkerPool(source: ByteSource, threads: number, niceIncrement: number = 0): WorkerPool {
+  const piscina = new Piscina({
+    filename: new URL('workerEntry.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: threads,
+    idleTimeout: HOUR,
+    resourceLimits: RESOURCE_LIMITS,
+    niceIncrement,
+  });
 
   async function run<Name extends TaskName>(name: Name, input: TaskInput<Name>, signal?: AbortSignal): Promise<TaskResult<Name>> {
     signal?.throwIfAborted();
