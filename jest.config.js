@@ -16,4 +16,5 @@ const phone = platform => ({
   resolver: 'react-native-worklets/jest/resolver.js',
 });
 
-export default {testTimeout: 120_000, projects: [phone('ios'), phone('android')]};
+// The default leaves one core idle, which halves the speed on two cores.
+export default {testTimeout: 120_000, maxWorkers: '100%', projects: [phone('ios'), phone('android')]};

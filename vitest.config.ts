@@ -4,6 +4,10 @@ const SAMPLE_TESTS = '**/*.samples.test.ts';
 
 export default defineConfig({
   test: {
+    // Enough to keep two cores busy, and few enough for PostgreSQL's default max_connections.
+    maxWorkers: 3,
+    // No test replaces a module, and loading the server again for each file would take a third of the run.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
