@@ -8,6 +8,7 @@ export default defineConfig({
     maxWorkers: 3,
     // No test replaces a module, and loading the server again for each file would take a third of the run.
     isolate: false,
+    unstubGlobals: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -43,3 +43,12 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `skyperch_scratch_${randomUUID().replaceAll('-', '')}`;
   return {url: await ensureDatabase(name), drop: async () => void (await administer(`drop database ${name} with (force)`))};
 }
+
+/** Disconnects every client of the database at `url`, and refuses new ones until the returned function is called. */
+export async function blockConnections(url: string): Promise<() => Promise<unknown>> {
+  const name = new URL(url).pathname.slice(1);
+  const setAllowConnections = (isAllowed: boolean): Promise<unknown> => administer(`alter database ${pg.escapeIdentifier(name)} allow_connections ${isAllowed}`);
+  await setAllowConnections(false);
+  await administer('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user', [name]);
+  return () => setAllowConnections(true);
+}

@@ -1,3 +1,4 @@
+import {blockConnections} from '@skyperch/dev/server/databases';
 import {createTestContext} from '@skyperch/dev/testing/testContext';
 import {HOUR, SECOND} from '@skyperch/domain/time';
 import {queueDueJobs} from '@skyperch/server/jobs/schedule';
@@ -55,4 +56,20 @@ test('a frequent job runs while hanging jobs occupy every other worker', async (
   stops.push(await startJobs(context, [...hangingJobs, urgentJob]));
 
   await expect.poll(() => urgentJob.run.mock.calls.length, {timeout: 20_000}).toBe(1);
+});
+
+test('jobs resume after a database outage that interrupts a running job', async ({onTestFinished}) => {
+  const outageContext = await createTestContext();
+  const warn = vi.spyOn(outageContext.log, 'warn');
+  let allowConnections;
+  const run = vi.fn(async () => {
+    allowConnections ??= await blockConnections(outageContext.settings.DATABASE_URL);
+  });
+  const stopJobs = await startJobs(outageContext, [{name: 'interrupted', interval: 1000, run}]);
+  onTestFinished(() => stopJobs().then(outageContext.close));
+
+  await expect.poll(() => warn.mock.calls.filter(([, message]) => message === 'the job runner failed').length, {timeout: 30_000}).toBeGreaterThan(1);
+  await allowConnections();
+
+  await expect.poll(() => run.mock.calls.length, {timeout: 30_000}).toBeGreaterThan(1);
 });

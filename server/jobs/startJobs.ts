@@ -3,7 +3,8 @@ import type {ServerContext} from '@skyperch/server/capability';
 import {createPool} from '@skyperch/server/db/database';
 import type {RecurringJob} from '@skyperch/server/jobs/recurringJob';
 import {queueDueJobs, recordOutcome} from '@skyperch/server/jobs/schedule';
-import {Logger, run, type Runner, type Task} from 'graphile-worker';
+import {startSupervisedRunner} from '@skyperch/server/jobs/supervisedRunner';
+import {Logger, type Task} from 'graphile-worker';
 import {setMaxListeners} from 'node:events';
 
 /** Jobs with an interval up to this, such as the alert poll, have their own workers, so that requests to an unresponsive host cannot delay them. */
@@ -43,10 +44,11 @@ export async function startJobs(context: ServerContext, jobs: RecurringJob[]): P
     {concurrency: WORKER_COUNTS.other, jobs: jobs.filter(job => job.interval > MAX_URGENT_INTERVAL)},
   ];
   const logger = new Logger(() => (_level, message) => log.debug(message));
-  const runners: Runner[] = [];
+  const stopFunctions: (() => Promise<void>)[] = [];
   for (const group of jobGroups) {
     const taskList = Object.fromEntries(group.jobs.map(job => [job.name, exclusiveTask(context, job, shutdown.signal)]));
-    if (group.jobs.length > 0) runners.push(await run({pgPool, logger, taskList, concurrency: group.concurrency, noHandleSignals: true, parsedCronItems: []}));
+    if (group.jobs.length > 0)
+      stopFunctions.push(await startSupervisedRunner({pgPool, logger, taskList, concurrency: group.concurrency, noHandleSignals: true, parsedCronItems: []}, log));
   }
   const queue = (): Promise<void> => queueDueJobs(database, jobs).catch((error: unknown) => log.warn({err: error}, 'could not queue jobs'));
   await queue();
@@ -55,7 +57,7 @@ export async function startJobs(context: ServerContext, jobs: RecurringJob[]): P
   return async () => {
     clearInterval(timer);
     shutdown.abort();
-    await Promise.all(runners.map(runner => runner.stop()));
+    await Promise.all(stopFunctions.map(stopRunner => stopRunner()));
     await pgPool.end();
   };
 }
