@@ -142,6 +142,7 @@ test('each tool’s result is accessible', async ({page}) => {
     {title: 'Follow a storm', points: [STORM_TOP], resultText: /^Moving /},
   ];
   await openSignedIn(page, 'pro', STORM_VIEW);
+  await pressButton(page, 'Pause');
   await setFrameCount(page, 6);
   await page.getByRole('tab', {name: 'Tools'}).click();
   await pressButton(page, /^Pixel inspector/);

@@ -118,6 +118,6 @@ for (const layerId of ['radar-reflectivity', 'lightning-density', 'model-contour
     await page.goto(`/?product=c13&layers=${layerId}`);
     await setFrameCount(page, 6);
 
-    await expect.poll(() => findDrawnPixel(getOverlayCanvas(page, 0))).toBeDefined();
+    await expect.poll(() => findDrawnPixel(getLayerCanvas(page, layerId))).toBeDefined();
   });
 }
