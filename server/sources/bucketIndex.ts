@@ -62,10 +62,11 @@ export class BucketIndex {
   /** With the bucket out of reach it answers from what is stored, and throws only when nothing is. */
   async survey(product: BucketProduct, from: number, to: number): Promise<Survey> {
     const now = this.context.clock.now();
-    const damagedIdentities = await this.store.damagedIdentities(now);
+    const periods = periodsBetween(product, from, Math.min(to, now));
+    const [damagedIdentities, stored] = await Promise.all([this.store.getDamagedIdentities(now), this.loadListings(product, periods)]);
     const isDamaged = (file: IndexedFile): boolean => file.size === 0 || (damagedIdentities.size > 0 && damagedIdentities.has(fileIdentity(file)));
     const survey: Survey = {files: [], damaged: []};
-    for (const {files} of await this.freshListings(product, periodsBetween(product, from, Math.min(to, now)), isDamaged)) {
+    for (const {files} of await this.refreshListings(product, periods, stored, isDamaged)) {
       for (const file of files) if (file.time >= from && file.time <= to) (isDamaged(file) ? survey.damaged : survey.files).push(file);
     }
     return survey;
@@ -85,10 +86,11 @@ export class BucketIndex {
     return {name: `list-${product.name}`, interval, run: signal => this.listPresent(product, signal)};
   }
 
-  private async freshListings(product: BucketProduct, periods: number[], isDamaged: (file: IndexedFile) => boolean): Promise<Listing[]> {
-    if (periods.length === 0) return [];
-    const load = (): Promise<Listing[]> => this.store.load(product, periods[0], periods[periods.length - 1]);
-    const stored = await load();
+  private async loadListings(product: BucketProduct, periods: number[]): Promise<Listing[]> {
+    return periods.length === 0 ? [] : this.store.load(product, periods[0], periods[periods.length - 1]);
+  }
+
+  private async refreshListings(product: BucketProduct, periods: number[], stored: Listing[], isDamaged: (file: IndexedFile) => boolean): Promise<Listing[]> {
     const waits = periods.toReversed().flatMap(periodStart => {
       const listing = stored.find(candidate => candidate.periodStart === periodStart);
       if (listing && !isDue(product, listing, listing.files.some(isDamaged), this.context.clock.now())) return [];
@@ -97,7 +99,7 @@ export class BucketIndex {
     if (waits.length === 0) return stored;
 
     await Promise.all(waits);
-    const listings = await load();
+    const listings = await this.loadListings(product, periods);
     if (listings.length === 0) throw sourceUnavailable();
     return listings;
   }

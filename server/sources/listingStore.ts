@@ -25,6 +25,7 @@ export interface Listing {
 /** Listings in PostgreSQL, one row each. A process loads a row's files again only when their digest has changed. */
 export class ListingStore {
   private readonly database: Kysely<Tables>;
+  private pendingDamageQuery: Promise<Set<string>> | undefined;
   private readonly filesCache = new LRUCache<string, IndexedFile[], {product: string; periodStart: Date}>({
     maxSize: FILES_IN_MEMORY,
     sizeCalculation: files => files.length + 1,
@@ -84,9 +85,16 @@ export class ListingStore {
       .values({identity: fileIdentity(file), noted_at: new Date(now)})
       .onConflict(conflict => conflict.column('identity').doUpdateSet({noted_at: new Date(now)}))
       .execute();
+    // A query that started before this insert can lack `file`.
+    this.pendingDamageQuery = undefined;
   }
 
-  async damagedIdentities(now: number): Promise<Set<string>> {
+  /** One request surveys several products at once, so concurrent calls share one query. */
+  getDamagedIdentities(now: number): Promise<Set<string>> {
+    return (this.pendingDamageQuery ??= this.queryDamagedIdentities(now).finally(() => (this.pendingDamageQuery = undefined)));
+  }
+
+  private async queryDamagedIdentities(now: number): Promise<Set<string>> {
     const rows = await this.database
       .selectFrom('source_damaged_files')
       .select('identity')
