@@ -44,6 +44,7 @@ test('acceptance 4: stepping back as a free user stops at the 6 h boundary', asy
 test('acceptance 5: a Pro loop of 48 h on Full Disk has at most 100 frames within 48 h', async ({page}) => {
   await openSignedIn(page, 'pro', `${INFRARED_PATH}&view=disk`);
   const frameList = waitForFrameList(page, {view: 'disk', count: '100', hours: '48'});
+  await getButton(page, 'Pause').click();
   await getButton(page, /^Loop settings/).click();
   await chooseOption(page, 'Hours back', '48 h');
   await chooseOption(page, 'Frames', '100');

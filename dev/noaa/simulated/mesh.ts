@@ -7,6 +7,9 @@ import {clamp} from '@skyperch/domain/numbers';
 /** An ellipse of scan angles just inside the Earth's edge. */
 const LIMB = {x: 0.1518, y: 0.1513};
 
+/** In pixels. On a coarse grid, a mesh that spans the globe would otherwise cost as much as on a fine one. */
+const MIN_NODE_SPACING = {local: 2, global: 8};
+
 interface Mesh {
   smoothKm: number;
   /** The nodes are where the lines of sight cross this height, which is what gives clouds their parallax. */
@@ -23,7 +26,7 @@ type RunPainter = (start: number, length: number, values: Float64Array, slopes: 
 /** Works out costly values at a few nodes, and hands them interpolated to a tight loop over the pixels between. */
 export function sweepMesh(grid: AbiGrid, mesh: Mesh, paintRun: RunPainter): void {
   const {smoothKm, altitudeKm = 0, floor = -Infinity, valuesAt} = mesh;
-  const spacing = Math.max(2, Math.round(smoothKm / pixelKm(grid)));
+  const spacing = Math.max(mesh.within ? MIN_NODE_SPACING.local : MIN_NODE_SPACING.global, Math.round(smoothKm / pixelKm(grid)));
   const [left, top, right, bottom] = pixelBounds(grid, mesh);
   const nodeRow = (row: number): number[][] =>
     Array.from({length: Math.ceil((right - left) / spacing) + 1}, (_, node) => valuesAt(placeSeen(grid, left + node * spacing, row, altitudeKm)));
