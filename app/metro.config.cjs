@@ -1,9 +1,13 @@
 const {getDefaultConfig} = require('expo/metro-config');
+const {availableParallelism} = require('node:os');
 
 // The working directory is the Expo project, so dev/app can reuse this file.
 const config = getDefaultConfig(process.cwd());
 
 // With inline requires a module is evaluated on first use, so launch skips the screens and libraries that the Viewer does not need.
 config.transformer.getTransformOptions = async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
+
+// The default leaves one core idle, which halves the speed on two cores.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;

@@ -1,3 +1,4 @@
+import {prefetchFirstLoop} from '@skyperch/dev/commands/prefetchFirstLoop';
 import {startDevApp} from '@skyperch/dev/commands/startDevApp';
 import {ensureDatabase} from '@skyperch/dev/server/databases';
 import {startDevServer, type DevServer} from '@skyperch/dev/server/startDevServer';
@@ -60,6 +61,8 @@ async function runUntil(signal: AbortSignal): Promise<void> {
   try {
     console.log(`Skyperch API: ${server.url}`);
     if (flags.app) {
+      // A failure here recurs in the app, which reports it.
+      prefetchFirstLoop(server.url, signal).catch(() => undefined);
       await startDevApp({address, apiPort: new URL(server.url).port, lan: flags.lan, signal});
       console.log(`\nSkyperch is ready: open ${address.origin}${flags.lan ? `, or exp://${address.host} on a phone` : ''}\n`);
     }

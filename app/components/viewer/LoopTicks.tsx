@@ -20,7 +20,7 @@ const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const SHAPES: Record<Tick['state'], string> = {loaded: 'm0 -4v8', loading: 'm0 -0.5v1', gap: 'm-2 -2l4 4m0 -4l-4 4'};
 
 const TickMarks = memo(function TickMarks({ticks, width}: {ticks: Tick[]; width: number}): ReactNode {
-  const pitch = width / ticks.length;
+  const pitch = width / Math.max(ticks.length, 1);
   const strokeWidth = clamp(pitch / 2.5, 1, 3);
   const outline = (state: Tick['state']): string => ticks.map((tick, index) => (tick.state === state ? `M${(index + 0.5) * pitch} ${MIDDLE}${SHAPES[state]}` : '')).join('');
   return (
