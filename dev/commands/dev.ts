@@ -1,3 +1,4 @@
+import {buildMapPage} from '@skyperch/dev/commands/expo';
 import {prefetchFirstLoop} from '@skyperch/dev/commands/prefetchFirstLoop';
 import {startDevApp} from '@skyperch/dev/commands/startDevApp';
 import {ensureDatabase} from '@skyperch/dev/server/databases';
@@ -57,12 +58,14 @@ async function runUntil(signal: AbortSignal): Promise<void> {
   const interrupted = once(signal, 'abort');
   const flags = parseArgs({options: FLAGS}).values;
   const address = new URL(`http://${flags.lan ? findLanAddress() : 'localhost'}:${await getPort({port: 8081, host: 'localhost', exclude: [Number(process.env.PORT ?? 0)]})}`);
+  const mapBuild = flags.app ? buildMapPage() : undefined;
   const server = await startServer(flags, address);
   try {
     console.log(`Skyperch API: ${server.url}`);
     if (flags.app) {
       // A failure here recurs in the app, which reports it.
       prefetchFirstLoop(server.url, signal).catch(() => undefined);
+      await mapBuild;
       await startDevApp({address, apiPort: new URL(server.url).port, lan: flags.lan, signal});
       console.log(`\nSkyperch is ready: open ${address.origin}${flags.lan ? `, or exp://${address.host} on a phone` : ''}\n`);
     }

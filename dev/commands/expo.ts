@@ -11,7 +11,7 @@ export const runInDevApp = execa({
 });
 
 export async function buildMapPage(): Promise<void> {
-  await execa('npm', ['run', 'build:map'], {cwd: PROJECT_ROOT});
+  await execa('npm', ['run', 'build', '--workspace', 'map'], {cwd: PROJECT_ROOT});
 }
 
 /** Bundles the dev app as the website is bundled for release. Resolves to the folder for WEBSITE_DIR. */

@@ -1,4 +1,4 @@
-import {buildMapPage, runInDevApp} from '@skyperch/dev/commands/expo';
+import {runInDevApp} from '@skyperch/dev/commands/expo';
 import {setTimeout} from 'node:timers/promises';
 
 interface DevAppOptions {
@@ -22,9 +22,8 @@ async function warmUp(url: string, signal: AbortSignal): Promise<void> {
   if (script) await (await fetch(new URL(script[1], url), {signal})).arrayBuffer();
 }
 
-/** Runs Metro until the signal fires. Resolves once the website is bundled. */
+/** Runs Metro until the signal fires. Resolves once the website is bundled. The map page must be built first. */
 export async function startDevApp({address: {hostname, port}, apiPort, lan, signal}: DevAppOptions): Promise<void> {
-  await buildMapPage();
   const metro = runInDevApp('expo', ['start', '--port', port, lan ? '--lan' : '--localhost'], {
     env: {EXPO_PUBLIC_DEV_API_PORT: apiPort, REACT_NATIVE_PACKAGER_HOSTNAME: hostname},
     stdio: ['ignore', 'inherit', 'inherit'],

@@ -11,7 +11,7 @@ const SECTORS: Sector[] = ['F', 'C', 'M1', 'M2'];
 const MISHAP_PERIOD = 6 * HOUR;
 const START_SECOND: Record<Sector, number> = {F: 20, C: 77, M1: 25, M2: 55};
 /** Image width in pixels. Mesoscale channel 2 is twice as wide. */
-const COLUMNS: Record<Sector, number> = {F: 1500, C: 1750, M1: 500, M2: 500};
+const COLUMNS: Record<Sector, number> = {F: 1500, C: 1250, M1: 500, M2: 500};
 
 /** A sector with two aims changes between them at each move. */
 const MESO_AIMS: Record<Satellite, Partial<Record<Sector, LatLon[]>>> = {
