@@ -31,7 +31,7 @@ export interface Runtime extends AppServices {
 
 export async function createRuntime(services: AppServices): Promise<Runtime> {
   const queryClient = createQueryClient();
-  const fileCache = openFileCache(services.device.cacheFolder, services.log);
+  const fileCache = openFileCache(services.device.cacheDirectory, services.log);
   storeQueries(queryClient, fileCache);
   const [settingsStore, viewer, account] = await Promise.all([openSettingsStore(services), openViewer(services), openAccount(services)]);
   const records = await openRecordRepository(services, account.statusStore);

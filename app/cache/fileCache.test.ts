@@ -1,6 +1,6 @@
 import {openFileCache} from '@skyperch/app/cache/fileCache';
-import {CACHE_NAME} from '@skyperch/app/platform/fileCache/cacheFolder';
-import {openPhoneCacheFolder} from '@skyperch/app/platform/fileCache/phoneCacheFolder';
+import {CACHE_NAME} from '@skyperch/app/platform/fileCache/cacheDirectory';
+import {openPhoneCacheDirectory} from '@skyperch/app/platform/fileCache/phoneCacheDirectory';
 import {createLog} from '@skyperch/app/utils/log';
 import {HOUR} from '@skyperch/domain/time';
 import {waitFor} from '@testing-library/react-native';
@@ -16,7 +16,7 @@ const openCache = limitBytes => openFileCache(adapter, createLog('fatal'), limit
 
 beforeEach(() => {
   if (directory.exists) directory.delete();
-  adapter = openPhoneCacheFolder();
+  adapter = openPhoneCacheDirectory();
 });
 
 test('an entry survives a relaunch', async () => {

@@ -1,4 +1,4 @@
-import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import type {CacheDirectory} from '@skyperch/app/platform/fileCache/cacheDirectory';
 import type {Log} from '@skyperch/app/utils/log';
 import {TIER_LIMITS} from '@skyperch/domain/tiers';
 import {HOUR} from '@skyperch/domain/time';
@@ -27,7 +27,7 @@ function fileName(key: string): string {
 
 const heading = (key: string, text: string): string => `${text.length} ${encodeURI(key)}\n`;
 
-export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number = CACHE_LIMIT_BYTES): FileCache {
+export function openFileCache(directory: CacheDirectory, log: Log, limitBytes: number = CACHE_LIMIT_BYTES): FileCache {
   /** Sizes by file name, from the least recently used. */
   const sizes = new Map<string, number>();
   const usage = createStore(() => ({bytes: 0}));
@@ -45,7 +45,7 @@ export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number 
 
   async function removeFile(name: string): Promise<void> {
     record(name, 0);
-    await folder.remove(name).catch(logFailure);
+    await directory.remove(name).catch(logFailure);
   }
 
   async function shrinkTo(bytes: number): Promise<void> {
@@ -58,7 +58,7 @@ export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number 
   }
 
   async function takeStock(): Promise<void> {
-    const files = (await folder.list()).sort((first, second) => first.savedAt - second.savedAt);
+    const files = (await directory.list()).sort((first, second) => first.savedAt - second.savedAt);
     for (const file of files) record(file.name, file.bytes);
     const orphans = files.filter(file => file.bytes === 0 || file.savedAt < files[files.length - 1].savedAt - ORPHAN_AGE);
     await Promise.all(orphans.map(file => removeFile(file.name)));
@@ -72,7 +72,7 @@ export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number 
     has: key => sizes.has(fileName(key)),
     get: async key => {
       const name = fileName(key);
-      const content = await folder.read(name).catch(logFailure);
+      const content = await directory.read(name).catch(logFailure);
       if (content === null) return null;
       const text = content.slice(content.indexOf('\n') + 1);
       if (!content.startsWith(heading(key, text))) return null;
@@ -83,7 +83,7 @@ export function openFileCache(folder: CacheFolder, log: Log, limitBytes: number 
       const content = heading(key, text) + text;
       await stockTaken;
       try {
-        await folder.write(fileName(key), content);
+        await directory.write(fileName(key), content);
         record(fileName(key), content.length);
         await shrinkTo(limitBytes);
       } catch (error) {

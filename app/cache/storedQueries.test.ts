@@ -1,7 +1,7 @@
 import {openFileCache} from '@skyperch/app/cache/fileCache';
 import {storeQueries} from '@skyperch/app/cache/storedQueries';
 import {createLog} from '@skyperch/app/utils/log';
-import {createMemoryFolder} from '@skyperch/dev-app/testing/testDevice';
+import {createMemoryDirectory} from '@skyperch/dev-app/testing/testDevice';
 import {QueryClient} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import {z} from 'zod';
@@ -21,7 +21,7 @@ const resolveQuery = (client, data) => client.fetchQuery({queryKey, meta, queryF
 const rejectQuery = client => client.prefetchQuery({queryKey, meta, queryFn: () => Promise.reject(new Error('offline'))});
 
 beforeEach(async () => {
-  cache = openFileCache(createMemoryFolder(), createLog('fatal'));
+  cache = openFileCache(createMemoryDirectory(), createLog('fatal'));
   await cache.set('cached-tile', 'bytes');
   await resolveQuery(createClient(), ['cached-tile']);
   await waitFor(() => expect(cache.has('query/tileUrls')).toBe(true));

@@ -9,15 +9,15 @@ const ANCHOR_MARKER_ID = 'location-anchor';
  * An invisible marker there makes the page report its visibility.
  */
 export function trackCenterIsLocation({choices, session, map}: Viewer): void {
-  function placeAnchor(): void {
+  function updateAnchor(): void {
     const {centerIsLocation, fitted, center} = choices.getState();
     if (centerIsLocation && !fitted) map.setMarkers(ANCHOR_MARKER_ID, [{id: ANCHOR_MARKER_ID, kind: 'anchor', position: center}]);
   }
 
-  placeAnchor();
+  updateAnchor();
   // A store subscription runs before React's effects, so the page has the marker before it moves the camera.
   session.subscribe((state, previousState) => {
-    if (state.cameraOrders !== previousState.cameraOrders) placeAnchor();
+    if (state.cameraOrders !== previousState.cameraOrders) updateAnchor();
   });
   map.on('cameraMoved', ({visibleMarkers}) => {
     const centerIsLocation = visibleMarkers.includes(ANCHOR_MARKER_ID) || visibleMarkers.includes(DEVICE_MARKER_ID);

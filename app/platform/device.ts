@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {listenForEscape, onHardwareBack, type OnBack} from '@skyperch/app/platform/backAction';
 import {watchConnectivity, type WatchConnectivity} from '@skyperch/app/platform/connectivity';
-import {browserCacheFolder} from '@skyperch/app/platform/fileCache/browserCacheFolder';
-import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
-import {openPhoneCacheFolder} from '@skyperch/app/platform/fileCache/phoneCacheFolder';
+import {browserCacheDirectory} from '@skyperch/app/platform/fileCache/browserCacheDirectory';
+import type {CacheDirectory} from '@skyperch/app/platform/fileCache/cacheDirectory';
+import {openPhoneCacheDirectory} from '@skyperch/app/platform/fileCache/phoneCacheDirectory';
 import {browserLocation, phoneLocation, type LocationAdapter} from '@skyperch/app/platform/location';
 import {IframeHost} from '@skyperch/app/platform/mapHost/IframeHost';
 import type {MapHostProps} from '@skyperch/app/platform/mapHost/mapHost';
@@ -36,7 +36,7 @@ export interface Device {
   prepareShare: PrepareShare;
   captureView: CaptureView;
   addShortcuts: AddShortcuts;
-  cacheFolder: CacheFolder;
+  cacheDirectory: CacheDirectory;
   MapHost: ComponentType<MapHostProps>;
 }
 
@@ -50,7 +50,7 @@ function createPhone(): Device {
     prepareShare: preparePhoneShare,
     captureView,
     addShortcuts: ignoreShortcuts,
-    cacheFolder: openPhoneCacheFolder(),
+    cacheDirectory: openPhoneCacheDirectory(),
     MapHost: WebViewHost,
   };
 }
@@ -66,7 +66,7 @@ function createBrowser(): Device {
     prepareShare: createBrowserSharing(),
     captureView,
     addShortcuts: listenForShortcuts(),
-    cacheFolder: browserCacheFolder,
+    cacheDirectory: browserCacheDirectory,
     MapHost: IframeHost,
   };
 }

@@ -8,13 +8,13 @@ import {requirePro} from '@skyperch/server/http/caller';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import {productParameter, requireInArchive} from '@skyperch/server/imagery/queries';
 import {scanNear} from '@skyperch/server/imagery/scans';
-import {placeQuerySchema, scansOfPlace} from '@skyperch/server/imagery/values/scansOfPlace';
+import {findScansAtLocation, locationQuerySchema} from '@skyperch/server/imagery/values/findScansAtLocation';
 import {findScanAt, timesParameter} from '@skyperch/server/imagery/values/seriesScans';
 import {askerOf} from '@skyperch/server/tiles/tileRoute';
 
 const TRACKED_PRODUCT = productParameter.parse('c13');
 
-const trackQuerySchema = placeQuerySchema.omit({product: true}).extend({time: instantSchema.optional(), times: timesParameter});
+const trackQuerySchema = locationQuerySchema.omit({product: true}).extend({time: instantSchema.optional(), times: timesParameter});
 
 export function addTrackRoute(api: Api, context: ImageryContext): void {
   const schema = {summary: 'A cold cloud top’s track through a list of scans (Pro)', querystring: trackQuerySchema, response: {200: stormTrackSchema}};
@@ -25,7 +25,7 @@ export function addTrackRoute(api: Api, context: ImageryContext): void {
     const times = query.times.filter(time => time >= archiveStart('pro', context.clock.now()));
 
     return context.sources.avoidingDamage(async () => {
-      const sectorScans = await scansOfPlace(context, {...query, product: TRACKED_PRODUCT}, [startTime, ...times]);
+      const sectorScans = await findScansAtLocation(context, {...query, product: TRACKED_PRODUCT}, [startTime, ...times]);
       const startScan = scanNear(sectorScans, startTime);
       if (!startScan) throw new ApiError('not_found', 'There is no infrared scan near that time.');
       const requestedScans = new Set([startScan, ...times.flatMap(time => findScanAt(sectorScans, time) ?? [])]);

@@ -4,7 +4,7 @@ import {instantSchema} from '@skyperch/domain/time';
 import {customView} from '@skyperch/domain/views/catalog';
 import type {Api} from '@skyperch/server/http/api';
 import {requirePro} from '@skyperch/server/http/caller';
-import {scanQuery, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
+import {createScanQuery, type LoopChoice} from '@skyperch/server/imagery/frames/listFrames';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import {getJobFiles, readBestAtmosphere} from '@skyperch/server/imagery/parallax';
 import {colorTableParameter, flagParameter, productParameter, requireInArchive, requireInSight, satelliteParameter} from '@skyperch/server/imagery/queries';
@@ -26,7 +26,7 @@ const renderQuerySchema = z.object({
 async function findScan(context: ImageryContext, choices: LoopChoice[], time: number): Promise<Scan> {
   for (const choice of choices) {
     for await (const sector of sectorsOfView(context, choice.satellite, choice.view, time)) {
-      const scan = await findScanNear(context, scanQuery(choice, sector), time);
+      const scan = await findScanNear(context, createScanQuery(choice, sector), time);
       if (scan) return scan;
     }
   }

@@ -28,13 +28,13 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
     await Promise.all(getMetadataRanges(file).map(([start, end]) => source.prefetchRange(file, start, end)));
   }
 
-  const minimumWithin: Renderer['minimumWithin'] = (image, place, radiusKm) => prefetchMetadata(image).then(() => lookupPool.run('minimumWithin', {image, place, radiusKm}));
+  const minimumWithin: Renderer['minimumWithin'] = (image, location, radiusKm) => prefetchMetadata(image).then(() => lookupPool.run('minimumWithin', {image, location, radiusKm}));
 
   return {
     renderLevel,
     renderPicture: async (job, signal) => (await renderLevel(job, {width: job.grid.width, height: job.grid.height, columns: 1, rows: 1}, signal))[0],
     footprint: image => prefetchMetadata(image).then(() => lookupPool.run('footprint', image)),
-    probe: (image, place) => minimumWithin(image, place, 0),
+    probe: (image, location) => minimumWithin(image, location, 0),
     minimumWithin,
     // Posting one profile to the worker costs far less than posting the model's fields.
     estimateCloudTop: (image, location, atmosphere) =>

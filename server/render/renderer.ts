@@ -41,9 +41,9 @@ export interface Renderer {
   renderPicture: (job: FrameJob, signal?: AbortSignal) => Promise<EncodedPicture>;
   footprint: (image: ChannelFile) => Promise<Footprint>;
   /** The nearest pixel in kelvin or percent. Null outside the image and where it has no value. */
-  probe: (image: ChannelFile, place: LatLon) => Promise<number | null>;
-  /** The lowest of the nearest pixel and those within the radius. Null where the place is outside the image or none has a value. */
-  minimumWithin: (image: ChannelFile, place: LatLon, radiusKm: number) => Promise<number | null>;
+  probe: (image: ChannelFile, location: LatLon) => Promise<number | null>;
+  /** The lowest of the nearest pixel and those within the radius. Null where the location is outside the image or none has a value. */
+  minimumWithin: (image: ChannelFile, location: LatLon, radiusKm: number) => Promise<number | null>;
   /** `image` must be channel 13. Null for clear ground. */
   estimateCloudTop: (image: ChannelFile, location: LatLon, atmosphere: AtmosphereData) => Promise<CloudTop | null>;
   /** Runs an entry of `TASKS` on the threads that paint pictures. */

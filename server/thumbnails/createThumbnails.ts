@@ -23,7 +23,7 @@ const SECTORS_BY_PREFERENCE: Sector[] = ['M2', 'M1', 'C'];
 const HALF_SIDE_METERS = 450_000;
 const SOLAR_HOURS = {day: 14, night: 2};
 
-const scanQuery = (satellite: Satellite, sector: Sector, {recipe}: Product): ScanQuery => ({satellite, sector, channels: recipeChannels(recipe), isCoarse: true});
+const createScanQuery = (satellite: Satellite, sector: Sector, {recipe}: Product): ScanQuery => ({satellite, sector, channels: recipeChannels(recipe), isCoarse: true});
 
 /** The last time that the light suited the product. It changes once a day, so a device downloads each thumbnail once a day. */
 function portraitTime(satellite: Satellite, product: Product, now: number): number {
@@ -41,7 +41,7 @@ function centralSquare(footprint: Footprint): Footprint {
 function drawThumbnail(context: ImageryContext, [satellite, sector, productId]: ThumbnailSubject, time: number, signal: AbortSignal): Promise<EncodedPicture[]> {
   const product = findProduct(productId);
   return context.sources.avoidingDamage(async () => {
-    const scan = product && (await findScanNear(context, scanQuery(satellite, sector, product), time));
+    const scan = product && (await findScanNear(context, createScanQuery(satellite, sector, product), time));
     if (!scan) throw new ApiError('not_found', 'This thumbnail is no longer available.');
     const grid = centralSquare(await context.footprints.of(scan.images[0]));
     return context.renderer.renderLevel({productId, files: scan.images, scanTime: scan.time, grid}, LEVEL, signal);
@@ -56,7 +56,7 @@ export function createThumbnails(context: ImageryContext): Capability {
     const now = context.clock.now();
     for (const time of [portraitTime(satellite, product, now), now]) {
       for (const sector of SECTORS_BY_PREFERENCE) {
-        const scan = await findScanNear(context, scanQuery(satellite, sector, product), time);
+        const scan = await findScanNear(context, createScanQuery(satellite, sector, product), time);
         if (!scan) continue;
         // The scan may be a day old, so every caller gets an address that lasts as long as Pro's archive.
         const template = tiles.urlTemplate({subject: [satellite, sector, product.id], time: scan.time, levels: [LEVEL]}, 'pro');

@@ -1,5 +1,5 @@
 import {pressLabel} from '@skyperch/dev-app/testing/press';
-import {createMemoryFolder} from '@skyperch/dev-app/testing/testDevice';
+import {createMemoryDirectory} from '@skyperch/dev-app/testing/testDevice';
 import {createFeature, createReply, launchOverlayApp, TORNADO_WARNING} from '@skyperch/dev-app/testing/testOverlays';
 import {NOW} from '@skyperch/dev-app/testing/viewerServices';
 import {ApiError} from '@skyperch/domain/errors';
@@ -50,13 +50,13 @@ describe('loading', () => {
   });
 
   test('an offline relaunch restores the features and their age', async () => {
-    const cacheFolder = createMemoryFolder();
-    await launch({}, {cacheFolder});
-    await waitFor(async () => expect(await cacheFolder.list()).toHaveLength(2));
+    const cacheDirectory = createMemoryDirectory();
+    await launch({}, {cacheDirectory});
+    await waitFor(async () => expect(await cacheDirectory.list()).toHaveLength(2));
     screen.unmount();
     getWarnings.mockImplementation(failRequest);
 
-    const app = await launch({}, {cacheFolder, watchConnectivity: reportOffline});
+    const app = await launch({}, {cacheDirectory, watchConnectivity: reportOffline});
     await openLayersSheet();
 
     expect(await screen.findByText('Updated 2 min ago')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import {openFileCache} from '@skyperch/app/cache/fileCache';
 import {createTileLoader} from '@skyperch/app/network/tiles/tileLoader';
 import {createLog} from '@skyperch/app/utils/log';
-import {createMemoryFolder} from '@skyperch/dev-app/testing/testDevice';
+import {createMemoryDirectory} from '@skyperch/dev-app/testing/testDevice';
 import {MINUTE, SECOND} from '@skyperch/domain/time';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AxiosError, CanceledError} from 'axios';
@@ -27,7 +27,7 @@ beforeEach(() => {
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   transport = jest.fn(() => Promise.resolve({...TILE_RESPONSE}));
-  loader = createTileLoader({apiUrl: 'http://127.0.0.1:0', transport}, openFileCache(createMemoryFolder(), createLog('fatal')));
+  loader = createTileLoader({apiUrl: 'http://127.0.0.1:0', transport}, openFileCache(createMemoryDirectory(), createLog('fatal')));
 });
 afterEach(() => jest.useRealTimers());
 

@@ -1,11 +1,11 @@
 import {onHardwareBack} from '@skyperch/app/platform/backAction';
 import type {Device} from '@skyperch/app/platform/device';
-import type {CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import type {CacheDirectory} from '@skyperch/app/platform/fileCache/cacheDirectory';
 import {ignoreShortcuts} from '@skyperch/app/platform/shortcuts';
 import {createMemoryStorage} from '@skyperch/dev-app/testing/memoryStorage';
 import {createTestMapPage} from '@skyperch/dev-app/testing/testMapPage';
 
-export function createMemoryFolder(): CacheFolder {
+export function createMemoryDirectory(): CacheDirectory {
   const files = new Map<string, {text: string; savedAt: number}>();
   return {
     list: () => Promise.resolve([...files].map(([name, {text, savedAt}]) => ({name, bytes: text.length, savedAt}))),
@@ -29,7 +29,7 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
     prepareShare: ({name, content}) => ({uri: `file:///${name}`, byteCount: content.length, delivery: 'shareSheet', deliver: () => Promise.resolve()}),
     captureView: () => Promise.resolve(''),
     addShortcuts: ignoreShortcuts,
-    cacheFolder: createMemoryFolder(),
+    cacheDirectory: createMemoryDirectory(),
     MapHost: createTestMapPage().MapHost,
     ...overrides,
   };

@@ -22,7 +22,7 @@ export function cycloneLayers(time: number): Layer[] {
 }
 
 /** Bends the westerlies round the lows: gives the place whose air would have been here without them. */
-export function steered(time: number): (position: LatLon) => LatLon {
+export function createSteering(time: number): (position: LatLon) => LatLon {
   const lows = lowsAt(time);
   return position =>
     lows.reduce((bent, low) => {
@@ -38,18 +38,18 @@ function lowsAt(time: number): LatLon[] {
 
 function commaLayers(low: LatLon, hours: number): Layer[] {
   const within = {center: low, radiusKm: REACH_KM};
-  const shapeAt = (position: LatLon): Comma => {
+  const getCommaShape = (position: LatLon): Comma => {
     const {east, north} = offsetFrom(low, position);
     return comma({east, north: north * Math.sign(low.lat)});
   };
 
   const deck: Layer['at'] = position => {
-    const {offset, head, tail, coldAir} = shapeAt(position);
+    const {offset, head, tail, coldAir} = getCommaShape(position);
     const air = turned(offset, -0.05 * hours - 1.5 * bell(lengthOf(offset), 600));
     return {air, cover: -1.7 + Math.max(3.2 * head, 3.1 * tail, 2.5 * coldAir), riseKm: 1.6 * Math.max(head, tail) - 0.8};
   };
   const shield: Layer['at'] = position => {
-    const {offset, head, tail} = shapeAt(position);
+    const {offset, head, tail} = getCommaShape(position);
     const wound = turned(offset, -0.8 - 2.2 * bell(lengthOf(offset), 900));
     const lift = Math.max(head * ramp(lengthOf(offset), 0, 420), tail * ramp(offset.north, -1500, -300));
     return {air: {east: (wound.east - 75 * hours) / 2, north: wound.north}, cover: -1.5 + 3.2 * lift, riseKm: 1.6 * lift - 1};

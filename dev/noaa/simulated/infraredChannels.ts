@@ -1,7 +1,7 @@
 import {ramp} from '@skyperch/dev/noaa/scene/curves';
 import {FIRES} from '@skyperch/dev/noaa/scene/weather';
 import type {Exposure} from '@skyperch/dev/noaa/simulated/exposure';
-import {pixelOf, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
+import {getPixelPosition, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import {paintGround} from '@skyperch/dev/noaa/simulated/paintGround';
 import {paintMatter} from '@skyperch/dev/noaa/simulated/paintMatter';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
@@ -53,7 +53,7 @@ function paintWarmth({grid, sun, ice, water}: Exposure, {water: waterKelvin = 0,
   const land = paintGround(grid, 'land');
   const redAlbedo = paintGround(grid, 2);
   const pixels = new Float32Array(land.length);
-  sweepMesh(grid, {smoothKm: 150, valuesAt: position => [getSeaLevelKelvin(position), getLandHeating(sun, position)]}, (start, length, values, slopes) => {
+  sweepMesh(grid, {smoothKm: 150, getValues: position => [getSeaLevelKelvin(position), getLandHeating(sun, position)]}, (start, length, values, slopes) => {
     for (let step = 0, index = start; step < length; step++, index++) {
       const airKelvin = values[0] + slopes[0] * step;
       let kelvin = airKelvin + (values[1] + slopes[1] * step) * (0.5 * land[index] + 4 * redAlbedo[index]);
@@ -87,7 +87,7 @@ function veilInVapor({grid, time}: Exposure, pixels: Float32Array, dryKelvin: nu
 
 function addFires({grid, time}: Exposure, pixels: Float32Array, kelvin: number): void {
   for (const fire of FIRES) {
-    const {column = -1, row = -1} = pixelOf(grid, fire) ?? {};
+    const {column = -1, row = -1} = getPixelPosition(grid, fire) ?? {};
     if (column < 1 || row < 1 || column > grid.width - 2 || row > grid.height - 2) continue;
     const index = Math.round(row) * grid.width + Math.round(column);
     const heat = kelvin * (0.85 + 0.15 * Math.sin(time / (7 * MINUTE) + fire.lat));

@@ -17,7 +17,7 @@ interface Mesh {
   within?: {center: LatLon; radiusKm: number};
   /** A cell is skipped when its first value is below this at all four corners. */
   floor?: number;
-  valuesAt: (position: LatLon) => number[];
+  getValues: (position: LatLon) => number[];
 }
 
 /** Takes a run of pixels in one row, with the values at its start and their change from each pixel to the next. */
@@ -25,11 +25,11 @@ type RunPainter = (start: number, length: number, values: Float64Array, slopes: 
 
 /** Works out costly values at a few nodes, and hands them interpolated to a tight loop over the pixels between. */
 export function sweepMesh(grid: AbiGrid, mesh: Mesh, paintRun: RunPainter): void {
-  const {smoothKm, altitudeKm = 0, floor = -Infinity, valuesAt} = mesh;
+  const {smoothKm, altitudeKm = 0, floor = -Infinity, getValues} = mesh;
   const spacing = Math.max(mesh.within ? MIN_NODE_SPACING.local : MIN_NODE_SPACING.global, Math.round(smoothKm / pixelKm(grid)));
   const [left, top, right, bottom] = pixelBounds(grid, mesh);
   const nodeRow = (row: number): number[][] =>
-    Array.from({length: Math.ceil((right - left) / spacing) + 1}, (_, node) => valuesAt(placeSeen(grid, left + node * spacing, row, altitudeKm)));
+    Array.from({length: Math.ceil((right - left) / spacing) + 1}, (_, node) => getValues(placeSeen(grid, left + node * spacing, row, altitudeKm)));
 
   let lower = nodeRow(top);
   const values = new Float64Array(lower[0].length);
@@ -64,7 +64,7 @@ export function blankSpace(grid: AbiGrid, pixels: Float32Array): Float32Array {
 }
 
 /** Null beyond the limb. */
-export function pixelOf(grid: AbiGrid, position: LatLon, altitudeKm: number = 0): {column: number; row: number} | null {
+export function getPixelPosition(grid: AbiGrid, position: LatLon, altitudeKm: number = 0): {column: number; row: number} | null {
   const angles = groundToAngles(grid.viewpoint, position, altitudeKm * 1000);
   return angles && {column: (angles.x - grid.x) / grid.step, row: (grid.y - angles.y) / grid.step};
 }
@@ -86,7 +86,7 @@ function towardLimb({x, y}: ScanAngles): number {
 function pixelBounds(grid: AbiGrid, {within, altitudeKm}: Mesh): [left: number, top: number, right: number, bottom: number] {
   if (!within) return [0, 0, grid.width, grid.height];
   const rim = Array.from({length: 48}, (_, index) => movedBy(within.center, turned({east: within.radiusKm, north: 0}, (index * Math.PI) / 24)));
-  const seen = rim.flatMap(position => pixelOf(grid, position, altitudeKm) ?? []);
+  const seen = rim.flatMap(position => getPixelPosition(grid, position, altitudeKm) ?? []);
   if (seen.length === 0) return [0, 0, 0, 0];
   const columns = seen.map(({column}) => clamp(Math.round(column), 0, grid.width));
   const rows = seen.map(({row}) => clamp(Math.round(row), 0, grid.height));

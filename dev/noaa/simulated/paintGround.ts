@@ -13,7 +13,7 @@ export function paintGround(grid: AbiGrid, subject: 'land' | number): Float32Arr
 
   const property = subject === 'land' ? LAND : ALBEDO[subject];
   const pixels = new Float32Array(grid.width * grid.height);
-  sweepMesh(grid, {smoothKm: 24, valuesAt: ({lat, lon}) => [eastingOf(lon), lat]}, (start, length, values, slopes) => {
+  sweepMesh(grid, {smoothKm: 24, getValues: ({lat, lon}) => [eastingOf(lon), lat]}, (start, length, values, slopes) => {
     for (let step = 0; step < length; step++) pixels[start + step] = groundAt(property, values[0] + slopes[0] * step, values[1] + slopes[1] * step);
   });
   painted.set(key, pixels);

@@ -28,12 +28,12 @@ export function paintMatter(grid: AbiGrid, time: number, matter: Layer['matter']
 function paintLayer(grid: AbiGrid, time: number, layer: Layer, stratum: Stratum): void {
   const {baseTexture, puffs, altitudeKm, within} = layer;
   const churn = (CHURN_KMH * time) / HOUR;
-  const valuesAt = (position: LatLon): number[] => {
+  const getValues = (position: LatLon): number[] => {
     const {air, cover, riseKm = 0} = layer.at(position);
     const edgeFade = within ? ramp(getPlanarDistanceKm(within.center, position), 0.8 * within.radiusKm, within.radiusKm) : 0;
     return [cover - edgeFade, altitudeKm + riseKm, air.east, air.north];
   };
-  const mesh = {...layer, valuesAt, floor: -TEXTURE_PEAK * Math.hypot(baseTexture[1], puffs[0])};
+  const mesh = {...layer, getValues, floor: -TEXTURE_PEAK * Math.hypot(baseTexture[1], puffs[0])};
   sweepMesh(grid, mesh, (start, length, values, slopes) => paintRun(layer, stratum, churn, start, length, values, slopes));
 }
 

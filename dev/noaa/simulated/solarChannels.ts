@@ -20,7 +20,7 @@ export function paintSolarChannel(exposure: Exposure, channel: number): Float32A
   const brightness = BRIGHTNESS[channel];
   const albedo = paintGround(grid, channel);
   const pixels = new Float32Array(albedo.length);
-  sweepMesh(grid, {smoothKm: 150, valuesAt: position => [hazeAt(exposure, position, brightness.air)]}, (start, length, values, slopes) => {
+  sweepMesh(grid, {smoothKm: 150, getValues: position => [getHaze(exposure, position, brightness.air)]}, (start, length, values, slopes) => {
     for (let step = 0, index = start; step < length; step++, index++) {
       const haze = values[0] + slopes[0] * step + brightness.smoke * smoke.depth[index];
       pixels[index] = brightness.ice * light.ice[index] + brightness.water * light.water[index] + (albedo[index] + haze) * light.ground[index];
@@ -30,7 +30,7 @@ export function paintSolarChannel(exposure: Exposure, channel: number): Float32A
 }
 
 /** Rayleigh scattering by clear air of the given optical depth. */
-function hazeAt({grid, sun}: Exposure, position: LatLon, depth: number): number {
+function getHaze({grid, sun}: Exposure, position: LatLon, depth: number): number {
   const nadir = {lat: 0, lon: grid.viewpoint.longitude};
   const sunCosine = Math.max(solarZenithCosine(sun, position), 0.2);
   const viewCosine = Math.max(1.15 * solarZenithCosine(nadir, position) - 0.15, 0.2);

@@ -1,6 +1,6 @@
 import type {AbiGrid} from '@skyperch/dev/noaa/abi/grid';
 import {KM_PER_DEGREE, movedBy} from '@skyperch/dev/noaa/scene/plane';
-import {pixelOf, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
+import {getPixelPosition, sweepMesh} from '@skyperch/dev/noaa/simulated/mesh';
 import type {Stratum} from '@skyperch/dev/noaa/simulated/paintMatter';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {solarZenithCosine} from '@skyperch/domain/geo/sun';
@@ -15,18 +15,18 @@ export type Sunlight = Record<'ice' | 'water' | 'ground', Float32Array>;
 export function paintSunlight(grid: AbiGrid, sun: LatLon, ice: Stratum, water: Stratum): Sunlight {
   const blank = (): Float32Array => new Float32Array(grid.width * grid.height);
   const light = {ice: blank(), water: blank(), ground: blank()};
-  sweepMesh(grid, {smoothKm: 100, floor: DUSK, valuesAt: position => sunbeamAt(grid, sun, position)}, (start, length, values, slopes) =>
+  sweepMesh(grid, {smoothKm: 100, floor: DUSK, getValues: position => getSunVector(grid, sun, position)}, (start, length, values, slopes) =>
     paintSunlightRun(grid, ice, water, light, start, length, values, slopes),
   );
   return light;
 }
 
 /** The sun's zenith cosine, then the columns and rows that a ray to the sun crosses as it climbs a kilometer. */
-function sunbeamAt(grid: AbiGrid, sun: LatLon, position: LatLon): number[] {
+function getSunVector(grid: AbiGrid, sun: LatLon, position: LatLon): number[] {
   const cosine = solarZenithCosine(sun, position);
   const lean = (east: number, north: number): number =>
     ((solarZenithCosine(sun, movedBy(position, {east, north})) - cosine) * KM_PER_DEGREE) / RADIANS_PER_DEGREE / Math.max(cosine, 0.15);
-  const [foot, head] = [pixelOf(grid, position), pixelOf(grid, movedBy(position, {east: lean(1, 0), north: lean(0, 1)}))];
+  const [foot, head] = [getPixelPosition(grid, position), getPixelPosition(grid, movedBy(position, {east: lean(1, 0), north: lean(0, 1)}))];
   return foot && head ? [cosine, head.column - foot.column, head.row - foot.row] : [cosine, 0, 0];
 }
 
@@ -43,8 +43,8 @@ function paintSunlightRun(grid: AbiGrid, ice: Stratum, water: Stratum, light: Su
     const iceCover = reflected(ice.depth[index]);
     const waterCover = reflected(water.depth[index]);
     const underIce = daylight(cosine) * (1 - iceCover) * (1 - 0.6 * reflected(ice.depth[index + iceShadowOffset]));
-    if (iceCover > 0) light.ice[index] = daylight(cosine + 0.012) * iceCover * relief(ice, index, neighborOffset, steepness);
-    if (waterCover > 0) light.water[index] = underIce * waterCover * relief(water, index, neighborOffset, steepness);
+    if (iceCover > 0) light.ice[index] = daylight(cosine + 0.012) * iceCover * getReliefShading(ice, index, neighborOffset, steepness);
+    if (waterCover > 0) light.water[index] = underIce * waterCover * getReliefShading(water, index, neighborOffset, steepness);
     light.ground[index] = underIce * (1 - waterCover) * (1 - 0.8 * reflected(water.depth[index + waterShadowOffset]));
   }
 }
@@ -66,7 +66,7 @@ function daylight(cosine: number): number {
 }
 
 /** Brightens the slopes that face the sun and dims those that face away. */
-function relief({depth, topKm}: Stratum, index: number, neighborOffset: number, steepness: number): number {
+function getReliefShading({depth, topKm}: Stratum, index: number, neighborOffset: number, steepness: number): number {
   const rise = depth[index + neighborOffset] > 0 ? (topKm[index] - topKm[index + neighborOffset]) * steepness : 0;
   return 1 + rise / (1 + 2 * Math.abs(rise));
 }

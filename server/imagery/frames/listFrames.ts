@@ -40,7 +40,7 @@ export async function findFrameSubjects(context: ImageryContext, choice: LoopCho
   return (await findAtmosphereKeys(context, scanTimes)).map(parallaxKey => [...subject, parallaxKey]);
 }
 
-export function scanQuery({satellite, view, product, parallax}: LoopChoice, sector: Sector): ScanQuery {
+export function createScanQuery({satellite, view, product, parallax}: LoopChoice, sector: Sector): ScanQuery {
   return {satellite, sector, channels: recipeChannels(product.recipe), isCoarse: isCoarseView(view), parallax};
 }
 
@@ -50,10 +50,10 @@ async function chooseSector(context: ImageryContext, choice: LoopChoice, window:
   if (view.grid.kind !== 'local') return view.grid.sector;
   const idle: Sector[] = [];
   for await (const sector of sectorsOfView(context, satellite, view, anchor)) {
-    if (await findScanNear(context, scanQuery(choice, sector), anchor).catch(ignoreOutage)) return sector;
+    if (await findScanNear(context, createScanQuery(choice, sector), anchor).catch(ignoreOutage)) return sector;
     idle.push(sector);
   }
-  for (const sector of idle) if ((await surveyScans(context, scanQuery(choice, sector), window.from, window.to)).scans.length > 0) return sector;
+  for (const sector of idle) if ((await surveyScans(context, createScanQuery(choice, sector), window.from, window.to)).scans.length > 0) return sector;
   return usualSector(satellite, view);
 }
 
@@ -78,7 +78,7 @@ export async function listFrames(context: ImageryContext, choice: LoopChoice, wi
     chooseSector(context, choice, window, anchor),
   ]);
   const sector = choice.rapid && rapidSector ? rapidSector : steadySector;
-  const {placed, gaps} = await findLoop(context, scanQuery(choice, sector), window);
+  const {placed, gaps} = await findLoop(context, createScanQuery(choice, sector), window);
   return {
     frames: placed ? await toFrames(context, choice, sector, placed, tier) : [],
     gaps: gaps.map(toIsoTime),

@@ -8,7 +8,7 @@ import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import {getScanImages, readBestAtmosphere} from '@skyperch/server/imagery/parallax';
 import {requireInArchive} from '@skyperch/server/imagery/queries';
 import {scanNear, type Scan} from '@skyperch/server/imagery/scans';
-import {placeQuerySchema, scansOfPlace} from '@skyperch/server/imagery/values/scansOfPlace';
+import {findScansAtLocation, locationQuerySchema} from '@skyperch/server/imagery/values/findScansAtLocation';
 import type {ChannelFile} from '@skyperch/server/render/renderer';
 
 async function readChannel({renderer}: ImageryContext, image: ChannelFile, location: LatLon): Promise<Probe['readings'][number]> {
@@ -24,14 +24,14 @@ async function findCloudTop(context: ImageryContext, {heightImage, time}: Scan, 
 }
 
 export function addProbeRoute(api: Api, context: ImageryContext): void {
-  const querystring = placeQuerySchema.extend({time: instantSchema.optional()});
+  const querystring = locationQuerySchema.extend({time: instantSchema.optional()});
   const schema = {summary: 'The nearest source pixel on each channel of a product, and the cloud-top height (Pro)', querystring, response: {200: probeSchema}};
 
   api.get('/probe', {schema, onRequest: requirePro}, ({query}) => {
     const location = {lat: query.lat, lon: query.lon};
     const time = requireInArchive(query.time, context.clock);
     return context.sources.avoidingDamage(async () => {
-      const scan = scanNear(await scansOfPlace(context, query, [time]), time) as Scan;
+      const scan = scanNear(await findScansAtLocation(context, query, [time]), time) as Scan;
       const images = await getScanImages(context, scan, query.parallax);
       const [cloudTop, ...readings] = await Promise.all([findCloudTop(context, scan, location, images[0].parallax), ...images.map(image => readChannel(context, image, location))]);
       return {...location, scanTime: toIsoTime(scan.time), readings: readings.sort((a, b) => a.channel - b.channel), cloudTop};

@@ -9,13 +9,13 @@ import {requirePro} from '@skyperch/server/http/caller';
 import type {ImageryContext} from '@skyperch/server/imagery/imageryContext';
 import {getScanImages} from '@skyperch/server/imagery/parallax';
 import {productParameter, requireInArchive} from '@skyperch/server/imagery/queries';
-import {placeQuerySchema, scansOfPlace} from '@skyperch/server/imagery/values/scansOfPlace';
+import {findScansAtLocation, locationQuerySchema} from '@skyperch/server/imagery/values/findScansAtLocation';
 import {findScanAt, skipDamagedFile, timesParameter} from '@skyperch/server/imagery/values/seriesScans';
 import {z} from 'zod';
 
 const RADIUS_RANGE = `expected 0 to ${LARGEST_SERIES_RADIUS_KM} km`;
 
-const seriesQuerySchema = placeQuerySchema
+const seriesQuerySchema = locationQuerySchema
   .extend({
     product: productParameter.refine(product => product.channel !== undefined, 'expected a single channel, such as c13'),
     times: timesParameter,
@@ -33,7 +33,7 @@ export function addTimeSeriesRoute(api: Api, context: ImageryContext): void {
     const oldest = archiveStart('pro', context.clock.now());
     requireInArchive(Math.max(...times), context.clock);
     const reachable = times.filter(time => time >= oldest);
-    const scans = await context.sources.avoidingDamage(() => scansOfPlace(context, query, reachable));
+    const scans = await context.sources.avoidingDamage(() => findScansAtLocation(context, query, reachable));
 
     const points = times.map(async (time, index) => {
       const scan = time >= oldest ? findScanAt(scans, time) : undefined;

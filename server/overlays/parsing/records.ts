@@ -38,7 +38,7 @@ export async function parseEach<Item, Result>(items: Item[], parse: (item: Item,
   return {records: results.flat(), skipped: errors.length};
 }
 
-function tidyRecord(record: FeedRecord): FeedRecord {
+function normalizeRecord(record: FeedRecord): FeedRecord {
   if (![record.validFrom, record.validTo].every(time => time > EARLIEST && time < LATEST)) throw new Error('a time is unreadable');
   return {...record, shape: tidyShape(record.shape)};
 }
@@ -47,7 +47,7 @@ function tidyRecord(record: FeedRecord): FeedRecord {
 export function parseRecords<Item>(items: Item[], parse: (item: Item, index: number) => FeedRecord | undefined): Promise<Parsed> {
   return parseEach(items, (item, index) => {
     const record = parse(item, index);
-    return record ? [tidyRecord(record)] : [];
+    return record ? [normalizeRecord(record)] : [];
   });
 }
 

@@ -19,7 +19,7 @@ export function getSunGain(sunCosine: number): number {
 
 /** A mesh of one quantity, which `evaluate` computes from the cosine of the solar zenith angle. */
 export function createSunMesh(scene: Scene, evaluate: (sunCosine: number) => number): Mesh {
-  return scene.createGroundMesh(place => [evaluate(solarZenithCosine(scene.subsolar, place))]);
+  return scene.createGroundMesh(location => [evaluate(solarZenithCosine(scene.subsolar, location))]);
 }
 
 function blendRow(width: number): Int32Array {

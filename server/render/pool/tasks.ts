@@ -52,8 +52,8 @@ export const TASKS = {
   estimateCloudTop: ({image, location, profile}: {image: ChannelFile; location: LatLon; profile: TemperatureProfile}, open: OpenFile): CloudTop | null =>
     estimateCloudTop(openImage(image, open), location, profile),
   footprint: (image: ChannelFile, open: OpenFile): Footprint => openImage(image, open).layout,
-  minimumWithin: ({image, place, radiusKm}: {image: ChannelFile; place: LatLon; radiusKm: number}, open: OpenFile): number | null =>
-    minimumWithin(openImage(image, open), place, radiusKm),
+  minimumWithin: ({image, location, radiusKm}: {image: ChannelFile; location: LatLon; radiusKm: number}, open: OpenFile): number | null =>
+    minimumWithin(openImage(image, open), location, radiusKm),
 };
 
 export type TaskName = keyof typeof TASKS;

@@ -39,7 +39,7 @@ export function getColumnLevels({pressures, values, groundPressures, groundValue
 }
 
 /** Labels the thresholds that one column crosses, skipping those that would overlap the ground, the top edge or each other. */
-function labelColumn(levels: ColumnLevel[], x: number, thresholds: number[], {area, pressureScale}: CrossSectionScale): ContourLabel[] {
+function getLabelColumn(levels: ColumnLevel[], x: number, thresholds: number[], {area, pressureScale}: CrossSectionScale): ContourLabel[] {
   const getBandIndex = (y: number): number => {
     const value = interpolateAtPressure(levels, pressureScale.invert(y), level => level.value);
     return thresholds.filter(threshold => threshold <= value).length;
@@ -77,6 +77,6 @@ export function createFilledContours(section: CrossSection, scale: CrossSectionS
   const labelColumns = LABEL_COLUMN_FRACTIONS.map(fraction => Math.round(fraction * (columns.length - 1)));
   return {
     bands: bands.filter(band => band.pathData !== ''),
-    labels: labelColumns.flatMap(column => labelColumn(columns[column], columnScale(column), thresholds, scale)),
+    labels: labelColumns.flatMap(column => getLabelColumn(columns[column], columnScale(column), thresholds, scale)),
   };
 }

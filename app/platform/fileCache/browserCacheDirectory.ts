@@ -1,4 +1,4 @@
-import {CACHE_NAME, type CachedFile, type CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {CACHE_NAME, type CachedFile, type CacheDirectory} from '@skyperch/app/platform/fileCache/cacheDirectory';
 import {mapInBatches} from '@skyperch/app/utils/mapInBatches';
 
 const PATH = '/saved-data/';
@@ -12,7 +12,7 @@ async function describeEntry(cache: Cache, request: Request): Promise<CachedFile
   return {name: new URL(request.url).pathname.slice(PATH.length), bytes: Number(headers?.get('content-length') ?? 0), savedAt: Number(headers?.get('saved-at') ?? 0)};
 }
 
-export const browserCacheFolder: CacheFolder = {
+export const browserCacheDirectory: CacheDirectory = {
   // Cache Storage runs operations in order, so matching every entry at once would delay the first frame's read.
   list: () => withCache(async cache => mapInBatches([...(await cache.keys())], request => describeEntry(cache, request))),
   read: name => withCache(async cache => (await cache.match(PATH + name))?.text() ?? null),

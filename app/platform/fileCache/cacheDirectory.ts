@@ -8,7 +8,7 @@ export interface CachedFile {
 }
 
 /** Text files that outlive a launch. The system may remove any of them, and any call may fail. */
-export interface CacheFolder {
+export interface CacheDirectory {
   list: () => Promise<CachedFile[]>;
   read: (name: string) => Promise<string | null>;
   write: (name: string, text: string) => Promise<void>;

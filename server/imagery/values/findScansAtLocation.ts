@@ -11,13 +11,13 @@ import {usualSector} from '@skyperch/server/imagery/sectors';
 import {holdsPlace} from '@skyperch/server/imagery/viewGeometry';
 import type {z} from 'zod';
 
-export const placeQuerySchema = latLonQuerySchema.extend({product: productParameter, sat: satelliteParameter.optional(), view: idParameter.optional(), parallax: flagParameter});
-type PlaceQuery = z.infer<typeof placeQuerySchema>;
+export const locationQuerySchema = latLonQuerySchema.extend({product: productParameter, sat: satelliteParameter.optional(), view: idParameter.optional(), parallax: flagParameter});
+type LocationQuery = z.infer<typeof locationQuerySchema>;
 
-function satellitesSeeingPlace(place: LatLon, wanted: Satellite | undefined): Satellite[] {
-  const distance = (satellite: Satellite): number => Math.abs(wrapLongitude(SATELLITES[satellite].longitude - place.lon));
-  const seeing = (wanted ? [wanted] : satelliteSchema.options).filter(satellite => groundToAngles(nominalViewpoint(SATELLITES[satellite].longitude), place));
-  if (seeing.length === 0) throw new ApiError('invalid_request', `${wanted ? `The ${SATELLITES[wanted].name} satellite cannot` : 'Neither satellite can'} see this point.`);
+function listVisibleSatellites(location: LatLon, requested: Satellite | undefined): Satellite[] {
+  const distance = (satellite: Satellite): number => Math.abs(wrapLongitude(SATELLITES[satellite].longitude - location.lon));
+  const seeing = (requested ? [requested] : satelliteSchema.options).filter(satellite => groundToAngles(nominalViewpoint(SATELLITES[satellite].longitude), location));
+  if (seeing.length === 0) throw new ApiError('invalid_request', `${requested ? `The ${SATELLITES[requested].name} satellite cannot` : 'Neither satellite can'} see this point.`);
   return seeing.sort((a, b) => distance(a) - distance(b));
 }
 
@@ -28,15 +28,15 @@ function sectorsToTry(satellite: Satellite, viewId: string | undefined): Sector[
   return view.grid.kind === 'local' ? [...new Set([usualSector(satellite, view), ...SECTORS])] : [view.grid.sector];
 }
 
-function sourcesToTry(query: PlaceQuery): ScanSource[] {
-  return satellitesSeeingPlace(query, query.sat).flatMap(satellite => sectorsToTry(satellite, query.view).map(sector => ({satellite, sector})));
+function sourcesToTry(query: LocationQuery): ScanSource[] {
+  return listVisibleSatellites(query, query.sat).flatMap(satellite => sectorsToTry(satellite, query.view).map(sector => ({satellite, sector})));
 }
 
 /**
- * One sector's scans around these times. It is the first sector that holds the place,
+ * One sector's scans around these times. It is the first sector that holds the location,
  * unless another has a scan that started at exactly such a time, which marks it as the one on the caller's screen.
  */
-export async function scansOfPlace(context: ImageryContext, query: PlaceQuery, times: number[]): Promise<Scan[]> {
+export async function findScansAtLocation(context: ImageryContext, query: LocationQuery, times: number[]): Promise<Scan[]> {
   const channels = recipeChannels(query.product.recipe);
   const newestFirst = times.toSorted((a, b) => b - a);
   let fallback: Scan[] | undefined;

@@ -1,4 +1,4 @@
-import {CACHE_NAME, type CachedFile, type CacheFolder} from '@skyperch/app/platform/fileCache/cacheFolder';
+import {CACHE_NAME, type CachedFile, type CacheDirectory} from '@skyperch/app/platform/fileCache/cacheDirectory';
 import {mapInBatches} from '@skyperch/app/utils/mapInBatches';
 import {Directory, File, Paths} from 'expo-file-system';
 
@@ -11,7 +11,7 @@ function statFile(file: File): CachedFile {
   return {name: file.name, bytes: file.size, savedAt: file.lastModified ?? 0};
 }
 
-export function openPhoneCacheFolder(): CacheFolder {
+export function openPhoneCacheDirectory(): CacheDirectory {
   const directory = new Directory(Paths.cache, CACHE_NAME);
   const listFiles = (): File[] => (directory.exists ? directory.list().filter(entry => entry instanceof File) : []);
   return {
