@@ -1,4 +1,4 @@
-import {frameListSchema} from '@skyperch/domain/frames';
+import {frameListSchema, getSmallestTileUrl} from '@skyperch/domain/frames';
 import {DEFAULT_PRODUCT} from '@skyperch/domain/products/catalog';
 import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
 
@@ -6,5 +6,5 @@ import {DEFAULT_VIEW} from '@skyperch/domain/views/catalog';
 export async function prefetchFirstLoop(apiUrl: string, signal: AbortSignal): Promise<void> {
   const response = await fetch(`${apiUrl}/frames?sat=east&view=${DEFAULT_VIEW.id}&product=${DEFAULT_PRODUCT.id}`, {signal});
   const {frames} = frameListSchema.parse(await response.json());
-  for (const {tileUrlTemplate} of frames.toReversed()) await fetch(apiUrl + tileUrlTemplate.replace('{z}/{x}/{y}', '0/0/0'), {method: 'HEAD', signal});
+  for (const {tileUrlTemplate} of frames.toReversed()) await fetch(apiUrl + getSmallestTileUrl(tileUrlTemplate), {method: 'HEAD', signal});
 }
