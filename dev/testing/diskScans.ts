@@ -8,10 +8,10 @@ import {join} from 'node:path';
 
 /** A `ByteSource` that reads each `url` as a local path. */
 export const diskSource: ByteSource = {
-  readRange: async (file, start, end) => {
+  readInto: async (file, start, target) => {
     const handle = await open(file.url);
-    const {buffer, bytesRead} = await handle.read({buffer: Buffer.allocUnsafe(end - start), position: start}).finally(() => handle.close());
-    return buffer.subarray(0, bytesRead);
+    const {bytesRead} = await handle.read({buffer: target, position: start}).finally(() => handle.close());
+    return bytesRead;
   },
   prefetchRange: () => Promise.resolve(),
 };

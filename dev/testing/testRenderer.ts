@@ -19,7 +19,7 @@ export interface RgbaImage {
 export class MemorySource implements ByteSource {
   private readonly contents: Uint8Array[] = [];
 
-  readonly readRange: ByteSource['readRange'] = (file, start, end) => Promise.resolve(this.getBytes(file).subarray(start, end));
+  readonly readInto: ByteSource['readInto'] = (file, start, target) => Promise.resolve(Buffer.from(this.getBytes(file).subarray(start, start + target.length)).copy(target));
   readonly prefetchRange: ByteSource['prefetchRange'] = () => Promise.resolve();
 
   getBytes({url}: SourceFile): Uint8Array {

@@ -1,7 +1,8 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import type {Channel} from '@skyperch/domain/products/channels';
 import {readCalibration} from '@skyperch/server/abi/calibration';
-import {ChunkReader, findChunkStorage, type ChunkStorage} from '@skyperch/server/abi/chunkReader';
+import type {ChunkStorage} from '@skyperch/server/abi/chunkDecoder';
+import {ChunkReader, findChunkStorage, splitIntoBands} from '@skyperch/server/abi/chunkReader';
 import type {Footprint} from '@skyperch/server/abi/footprint';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
 import {readFootprint} from '@skyperch/server/abi/navigation';
@@ -13,6 +14,7 @@ export interface AbiImage extends Field {
   layout: Footprint;
   /** Starts downloading the chunks under `window`, and no others. */
   prefetch: (window: PixelBox) => void;
+  prefetchAll: () => void;
 }
 
 interface ImageHeader {
@@ -24,6 +26,8 @@ interface ImageHeader {
   storage: ChunkStorage | undefined;
 }
 
+const SINGLE_IMAGE_VARIABLES = ['Rad', 'CMI'];
+
 // Parsing a header costs more than reading a pixel. The limit covers the files of the longest loop.
 const headerCache = new LRUCache<string, ImageHeader, {file: HdfFile; channel: Channel}>({
   max: 128,
@@ -31,7 +35,7 @@ const headerCache = new LRUCache<string, ImageHeader, {file: HdfFile; channel: C
 });
 
 function readImageHeader(file: HdfFile, channel: Channel): ImageHeader {
-  const name = ['Rad', 'CMI', `CMI_C${String(channel).padStart(2, '0')}`].find(candidate => file.has(candidate));
+  const name = [...SINGLE_IMAGE_VARIABLES, `CMI_C${String(channel).padStart(2, '0')}`].find(candidate => file.has(candidate));
   if (!name) throw file.damaged(`it has no image variable for channel ${channel}`);
   const {shape, chunks, size} = file.variable(name, variable => variable.metadata);
   if (shape?.length !== 2 || size !== Uint16Array.BYTES_PER_ELEMENT) throw file.damaged(`${name} is not a 16-bit image`);
@@ -40,21 +44,28 @@ function readImageHeader(file: HdfFile, channel: Channel): ImageHeader {
   return {name, layout: readFootprint(file, shape[1], shape[0]), calibration, chunkHeight, storage: findChunkStorage(file, name)};
 }
 
+function* readBandsWithHdf(file: HdfFile, name: string, bands: PixelBox[]): Generator<Uint16Array> {
+  for (const band of bands) yield file.readCounts(name, band);
+}
+
+function* splitIntoRows(bands: Iterable<Uint16Array>, width: number): Generator<Uint16Array> {
+  for (const counts of bands) for (let start = 0; start < counts.length; start += width) yield counts.subarray(start, start + width);
+}
+
 /** Opens one channel of an L1b, CMIP or MCMIP file. */
 export function openAbiImage(file: HdfFile, channel: Channel): AbiImage {
   const {name, layout, calibration, chunkHeight, storage} = headerCache.memo(`${fileIdentity(file.bytes.source)} ${channel}`, {context: {file, channel}});
   const chunkReader = storage && new ChunkReader(file.bytes, storage, calibration.fill);
 
-  // One row of chunks at a time, so each chunk is decoded once and memory does not grow with the height of `window`.
-  const readRows: Field['readRows'] = (window, onRow) => {
-    const bottom = window.top + window.height;
-    for (let top = window.top; top < bottom;) {
-      const band = {...window, top, height: Math.min(chunkHeight - (top % chunkHeight), bottom - top)};
-      const counts = chunkReader ? chunkReader.readBand(band) : file.readCounts(name, band);
-      for (let row = 0; row < band.height; row++) onRow(counts.subarray(row * band.width, (row + 1) * band.width));
-      top += band.height;
-    }
-  };
+  function readRows(window: PixelBox): Generator<Uint16Array> {
+    return splitIntoRows(chunkReader?.readBands(window) ?? readBandsWithHdf(file, name, splitIntoBands(window, chunkHeight)), window.width);
+  }
 
-  return {layout, ...calibration, readRows, prefetch: window => chunkReader?.prefetch(window)};
+  function prefetchAll(): void {
+    // A single-image file holds little else, so its download need not wait for the chunk index.
+    if (SINGLE_IMAGE_VARIABLES.includes(name)) file.bytes.prefetch(0, file.bytes.source.size);
+    else chunkReader?.prefetch({left: 0, top: 0, width: layout.width, height: layout.height});
+  }
+
+  return {layout, ...calibration, readRows, prefetch: window => chunkReader?.prefetch(window), prefetchAll};
 }

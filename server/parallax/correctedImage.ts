@@ -18,8 +18,7 @@ function getPaddedWindow(source: Layout, window: PixelBox, target: Layout, paddi
 
 /** Reads `window` and returns a lookup by column and row of `image`, clamped to the window. */
 function createCountLookup(image: AbiImage, window: PixelBox): (column: number, row: number) => number {
-  const rows: Uint16Array[] = [];
-  image.readRows(window, counts => rows.push(counts.slice()));
+  const rows = Array.from(image.readRows(window), counts => counts.slice());
   return (column, row) => rows[clamp(row - window.top, 0, window.height - 1)][clamp(column - window.left, 0, window.width - 1)];
 }
 
@@ -28,7 +27,7 @@ export function correctImage(image: AbiImage, heightImage: AbiImage, atmosphere:
   const {layout, fill} = image;
   const paddingMeters = (MAX_SHIFT_PIXELS + 1) * pixelSize(heightImage.layout).x;
 
-  const readRows: AbiImage['readRows'] = (window, onRow) => {
+  function* readRows(window: PixelBox): Generator<Uint16Array> {
     const temperatures = readRaster(heightImage, getPaddedWindow(layout, window, heightImage.layout, paddingMeters), {x: 1, y: 1});
     const displacements = computeDisplacements(temperatures, heightImage.layout, atmosphere);
     const getCount = createCountLookup(image, getPaddedWindow(layout, window, layout, paddingMeters));
@@ -41,7 +40,7 @@ export function correctImage(image: AbiImage, heightImage: AbiImage, atmosphere:
       const count = getCount(Math.floor(source.x), Math.floor(source.y));
       return count === fill ? getCount(column, row) : count;
     };
-    for (let row = window.top; row < window.top + window.height; row++) onRow(new Uint16Array(window.width).map((_, index) => getCorrectedCount(window.left + index, row)));
-  };
+    for (let row = window.top; row < window.top + window.height; row++) yield new Uint16Array(window.width).map((_, index) => getCorrectedCount(window.left + index, row));
+  }
   return {...image, readRows};
 }

@@ -5,6 +5,7 @@ import {sampleDisplaced} from '@skyperch/server/render/sampling/bilinear';
 import {createFloatRows, memoizeRow, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
 import type {Field, Raster} from '@skyperch/server/render/sampling/field';
 import {toPixel} from '@skyperch/server/render/sampling/layout';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 import {Sampler, type Projection} from '@skyperch/server/render/sampling/sampler';
 import {SCRATCH} from '@skyperch/server/render/sampling/scratch';
 
@@ -15,7 +16,7 @@ const [displacements, samples] = createFloatRows(2);
 const clampIndex = (index: number, maxIndex: number): number => (index < 0 ? 0 : index > maxIndex ? maxIndex : index);
 
 /** Nearest-neighbor sampling of the row that starts at index `offset` of `raster`. Where view and source pixels coincide, interpolation would only blur. */
-function sampleAlignedRow(raster: Raster, offset: number, rowDisplacements: Float32Array): Float32Array {
+const sampleAlignedRow = preventInlining((raster: Raster, offset: number, rowDisplacements: Float32Array): Float32Array => {
   const width = raster.width | 0;
   const maxRow = (raster.height - 1) | 0;
   const start = raster.values.byteOffset >> 2;
@@ -29,7 +30,7 @@ function sampleAlignedRow(raster: Raster, offset: number, rowDisplacements: Floa
     samples[index] = Number.isNaN(sample) ? raster.values[offset + index] : sample;
   }
   return samples;
-}
+});
 
 /** Samples a scan's channels with each cloud at its ground position. `project` must map to the satellite's projection. */
 export class ParallaxSampler extends Sampler {

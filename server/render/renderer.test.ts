@@ -21,8 +21,8 @@ const CENTER = {x: 20, y: 20};
 const workers = [];
 process.on('worker', worker => workers.push(worker));
 const source = new MemorySource();
-const readRange = vi.fn(source.readRange);
-const renderer = createRenderer({readRange, prefetchRange: source.prefetchRange, threads: 1});
+const readInto = vi.fn(source.readInto);
+const renderer = createRenderer({readInto, prefetchRange: source.prefetchRange, threads: 1});
 afterAll(renderer.close);
 
 const resizeGrid = (grid, width) => ({...grid, width, height: Math.round((grid.height * width) / grid.width)});
@@ -141,7 +141,7 @@ describe('failures', () => {
   test('a failed read rejects with the source’s error, and does not mark the file as damaged', async () => {
     const [image] = await addUniformImages({13: 250});
     const outage = new Error('connection reset');
-    readRange.mockRejectedValueOnce(outage);
+    readInto.mockRejectedValueOnce(outage);
     await expect(renderer.footprint(image)).rejects.toBe(outage);
   });
 
@@ -149,17 +149,17 @@ describe('failures', () => {
     const files = await addUniformImages({13: 250});
     const job = {productId: 'c13', files, scanTime: NOON, grid: await renderer.footprint(files[0])};
     const controller = new AbortController();
-    readRange.mockClear().mockImplementationOnce((...request) => {
+    readInto.mockClear().mockImplementationOnce((...request) => {
       controller.abort();
-      return source.readRange(...request);
+      return source.readInto(...request);
     });
     await expect(renderer.renderPicture(job, controller.signal)).rejects.toMatchObject({name: 'AbortError'});
-    expect(readRange).toHaveBeenCalledTimes(1);
+    expect(readInto).toHaveBeenCalledTimes(1);
   });
 
   test('the pool replaces a worker that dies during a task', async () => {
     const [image] = await addUniformImages({13: 250});
-    readRange.mockImplementationOnce(() => new Promise(() => workers.forEach(worker => worker.terminate())));
+    readInto.mockImplementationOnce(() => new Promise(() => workers.forEach(worker => worker.terminate())));
     await expect(renderer.probe(image, OKLAHOMA_CITY)).rejects.toThrow(/exited/);
     expect(await renderer.probe(image, OKLAHOMA_CITY)).toBeCloseTo(250, 1);
   });

@@ -2,7 +2,7 @@ import type {ByteCache} from '@skyperch/server/cache/byteCache';
 import type {ServerContext} from '@skyperch/server/capability';
 import {sourceUnavailable, withRetries} from '@skyperch/server/sources/bucketRequest';
 import {fetchRange} from '@skyperch/server/sources/fetchRange';
-import {DamagedFileError, fileIdentity, type PrefetchRange, type ReadRange, type SourceFile} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, fileIdentity, type PrefetchRange, type ReadInto, type ReadRange, type SourceFile} from '@skyperch/server/sources/sourceFile';
 
 const BLOCK_BYTES = 128 * 1024;
 // One connection to S3 is slower than a server's link, so a long read goes out as several requests.
@@ -38,18 +38,14 @@ export class BlockReader {
     private readonly shutdown: AbortSignal,
   ) {}
 
-  readonly readRange: ReadRange = async (file, start, wantedEnd, signal) => {
-    const end = Math.min(wantedEnd, file.size);
-    if (end <= start) return new Uint8Array();
+  readonly readRange: ReadRange = async (file, start, end, signal) => Buffer.concat(await this.readSlices(file, start, end, signal));
 
-    const indexes = blocksBetween(start, end);
-    const stored = await Promise.all(indexes.map(index => this.cache.get(blockKey(file, index))));
-    signal?.throwIfAborted();
-    const atHand = indexes.map((index, position) => stored[position] ?? this.justFetched(blockKey(file, index)));
-    const missing = indexes.filter((_, position) => !atHand[position]);
-    const fetched = splitIntoRuns(missing).flatMap(run => this.fetchRun(file, run));
-    const blocks = await Promise.all(indexes.map(async (index, position) => atHand[position] ?? fetched[missing.indexOf(index)]));
-    return joinBlocks(blocks, start, end);
+  readonly readInto: ReadInto = async (file, start, target, signal) => {
+    let byteCount = 0;
+    // `Buffer.copy` is a plain memmove, whereas `TypedArray.set` copies into shared memory byte by byte.
+    for (const {buffer, byteOffset, length} of await this.readSlices(file, start, start + target.length, signal))
+      byteCount += Buffer.from(buffer, byteOffset, length).copy(target, byteCount);
+    return byteCount;
   };
 
   readonly prefetchRange: PrefetchRange = async (file, start, end, signal) => {
@@ -67,6 +63,21 @@ export class BlockReader {
 
   async forget(file: SourceFile): Promise<void> {
     await Promise.all(blocksBetween(0, file.size).map(index => this.cache.delete(blockKey(file, index))));
+  }
+
+  /** The part of each block that lies between `start` and `requestedEnd`. */
+  private async readSlices(file: SourceFile, start: number, requestedEnd: number, signal?: AbortSignal): Promise<Uint8Array[]> {
+    const end = Math.min(requestedEnd, file.size);
+    if (end <= start) return [];
+
+    const indexes = blocksBetween(start, end);
+    const stored = await Promise.all(indexes.map(index => this.cache.get(blockKey(file, index))));
+    signal?.throwIfAborted();
+    const available = indexes.map((index, position) => stored[position] ?? this.justFetched(blockKey(file, index)));
+    const missing = indexes.filter((_, position) => !available[position]);
+    const fetched = splitIntoRuns(missing).flatMap(run => this.fetchRun(file, run));
+    const blocks = await Promise.all(indexes.map(async (index, position) => available[position] ?? fetched[missing.indexOf(index)]));
+    return indexes.map((index, position) => blocks[position].subarray(Math.max(start - index * BLOCK_BYTES, 0), end - index * BLOCK_BYTES));
   }
 
   /** Another reader may have asked for the block while this one was looking on disk. */
@@ -95,9 +106,4 @@ export class BlockReader {
     if (!bytes) throw new DamagedFileError(file, 'the bucket no longer holds the listed copy');
     return bytes;
   }
-}
-
-function joinBlocks(blocks: Uint8Array[], start: number, end: number): Uint8Array {
-  const joined = blocks.length === 1 ? blocks[0] : Buffer.concat(blocks);
-  return joined.subarray(start % BLOCK_BYTES, (start % BLOCK_BYTES) + end - start);
 }

@@ -6,7 +6,7 @@ import type {Capability, ServerContext} from '@skyperch/server/capability';
 import {BlockReader} from '@skyperch/server/sources/blockReader';
 import {BucketIndex} from '@skyperch/server/sources/bucketIndex';
 import {ListingStore} from '@skyperch/server/sources/listingStore';
-import {DamagedFileError, type PrefetchRange, type ReadRange} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, type PrefetchRange, type ReadInto, type ReadRange} from '@skyperch/server/sources/sourceFile';
 import {setMaxListeners} from 'node:events';
 import {join} from 'node:path';
 
@@ -19,6 +19,7 @@ const MOST_DAMAGED_IN_A_ROW = 8;
 export interface Sources extends Capability {
   index: BucketIndex;
   readRange: ReadRange;
+  readInto: ReadInto;
   prefetchRange: PrefetchRange;
   /** Logs it, drops its cached bytes and takes it out of every process's index until a new copy arrives. */
   reportDamage: (damage: DamagedFileError) => Promise<void>;
@@ -56,6 +57,7 @@ export async function createSources(context: ServerContext): Promise<Sources> {
   return {
     index: new BucketIndex(context, store, shutdown.signal),
     readRange: blocks.readRange,
+    readInto: blocks.readInto,
     prefetchRange: blocks.prefetchRange,
     reportDamage,
     avoidingDamage,

@@ -8,6 +8,9 @@ export interface SourceFile {
 /** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. They may be shared: do not change or transfer them. */
 export type ReadRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<Uint8Array>;
 
+/** Like `ReadRange`, but copies the bytes from `start` into `target` without an intermediate buffer. Resolves to the number of bytes copied. */
+export type ReadInto = (file: SourceFile, start: number, target: Uint8Array, signal?: AbortSignal) => Promise<number>;
+
 /** Brings the bytes into the cache without holding them all in memory. */
 export type PrefetchRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<void>;
 

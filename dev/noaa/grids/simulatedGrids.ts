@@ -1,12 +1,13 @@
 import {getGlmAddress, GLM_CADENCE} from '@skyperch/dev/noaa/grids/glmFile';
 import {getMrmsAddress} from '@skyperch/dev/noaa/grids/mrmsFile';
 import {getRapAddress, RAP_FILE_SIZE, writeRapIndex} from '@skyperch/dev/noaa/grids/rapFile';
+import type {WriteTask} from '@skyperch/dev/noaa/grids/worker';
 import {GOES_HOSTS} from '@skyperch/dev/noaa/names';
 import {memoryFile, type Sky, type SkyFile} from '@skyperch/dev/noaa/sky';
 import {createRange} from '@skyperch/domain/numbers';
 import {HOUR, MINUTE, SECOND, type Clock} from '@skyperch/domain/time';
+import {createThreadPool} from '@skyperch/server/threads/threadPool';
 import {LRUCache} from 'lru-cache';
-import {Piscina} from 'piscina';
 
 const CACHE_BYTES = 96e6;
 // A listing states a size before the file exists, so files are padded with zeros, which gzip and HDF5 ignore.
@@ -22,32 +23,19 @@ const MRMS_HOUR = /\/CONUS\/([^/]+)\/\d{8}\/MRMS_\1_(\d{4})(\d\d)(\d\d)-(\d\d)/;
 const GLM_HOUR = /\/GLM-L2-LCFA\/(\d{4})\/(\d{3})\/(\d\d)\//;
 const RAP_HOUR = /\/rap\.(\d{4})(\d\d)(\d\d)\/rap\.t(\d\d)z/;
 
-/** An export of workerEntry.js and its argument. */
-interface WriteTask {
-  name: 'writeSimulatedMrms' | 'writeSimulatedGlm' | 'writeSimulatedRap';
-  input: object;
-}
-
 /** MRMS, GLM and RAP files of the simulated weather, each written on first read. A `detail` below 1 coarsens the radar grid. */
 export function createSimulatedGrids(clock: Clock, detail: number = 1): {sky: Sky; close: () => Promise<void>} {
   const radarStep = detail < 1 ? 0.05 : 0.02;
-  // Piscina requires a default task name, although every call names its own.
-  const pool = new Piscina<object, Uint8Array>({
-    filename: new URL('workerEntry.js', import.meta.url).href,
-    name: 'writeSimulatedMrms',
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: HOUR,
-  });
-  const cache = new LRUCache<string, Uint8Array, WriteTask>({
+  const pool = createThreadPool<WriteTask, Uint8Array>(new URL('worker.ts', import.meta.url), {maxThreads: 1});
+  const cache = new LRUCache<string, Uint8Array, {task: WriteTask}>({
     maxSize: CACHE_BYTES,
     sizeCalculation: bytes => bytes.length,
     ignoreFetchAbort: true,
-    fetchMethod: (_address, _stale, {context: {name, input}}) => pool.run(input, {name}),
+    fetchMethod: (_address, _stale, {context: {task}}) => pool.run(task),
   });
 
   function createLazyFile(address: string, size: number, modified: number, task: WriteTask): SkyFile {
-    const read: SkyFile['read'] = async (start, end) => Buffer.concat([(await cache.forceFetch(address, {context: task})).subarray(start, end)], end - start);
+    const read: SkyFile['read'] = async (start, end) => Buffer.concat([(await cache.forceFetch(address, {context: {task}})).subarray(start, end)], end - start);
     return {address, size, modified, etag: `"${modified}-${size}"`, read};
   }
 
@@ -86,6 +74,6 @@ export function createSimulatedGrids(clock: Clock, detail: number = 1): {sky: Sk
 
   return {
     sky: prefix => [...listMrmsFiles(prefix), ...listGlmFiles(prefix), ...listRapFiles(prefix)].filter(file => file.modified <= clock.now()),
-    close: () => pool.destroy(),
+    close: pool.close,
   };
 }

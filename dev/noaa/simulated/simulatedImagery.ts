@@ -4,9 +4,9 @@ import {scanFolder, scanGrid, scansUnder} from '@skyperch/dev/noaa/simulated/sch
 import type {FileOrder} from '@skyperch/dev/noaa/simulated/worker';
 import type {Sky, SkyFile} from '@skyperch/dev/noaa/sky';
 import {SECTOR_CADENCE} from '@skyperch/domain/satellites';
-import {HOUR, type Clock} from '@skyperch/domain/time';
+import type {Clock} from '@skyperch/domain/time';
+import {createThreadPool} from '@skyperch/server/threads/threadPool';
 import {LRUCache} from 'lru-cache';
-import {Piscina} from 'piscina';
 
 const THREADS = 2;
 const KEPT_BYTES = 400e6;
@@ -22,10 +22,7 @@ export interface SimulatedImagery {
 /** ABI L1b files of the simulated weather, each written when it is first read. `detail` scales the grids: tests save time with 0.2. */
 export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedImagery {
   // A pool for each thread, so that all channels of a scan go to the thread that has painted its clouds.
-  const pools = Array.from(
-    {length: THREADS},
-    () => new Piscina<FileOrder, Uint8Array>({filename: new URL('workerEntry.js', import.meta.url).href, minThreads: 0, maxThreads: 1, idleTimeout: HOUR}),
-  );
+  const pools = Array.from({length: THREADS}, () => createThreadPool<FileOrder, Uint8Array>(new URL('worker.ts', import.meta.url), {maxThreads: 1}));
   const written = new LRUCache<string, Uint8Array, FileOrder>({
     maxSize: KEPT_BYTES,
     sizeCalculation: bytes => bytes.length,
@@ -47,7 +44,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
 
   return {
     sky: prefix => scansUnder(prefix, clock.now()).flatMap(filesOf),
-    close: async () => void (await Promise.all(pools.map(pool => pool.destroy()))),
+    close: async () => void (await Promise.all(pools.map(pool => pool.close()))),
   };
 }
 

@@ -4,6 +4,7 @@ import type {Scene} from '@skyperch/server/render/painting/scene';
 import {createSunMesh, getSunGain} from '@skyperch/server/render/painting/sunlight';
 import {createTablePainter} from '@skyperch/server/render/painting/tablePainter';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 
 const BLACK = packColor(0, 0, 0);
 const WHITE = packColor(255, 255, 255);
@@ -16,7 +17,7 @@ const [reflectances, gains, temperatures] = createFloatRows(3);
 const [tints, colors] = createIntegerRows(2);
 
 /** Tinted pixels use linear reflectance, which has more contrast on bright tops than the square root used for gray. */
-function shadeRow(width: number, maxTintTemperature: number): Int32Array {
+const shadeRow = preventInlining((width: number, maxTintTemperature: number): Int32Array => {
   for (let index = 0; index < width; index++) {
     const brightness = (reflectances[index] * gains[index]) / WHITE_REFLECTANCE;
     const tint = (maxTintTemperature - temperatures[index]) / TINT_RAMP_KELVIN;
@@ -25,7 +26,7 @@ function shadeRow(width: number, maxTintTemperature: number): Int32Array {
     else colors[index] = tint > 0 ? mixColors(gray, mixColors(BLACK, tints[index], saturate(0.2 + brightness)), saturate(tint)) : gray;
   }
   return colors;
-}
+});
 
 export function createSandwichPainter(scene: Scene, table: ColorTable, maxTintTemperature: number): RowPainter {
   const {2: readReflectances, 13: readTemperatures} = scene.sample([2, 13]);

@@ -25,9 +25,9 @@ function createFixedGridProjection(grid: ViewGrid, viewpoint: Viewpoint): Projec
   };
 }
 
-function prefetchImage({layout, prefetch}: AbiImage, sampler: Sampler): void {
-  const isMostlyCovered = sampler.getCoverage(layout) > FULL_PREFETCH_COVERAGE;
-  prefetch(isMostlyCovered ? {left: 0, top: 0, width: layout.width, height: layout.height} : sampler.getWindow(layout));
+function prefetchImage({layout, prefetch, prefetchAll}: AbiImage, sampler: Sampler): void {
+  if (sampler.getCoverage(layout) > FULL_PREFETCH_COVERAGE) prefetchAll();
+  else prefetch(sampler.getWindow(layout));
 }
 
 /** One scan, sampled onto one block. Channels are read on demand. With `parallaxAtmosphere`, they are parallax-corrected. */

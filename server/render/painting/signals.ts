@@ -3,6 +3,7 @@ import {recipeChannels, type Recipe, type Signal} from '@skyperch/domain/product
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {createSunMesh, getSunGain} from '@skyperch/server/render/painting/sunlight';
 import {createFloatRows, memoizeRow, type RowReader} from '@skyperch/server/render/sampling/block';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 
 // Planck’s law at 3.9 µm, and the radiance of a white surface under an overhead sun, in mW / (m² sr cm⁻¹).
 const getShortwaveRadiance = (kelvin: number): number => 202_263 * Math.exp(-3698.19 / kelvin);
@@ -21,19 +22,19 @@ function computeShortwaveReflectance(shortwave: Float32Array, longwave: Float32A
   return results;
 }
 
-function subtractRow(left: Float32Array, right: Float32Array): Float32Array {
+const subtractRow = preventInlining((left: Float32Array, right: Float32Array): Float32Array => {
   leftOperands.set(left);
   rightOperands.set(right);
   for (let index = 0, width = left.length; index < width; index++) results[index] = leftOperands[index] - rightOperands[index];
   return results;
-}
+});
 
-function multiplyRow(left: Float32Array, right: Float32Array): Float32Array {
+const multiplyRow = preventInlining((left: Float32Array, right: Float32Array): Float32Array => {
   leftOperands.set(left);
   rightOperands.set(right);
   for (let index = 0, width = left.length; index < width; index++) results[index] = leftOperands[index] * rightOperands[index];
   return results;
-}
+});
 
 function createSignalReader(scene: Scene, channels: Record<number, RowReader>, signal: Signal): RowReader {
   if (signal.kind === 'channel') return channels[signal.channel];

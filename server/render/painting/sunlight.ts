@@ -4,6 +4,7 @@ import {mixColors, NO_COLOR, saturate, type RowPainter} from '@skyperch/server/r
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 import type {Mesh} from '@skyperch/server/render/sampling/mesh';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 
 // Cosines of the solar zenith angle.
 const [DAY_COSINE, TERMINATOR_COSINE, NIGHT_COSINE] = [80, 88, 95].map(degrees => Math.cos(degrees * RADIANS_PER_DEGREE));
@@ -22,10 +23,10 @@ export function createSunMesh(scene: Scene, evaluate: (sunCosine: number) => num
   return scene.createGroundMesh(location => [evaluate(solarZenithCosine(scene.subsolar, location))]);
 }
 
-function blendRow(width: number): Int32Array {
+const blendRow = preventInlining((width: number): Int32Array => {
   for (let index = 0; index < width; index++) colors[index] = mixColors(nightColors[index], dayColors[index], saturate(dayWeights[index]));
   return colors;
-}
+});
 
 /** Blends two painters across the terminator. A block entirely on one side creates only that painter, so the other’s channels are not read. */
 export function createDayNightPainter(scene: Scene, factories: Record<'day' | 'night', () => RowPainter>): RowPainter {

@@ -3,6 +3,7 @@ import {interpolate} from '@skyperch/domain/numbers';
 import {NO_COLOR, packColor, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {RowReader} from '@skyperch/server/render/sampling/block';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 
 const MAX_PALETTE_INDEX = 8191;
 
@@ -25,7 +26,7 @@ function createPalette(table: ColorTable): Palette {
   };
 }
 
-function paintRow({minValue, maxValue, entries}: Palette, row: Float32Array): Int32Array {
+const paintRow = preventInlining(({minValue, maxValue, entries}: Palette, row: Float32Array): Int32Array => {
   const scale = 1 / (maxValue - minValue);
   values.set(row);
   for (let index = 0, width = row.length; index < width; index++) {
@@ -33,7 +34,7 @@ function paintRow({minValue, maxValue, entries}: Palette, row: Float32Array): In
     colors[index] = Number.isNaN(value) ? NO_COLOR : entries[(saturate((value - minValue) * scale) * MAX_PALETTE_INDEX + 0.5) | 0];
   }
   return colors;
-}
+});
 
 export function createTablePainter(table: ColorTable, readValues: RowReader): RowPainter {
   const palette = palettes.get(table) ?? createPalette(table);

@@ -1,27 +1,37 @@
-import type {PrefetchRange, ReadRange, SourceFile} from '@skyperch/server/sources/sourceFile';
+import type {PrefetchRange, ReadInto, SourceFile} from '@skyperch/server/sources/sourceFile';
 import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
 import type {MessagePort} from 'node:worker_threads';
 
 // HDF5 reads synchronously, but bytes arrive on the main thread. So a worker posts a request and sleeps until it is answered in shared memory.
 
 export interface ByteSource {
-  readRange: ReadRange;
+  readInto: ReadInto;
   prefetchRange: PrefetchRange;
 }
 
-type Question = {kind: 'read'; file: SourceFile; start: number; target: Uint8Array} | {kind: 'damage'; file: SourceFile; reason: string};
-type FileRequest = (Question & {status: Int32Array}) | {kind: 'prefetch'; file: SourceFile; start: number; end: number};
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+type BlockingRequest = {kind: 'read'; file: SourceFile; reads: {start: number; target: Uint8Array}[]} | {kind: 'damage'; file: SourceFile; reason: string};
+type FileRequest = (BlockingRequest & {status: Int32Array}) | ({kind: 'prefetch'; file: SourceFile} & ByteRange);
 
 const [WAITING, DONE, FAILED] = [0, 1, 2];
-const threadStatus = new Int32Array(new SharedArrayBuffer(4));
 
-/** The worker's side. False if the read failed, and then the main thread holds the reason. */
-export function askMainThread(port: MessagePort, question: Question): boolean {
-  Atomics.store(threadStatus, 0, WAITING);
-  port.postMessage({...question, status: threadStatus} satisfies FileRequest);
-  // The wake-up of an earlier answer can arrive late, so only the status counts.
-  while (Atomics.load(threadStatus, 0) === WAITING) Atomics.wait(threadStatus, 0, WAITING);
-  return Atomics.load(threadStatus, 0) === DONE;
+/** The worker's side. The returned function blocks until the main thread has handled `request`. It returns false on failure, and the main thread keeps the error. */
+export function postRequest(port: MessagePort, request: BlockingRequest): () => boolean {
+  const status = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+  port.postMessage({...request, status} satisfies FileRequest);
+  return () => {
+    Atomics.wait(status, 0, WAITING);
+    return Atomics.load(status, 0) === DONE;
+  };
+}
+
+export function reportDamage(port: MessagePort, {file, reason}: DamagedFileError): void {
+  const waitUntilHandled = postRequest(port, {kind: 'damage', file, reason});
+  waitUntilHandled();
 }
 
 export function requestPrefetch(port: MessagePort, file: SourceFile, start: number, end: number): void {
@@ -32,14 +42,14 @@ export function requestPrefetch(port: MessagePort, file: SourceFile, start: numb
 export function answerFileRequests(port: MessagePort, source: ByteSource, signal?: AbortSignal): unknown[] {
   const failures: unknown[] = [];
 
-  async function answer(question: Question): Promise<number> {
+  async function handleRequest(request: BlockingRequest): Promise<number> {
     try {
       signal?.throwIfAborted();
-      if (question.kind === 'damage') throw new DamagedFileError(question.file, question.reason);
-      const {file, start, target} = question;
-      const bytes = await source.readRange(file, start, start + target.length, signal);
-      if (bytes.length !== target.length) throw new DamagedFileError(file, 'it is shorter than its listed size');
-      target.set(bytes);
+      if (request.kind === 'damage') throw new DamagedFileError(request.file, request.reason);
+      for (const {start, target} of request.reads) {
+        const byteCount = await source.readInto(request.file, start, target, signal);
+        if (byteCount !== target.length) throw new DamagedFileError(request.file, 'it is shorter than its listed size');
+      }
       return DONE;
     } catch (error) {
       failures.push(error);
@@ -50,7 +60,7 @@ export function answerFileRequests(port: MessagePort, source: ByteSource, signal
   port.on('message', (request: FileRequest) => {
     // A failed prefetch needs no report: the read that follows meets the same fault.
     if (request.kind === 'prefetch') return void source.prefetchRange(request.file, request.start, request.end, signal).catch(() => undefined);
-    void answer(request).then(status => {
+    void handleRequest(request).then(status => {
       Atomics.store(request.status, 0, status);
       Atomics.notify(request.status, 0);
     });

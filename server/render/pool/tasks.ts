@@ -38,7 +38,8 @@ function paintImagery({job, canvas, box}: {job: FrameJob; canvas: Canvas; box: P
     if (!image) throw new Error(`${product.name} needs a file for channel ${channel}`);
     return open(image.file);
   };
-  const scene = new Scene({...box, grid: job.grid}, job.scanTime, openChannelFile, job.parallaxAtmosphere && createAtmosphere(job.parallaxAtmosphere));
+  // A leading spread would give each block a new hidden class, which deoptimizes the painters.
+  const scene = new Scene({grid: job.grid, ...box}, job.scanTime, openChannelFile, job.parallaxAtmosphere && createAtmosphere(job.parallaxAtmosphere));
   paintOnCanvas(canvas, box, createRecipePainter(scene, productRecipe(product, job.colorTable)));
 }
 

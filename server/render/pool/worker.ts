@@ -1,8 +1,8 @@
 import {BlockingFile} from '@skyperch/server/abi/blockingFile';
 import {HdfFile, isHdfUnstable} from '@skyperch/server/abi/hdfFile';
-import {askMainThread} from '@skyperch/server/render/pool/fileRequests';
+import {reportDamage} from '@skyperch/server/render/pool/fileRequests';
 import {TASKS, type OpenFile, type TaskName} from '@skyperch/server/render/pool/tasks';
-import {releaseFloats} from '@skyperch/server/render/sampling/scratch';
+import {releaseScratch} from '@skyperch/server/render/sampling/scratch';
 import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
 import type {MessagePort} from 'node:worker_threads';
 
@@ -19,12 +19,15 @@ export default async function runTask({name, input, port}: {name: TaskName; inpu
     const task: (input: never, open: OpenFile) => unknown = TASKS[name];
     return await task(input, open);
   } catch (error) {
-    if (error instanceof DamagedFileError) askMainThread(port, {kind: 'damage', file: error.file, reason: error.reason});
+    if (error instanceof DamagedFileError) reportDamage(port, error);
     throw error;
   } finally {
     // In a worker this exits only the thread, which the pool replaces.
     if (isHdfUnstable()) process.exit(1);
-    for (const file of files.values()) file.close();
-    releaseFloats();
+    for (const file of files.values()) {
+      file.close();
+      file.bytes.close();
+    }
+    releaseScratch();
   }
 }

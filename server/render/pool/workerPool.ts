@@ -1,11 +1,10 @@
-import {HOUR} from '@skyperch/domain/time';
 import {answerFileRequests, type ByteSource} from '@skyperch/server/render/pool/fileRequests';
 import type {TaskInput, TaskName, TaskResult} from '@skyperch/server/render/pool/tasks';
+import {createThreadPool} from '@skyperch/server/threads/threadPool';
 import {MessageChannel} from 'node:worker_threads';
-import {Piscina} from 'piscina';
 
-/** Half of V8's default. A larger young generation adds memory per thread, and a smaller one adds major garbage collections. */
-const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 24};
+/** Far below V8's defaults. Pixels live outside the heap, and frequent collections free zlib's output buffers sooner. */
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 384};
 
 export interface WorkerPool {
   /** An abort fails the task's next read. That stops it within a row of chunks, without the cost of replacing its thread. */
@@ -13,22 +12,14 @@ export interface WorkerPool {
   close: () => Promise<void>;
 }
 
-/** Threads start when they are first needed. */
 export function createWorkerPool(source: ByteSource, threads: number, niceIncrement: number = 0): WorkerPool {
-  const piscina = new Piscina({
-    filename: new URL('workerEntry.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: threads,
-    idleTimeout: HOUR,
-    resourceLimits: RESOURCE_LIMITS,
-    niceIncrement,
-  });
+  const pool = createThreadPool(new URL('worker.ts', import.meta.url), {maxThreads: threads, resourceLimits: RESOURCE_LIMITS, niceIncrement});
 
   async function run<Name extends TaskName>(name: Name, input: TaskInput<Name>, signal?: AbortSignal): Promise<TaskResult<Name>> {
     signal?.throwIfAborted();
     const {port1: mainPort, port2: port} = new MessageChannel();
     const failures = answerFileRequests(mainPort, source, signal);
-    const result: unknown = await piscina.run({name, input, port}, {transferList: [port]}).catch(error => failures.push(error));
+    const result = await pool.run({name, input, port}, [port]).catch(error => failures.push(error));
     mainPort.close();
     signal?.throwIfAborted();
     // The first failure is the cause: a read that fails also makes its file look damaged.
@@ -36,5 +27,5 @@ export function createWorkerPool(source: ByteSource, threads: number, niceIncrem
     return result as TaskResult<Name>;
   }
 
-  return {run, close: () => piscina.destroy()};
+  return {run, close: pool.close};
 }

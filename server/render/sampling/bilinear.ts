@@ -2,6 +2,7 @@ import {clamp} from '@skyperch/domain/numbers';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
 import type {Raster} from '@skyperch/server/render/sampling/field';
 import {pixelSize} from '@skyperch/server/render/sampling/layout';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 import {SCRATCH} from '@skyperch/server/render/sampling/scratch';
 
 /** Positions are 16.16 fixed-point pixel coordinates, which step twice as fast as floats. */
@@ -57,7 +58,7 @@ export function sampleValidNeighbors({values, width, height}: Raster, column: nu
 }
 
 /** Samples `raster` along one view row. `xs` and `ys` are the projected positions of the columns in `knots`, with linear interpolation between them. */
-export function sampleBilinear(raster: Raster, knots: Int32Array, xs: Float32Array, ys: Float32Array): Float32Array {
+export const sampleBilinear = preventInlining((raster: Raster, knots: Int32Array, xs: Float32Array, ys: Float32Array): Float32Array => {
   const width = raster.width | 0;
   const start = raster.values.byteOffset >> 2;
   locateKnots(raster, knots.length, xs, ys);
@@ -77,7 +78,7 @@ export function sampleBilinear(raster: Raster, knots: Int32Array, xs: Float32Arr
     }
   }
   return samples;
-}
+});
 
 /** The slow path of `sampleDisplaced`: a source beyond the raster is clamped to its edge, and a missing source falls back to the undisplaced value. */
 function sampleDisplacedAtEdge(raster: Raster, column: number, row: number, sourceColumn: number, sourceRow: number): number {

@@ -7,7 +7,7 @@ export interface Block extends PixelBox {
   grid: ViewGrid;
 }
 
-/** Returns one value per pixel of `row`, counted from the top of the block. The next call overwrites the array. */
+/** Returns one value per pixel of `row`, counted from the top of the block. No row may be skipped or read after a later one, and the next call overwrites the array. */
 export type RowReader = (row: number) => Float32Array;
 
 /**

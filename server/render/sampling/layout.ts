@@ -30,7 +30,7 @@ export function toPixel(layout: Layout, {x, y}: Point): Point {
 /** The part of a box that the layout holds, which may be empty. */
 export function windowWithin({width, height}: Layout, left: number, top: number, right: number, bottom: number): PixelBox {
   const corner = {left: clamp(left, 0, width), top: clamp(top, 0, height)};
-  return {...corner, width: clamp(right, corner.left, width) - corner.left, height: clamp(bottom, corner.top, height) - corner.top};
+  return {width: clamp(right, corner.left, width) - corner.left, height: clamp(bottom, corner.top, height) - corner.top, ...corner};
 }
 
 /** The layout of a window once each `shrink.x` by `shrink.y` of its pixels have become one. */

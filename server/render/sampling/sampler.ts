@@ -1,8 +1,8 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import {sampleBilinear} from '@skyperch/server/render/sampling/bilinear';
 import {memoizeRow, type Block, type RowReader} from '@skyperch/server/render/sampling/block';
-import {readRaster, type Field, type Raster} from '@skyperch/server/render/sampling/field';
-import {pixelSize, toPixel, windowWithin, type Layout, type Point} from '@skyperch/server/render/sampling/layout';
+import {createValueRowReader, readRaster, type Field, type Raster} from '@skyperch/server/render/sampling/field';
+import {pixelSize, shrunkLayout, toPixel, windowWithin, type Layout, type Point} from '@skyperch/server/render/sampling/layout';
 import {Mesh} from '@skyperch/server/render/sampling/mesh';
 import type {ViewGrid} from '@skyperch/server/render/viewGrid';
 
@@ -60,7 +60,10 @@ export class Sampler {
   }
 
   sample(field: Field): RowReader {
-    return this.resample(this.read(field));
+    const alignedWindow = this.findAlignedWindow(field.layout);
+    if (!alignedWindow) return this.resample(this.read(field));
+    // Without interpolation no raster is needed: each row goes from the file to the painter while it is in the CPU cache.
+    return memoizeRow(this.block, createValueRowReader(field, alignedWindow, this.getShrinkFactor(field.layout)));
   }
 
   /** Reads the window of `getWindow` at about the view’s resolution. */
@@ -93,7 +96,7 @@ export class Sampler {
   }
 
   /** The index in `raster` of the block’s first pixel, if all of the block’s pixels coincide with pixels of `raster`, as on the satellite’s own grid. */
-  protected findAlignedOffset(raster: Raster): number | null {
+  protected findAlignedOffset(raster: Layout): number | null {
     const {left, top, width, height} = this.block;
     const corners = SAMPLE_FRACTIONS.map(fraction => {
       const pixel = toPixel(raster, this.project(left + fraction * width, top + fraction * height) ?? {x: NaN, y: NaN});
@@ -103,5 +106,15 @@ export class Sampler {
     const isAligned = corners.every(({x, y}) => Math.hypot(x - column, y - row) < PIXEL_TOLERANCE);
     const isInside = column >= 0 && row >= 0 && column + width <= raster.width && row + height <= raster.height;
     return isAligned && isInside ? row * raster.width + column : null;
+  }
+
+  /** The window of `layout` whose averaged pixels are exactly the block’s pixels, if there is one. */
+  private findAlignedWindow(layout: Layout): PixelBox | null {
+    const shrink = this.getShrinkFactor(layout);
+    const averagedLayout = shrunkLayout(layout, {left: 0, top: 0, width: layout.width, height: layout.height}, shrink);
+    const offset = this.findAlignedOffset(averagedLayout);
+    if (offset === null) return null;
+    const [left, top] = [(offset % averagedLayout.width) * shrink.x, Math.floor(offset / averagedLayout.width) * shrink.y];
+    return windowWithin(layout, left, top, left + this.block.width * shrink.x, top + this.block.height * shrink.y);
   }
 }

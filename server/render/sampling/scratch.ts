@@ -1,5 +1,7 @@
-/** The arena for all rasters of one task. Untouched pages use no memory, and reuse avoids growth between garbage collections. */
+/** The arena for all pixel data of one task. Untouched pages use no memory, and reuse avoids growth between garbage collections. */
 export const SCRATCH = new Float32Array(2 ** 27);
+
+const scratchCounts = new Uint16Array(SCRATCH.buffer);
 
 let allocatedBytes = 0;
 
@@ -10,6 +12,17 @@ export function allocateFloats(length: number): Float32Array {
   return floats;
 }
 
-export function releaseFloats(): void {
+/** Like `allocateFloats`, for 16-bit counts. The memory is padded to a multiple of four counts. */
+export function allocateCounts(length: number): Uint16Array {
+  return new Uint16Array(SCRATCH.buffer, allocateFloats(2 * Math.ceil(length / 4)).byteOffset, length);
+}
+
+/** Copies `length` counts between two results of `allocateCounts`, without the subarray that `set` would need. */
+export function copyCounts(source: Uint16Array, sourceIndex: number, target: Uint16Array, targetIndex: number, length: number): void {
+  const start = (source.byteOffset >> 1) + sourceIndex;
+  scratchCounts.copyWithin((target.byteOffset >> 1) + targetIndex, start, start + length);
+}
+
+export function releaseScratch(): void {
   allocatedBytes = 0;
 }

@@ -1,6 +1,7 @@
 import {NO_COLOR, packColor, saturate, type RowPainter} from '@skyperch/server/render/painting/painter';
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 import {createIlluminationModel} from '@skyperch/server/render/trueColor/haze';
 import {sampleSharpAndSoft} from '@skyperch/server/render/trueColor/sharpen';
 
@@ -22,7 +23,7 @@ const [colors] = createIntegerRows(1);
 
 const applyToneCurve = (reflectance: number): number => TONE_CURVE[(saturate(reflectance * (1 / WHITE_REFLECTANCE)) * TONE_STEPS) | 0];
 
-function paintRow(width: number): Int32Array {
+const paintRow = preventInlining((width: number): Int32Array => {
   for (let index = 0; index < width; index++) {
     const hazyRed = reds[index] * gains[index];
     // Ratio sharpening: the 1 km channels are scaled by red divided by its own 1 km mean.
@@ -36,7 +37,7 @@ function paintRow(width: number): Int32Array {
     colors[index] = Number.isNaN(green) ? NO_COLOR : packColor(applyToneCurve(red), applyToneCurve(green), applyToneCurve(blue));
   }
   return colors;
-}
+});
 
 /** Daytime natural color from channels 1, 2 and 3. */
 export function createDayPainter(scene: Scene): RowPainter {

@@ -16,14 +16,14 @@ export const nightEarth: Field = {
   layout: NIGHT_EARTH_LAYOUT,
   fill: 256,
   valueOfCount: Float32Array.from({length: 256}, (_, count) => count),
-  readRows: (window, takeRow) => {
+  *readRows(window) {
     const {width, height} = NIGHT_EARTH_LAYOUT;
     bytes ??= brotliDecompressSync(readFileSync(NIGHT_EARTH_FILE), {chunkSize: width * height + 1});
     const counts = new Uint16Array(window.width);
     for (let row = window.top; row < window.top + window.height; row++) {
       const start = row * width + window.left;
       counts.set(bytes.subarray(start, start + window.width));
-      takeRow(counts);
+      yield counts;
     }
   },
 };

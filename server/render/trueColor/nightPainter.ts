@@ -4,6 +4,7 @@ import {mixColors, NO_COLOR, packColor, saturate, type RowPainter} from '@skyper
 import type {Scene} from '@skyperch/server/render/painting/scene';
 import {createTablePainter} from '@skyperch/server/render/painting/tablePainter';
 import {createFloatRows, createIntegerRows} from '@skyperch/server/render/sampling/block';
+import {preventInlining} from '@skyperch/server/render/sampling/preventInlining';
 import {Sampler} from '@skyperch/server/render/sampling/sampler';
 import {LAND, nightEarth, toNightEarth} from '@skyperch/server/render/trueColor/nightEarth';
 import {pixelToGround} from '@skyperch/server/render/viewGrid';
@@ -32,19 +33,19 @@ function getClearSkyTemperature(latitude: number, sunLatitude: number): number {
   return interpolate(291, 271, saturate((Math.abs(latitude - sunLatitude / 2) - 20) / 40));
 }
 
-function computeColdness(width: number): Float32Array {
+const computeColdness = preventInlining((width: number): Float32Array => {
   for (let index = 0; index < width; index++) coldnesses[index] = (clearSkies[index] - longwaves[index]) / (clearSkies[index] - WHITE_TEMPERATURE);
   return coldnesses.subarray(0, width);
-}
+});
 
-function compositeRow(width: number): Int32Array {
+const compositeRow = preventInlining((width: number): Int32Array => {
   for (let index = 0; index < width; index++) {
     const stratus = (longwaves[index] - shortwaves[index] - MIN_STRATUS_DIFFERENCE) / (MAX_STRATUS_DIFFERENCE - MIN_STRATUS_DIFFERENCE);
     const low = mixColors(grounds[index] || WATER, LOW_CLOUD, 0.9 * saturate(stratus) * saturate((longwaves[index] - MIN_STRATUS_TEMPERATURE) * 0.05));
     colors[index] = Number.isNaN(stratus + coldnesses[index]) ? NO_COLOR : mixColors(low, clouds[index] | OPAQUE, (clouds[index] >>> 24) * (1 / 255));
   }
   return colors;
-}
+});
 
 function createGroundPainter({block}: Scene): RowPainter {
   const sampler = new Sampler(block, (column, row) => {

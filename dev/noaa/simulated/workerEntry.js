@@ -1,5 +1,0 @@
-// A worker thread does not inherit the main thread's TypeScript loader.
-import {register} from 'tsx/esm/api';
-
-register();
-export default (await import('@skyperch/dev/noaa/simulated/worker')).default;
