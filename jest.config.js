@@ -1,5 +1,8 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
+// The same device zone on every machine, and one with daylight saving time.
+process.env.TZ = 'America/Chicago';
+
 // The d3 packages and their dependency internmap ship ES modules, so they join the preset's list of packages to transform.
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', '(?!(d3-|internmap|'));
 

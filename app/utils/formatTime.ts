@@ -1,11 +1,10 @@
+import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {HOUR, MINUTE} from '@skyperch/domain/time';
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {format} from 'date-fns/format';
 
 /** An instant, or its ISO 8601 text. */
 type Time = number | string;
-
-/** Unlike the zone name 'UTC', this offset needs no Intl call. */
-const UTC_OFFSET = 'Z';
 
 /** On Hermes, creating an Intl formatter is a slow native call, and the Viewer formats a time for every frame of the loop. */
 const zoneNameFormatters = new Map<string, Intl.DateTimeFormat>();
@@ -25,14 +24,19 @@ function getZoneName(time: Time, timeZone: string): string {
   return words[words.length - 1];
 }
 
+/** `formatInTimeZone` is unsuitable: it is an hour off for a UTC time that the device's zone skips at the start of daylight saving time. */
+function formatInUtc(time: Time, pattern: string): string {
+  return format(new UTCDateMini(time), pattern);
+}
+
 /** "18:41 UTC" */
 export function formatUtc(time: Time, pattern: string = 'HH:mm'): string {
-  return `${formatInTimeZone(time, UTC_OFFSET, pattern)} UTC`;
+  return `${formatInUtc(time, pattern)} UTC`;
 }
 
 /** "18Z" */
 export function formatZuluHour(time: Time): string {
-  return `${formatInTimeZone(time, UTC_OFFSET, 'HH')}Z`;
+  return `${formatInUtc(time, 'HH')}Z`;
 }
 
 /** "1:41 PM EST" */
