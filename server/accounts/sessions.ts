@@ -1,12 +1,19 @@
 import {NO_ENTITLEMENT, tierAt} from '@skyperch/domain/accounts/entitlement';
 import type {Session, Tokens} from '@skyperch/domain/accounts/signIn';
 import {ApiError} from '@skyperch/domain/errors';
-import {HOUR, toIsoTime, type Clock} from '@skyperch/domain/time';
+import {HOUR, SECOND, toIsoTime, type Clock} from '@skyperch/domain/time';
 import type {Account, AccountStore} from '@skyperch/server/accounts/accountStore';
 import {errors, jwtVerify, SignJWT} from 'jose';
+import {LRUCache} from 'lru-cache';
 import {createHash, createHmac, createSecretKey, randomBytes, randomUUID} from 'node:crypto';
 
 const ACCESS_TOKEN_LIFETIME = HOUR;
+
+interface AccessTokenClaims {
+  sid: string;
+  /** In seconds since the epoch. */
+  exp: number;
+}
 
 export interface Sessions {
   /** Signs in the owner of a proven address, making the account if it is new. */
@@ -28,6 +35,8 @@ function sessionIdOf(refreshToken: string): string {
 
 export function createSessions(store: AccountStore, secret: string, clock: Clock): Sessions {
   const key = createSecretKey(createHmac('sha256', secret).update('access tokens').digest());
+  // A Viewer sends the same token every few seconds, and `jwtVerify` queues behind image encoding in the libuv thread pool.
+  const verifiedClaims = new LRUCache<string, AccessTokenClaims>({max: 20_000});
 
   async function issueTokens(refreshToken: string): Promise<Tokens> {
     const expiry = new Date(clock.now() + ACCESS_TOKEN_LIFETIME);
@@ -35,8 +44,11 @@ export function createSessions(store: AccountStore, secret: string, clock: Clock
   }
 
   async function readSessionId(accessToken: string): Promise<string> {
+    const cachedClaims = verifiedClaims.get(accessToken);
+    if (cachedClaims && clock.now() < cachedClaims.exp * SECOND) return cachedClaims.sid;
     try {
-      const {payload} = await jwtVerify<{sid: string}>(accessToken, key, {algorithms: ['HS256'], currentDate: new Date(clock.now())});
+      const {payload} = await jwtVerify<AccessTokenClaims>(accessToken, key, {algorithms: ['HS256'], currentDate: new Date(clock.now())});
+      verifiedClaims.set(accessToken, payload);
       return payload.sid;
     } catch (error) {
       if (error instanceof errors.JWTExpired) throw new ApiError('token_expired', 'This access token has expired. Refresh it.');

@@ -54,6 +54,13 @@ describeContract('sign-in by code', ({send, pass}) => {
 describeContract('a session', ({send, signIn, pass}) => {
   const REVOKED = {status: 401, body: {code: 'session_revoked'}};
 
+  it('rejects an access token that was accepted before it expired', async () => {
+    const session = await signIn('free');
+    expect((await send('GET /entitlement', undefined, session)).status).toBe(200);
+    pass(DAY);
+    expect(await send('GET /entitlement', undefined, session)).toMatchObject({status: 401, body: {code: 'token_expired'}});
+  });
+
   it('can be refreshed after two idle years, and again when the reply was lost', async () => {
     const session = await signIn('free');
     pass(730 * DAY);

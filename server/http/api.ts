@@ -17,6 +17,8 @@ import type {IncomingMessage, Server, ServerResponse} from 'node:http';
 export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, Logger, ZodTypeProvider>;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Compressing this much takes about a millisecond, whereas the libuv thread pool can be busy encoding images for a hundred. */
+const SYNC_COMPRESSION_BYTES = 96 * 1024;
 
 /** Logs the route's pattern and never its address, whose query can hold coordinates and signatures. */
 function logReply(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
@@ -44,7 +46,7 @@ export async function createApi({settings, clock, log}: Omit<ServerContext, 'dat
   // Any site may call: credentials travel in a header and never in a cookie.
   await api.register(cors, {methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: ['retry-after'], maxAge: 7200});
   await api.register(rateLimit, {max: settings.REQUESTS_PER_MINUTE, timeWindow: MINUTE});
-  await api.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
+  await api.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false, syncThreshold: SYNC_COMPRESSION_BYTES});
 
   await addOpenApi(api);
   for (const capability of capabilities) capability.addRoutes?.(api);
