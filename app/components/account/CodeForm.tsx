@@ -37,6 +37,11 @@ export function CodeForm({email, onChangeEmail}: CodeFormProps): ReactNode {
   const submitForm = (): void => void handleSubmit(verifyCode)();
   const resendCode = (): void => resendMutation.mutate(email, {onSuccess: handleCodeResent, onError: showError});
 
+  // The number pad on iOS has no return key.
+  function submitIfComplete(text: string): void {
+    if (codeSchema.safeParse(text).success) submitForm();
+  }
+
   return (
     <Column gap={12}>
       <FormInput
@@ -48,6 +53,7 @@ export function CodeForm({email, onChangeEmail}: CodeFormProps): ReactNode {
         autoFocus
         enterKeyHint="go"
         style={CODE_STYLE}
+        onChangeText={submitIfComplete}
         onSubmitEditing={submitForm}
       />
       <Button label="Verify and sign in" kind="primary" busy={verifyMutation.isPending} onPress={submitForm} />

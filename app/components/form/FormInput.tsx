@@ -17,10 +17,15 @@ interface FormInputProps<Values extends FieldValues> extends TextInputProps {
 }
 
 /** A react-hook-form text input with its label and validation error. */
-export function FormInput<Values extends FieldValues>({control, name, label, style, ...inputProps}: FormInputProps<Values>): ReactNode {
+export function FormInput<Values extends FieldValues>({control, name, label, style, onChangeText, ...inputProps}: FormInputProps<Values>): ReactNode {
   const {field, fieldState} = useController({control, name});
   const [isFocused, setIsFocused] = useState(false);
   const handleFocus = (): void => setIsFocused(true);
+
+  function handleChangeText(text: string): void {
+    field.onChange(text);
+    onChangeText?.(text);
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -38,10 +43,9 @@ export function FormInput<Values extends FieldValues>({control, name, label, sty
         ref={field.ref}
         aria-label={label}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={handleChangeText}
         onFocus={handleFocus}
         onBlur={handleBlur}
-
         style={[INPUT_STYLE, colors, style]}
         {...inputProps}
       />

@@ -35,7 +35,6 @@ function SearchField({label, placeholder, query, onSearch, onClear}: SearchField
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-
         value={query}
         onChangeText={onSearch}
         onFocus={focus.open}
@@ -43,7 +42,6 @@ function SearchField({label, placeholder, query, onSearch, onClear}: SearchField
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-
         maxLength={60}
         style={INPUT_STYLE}
       />

@@ -72,7 +72,7 @@ export function RegionMap({satellite, initialBounds, selection, onSelect}: Regio
   }
 
   return (
-    <Box testID="region-map" flex={1} onLayout={handleLayout}>
+    <Box testID="region-map" flex={1} overflow="hidden" onLayout={handleLayout}>
       <MapCanvas map={map} />
       {isReady && mode === 'draw' && <RectangleDrawer onDraw={selectPoints} />}
       {isReady && (

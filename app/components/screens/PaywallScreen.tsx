@@ -6,6 +6,7 @@ import {TierComparison} from '@skyperch/app/components/paywall/TierComparison';
 import {BodyText, ReadoutText} from '@skyperch/app/components/text';
 import {ToolArt} from '@skyperch/app/components/tools/ToolArt';
 import {TOOL_NAMES} from '@skyperch/app/content/tools';
+import {useIsNarrowForText} from '@skyperch/app/hooks/useIsNarrowForText';
 import {useRuntime} from '@skyperch/app/hooks/useRuntime';
 import {useSidePanelLayout} from '@skyperch/app/hooks/useSidePanelLayout';
 import {useSyncOnFocus} from '@skyperch/app/sync/useSync';
@@ -52,6 +53,7 @@ function FeatureOverview(): ReactNode {
 export function PaywallScreen(): ReactNode {
   const {bottom} = useSafeAreaInsets();
   const hasTwoColumns = useSidePanelLayout();
+  const isPanelPinned = !useIsNarrowForText();
   // The user may have subscribed on another device since the last sync.
   useSyncOnFocus();
   useResumeAfterUpgrade();
@@ -72,12 +74,15 @@ export function PaywallScreen(): ReactNode {
   }
   return (
     <Column flex={1}>
-      <ScrollingPage p={16}>
+      <ScrollingPage p={16} gap={16}>
         <FeatureOverview />
+        {!isPanelPinned && <PurchasePanel />}
       </ScrollingPage>
-      <Box px={16} pt={12} pb={bottom} bg="surface" borderTopWidth={1} borderColor="rule">
-        <PurchasePanel />
-      </Box>
+      {isPanelPinned && (
+        <Box px={16} pt={12} pb={bottom} bg="surface" borderTopWidth={1} borderColor="rule">
+          <PurchasePanel />
+        </Box>
+      )}
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import {useAllowedChoices, useViewer} from '@skyperch/app/viewer/useViewer';
 import {DEFAULT_PRODUCT, findProduct} from '@skyperch/domain/products/catalog';
 import {SATELLITES, satelliteSchema, type Satellite} from '@skyperch/domain/satellites';
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {shallow} from 'zustand/shallow';
 
 const SATELLITE_CHOICES = satelliteSchema.options.map(value => ({value, label: SATELLITES[value].name}));
@@ -20,8 +21,9 @@ interface PickerPillProps {
 }
 
 function PickerPill({subject, value, onPress}: PickerPillProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   // On a narrow screen a long name gives way before a short one does.
-  const flexShrink = value.length > 9 ? 1 : 0;
+  const flexShrink = value.length * fontScale > 9 ? 1 : 0;
   return (
     <Tappable
       aria-label={`${subject}: ${value}`}
