@@ -20,6 +20,8 @@ export default defineConfig({
     timezoneId: 'America/Chicago',
     // Requests that pass a service worker bypass page.route(). Offline tests opt in with test.use().
     serviceWorkers: 'block',
+    // On a busy machine a sliding sheet can stall, pass for stable, and then move away under the click.
+    reducedMotion: 'reduce',
     actionTimeout: 30 * SECOND,
     screenshot: 'only-on-failure',
   },

@@ -98,7 +98,6 @@ export class MapPage {
     const newest = state.loops[0].at(-1);
     const keepsProjection = !newest && state.satellite === this.state.satellite && state.forceMercator === this.state.forceMercator;
     const projection = keepsProjection ? this.paneGrid.projection : createProjection(newest?.satellite ?? state.satellite, newest, state.forceMercator);
-    document.body.hidden = false;
     this.state = state;
     // The displayed frame stays until its replacement is decoded, unless the projection changes.
     if (projection.key !== this.paneGrid.projection.key) this.loop.update({...state, loops: [[]]});
@@ -121,7 +120,8 @@ export class MapPage {
     const trackedPosition = step && this.state.cameraTrack?.[step.scanTime];
     if (trackedPosition) this.camera.centerOn(trackedPosition);
     this.paneGrid.show(step, this.state);
-    this.boundaryDelay.update(step !== undefined);
+    // `forceMercator` is for maps without imagery, which have no frame to wait for.
+    this.boundaryDelay.update(step === undefined && !this.state.forceMercator);
   }
 
   private showBoundaries(): void {
@@ -137,6 +137,8 @@ export class MapPage {
     const layout = this.getLayout(projection);
     // A hidden page has zero size. Keeping the previous size preserves the camera.
     const {width, height} = layout.width * layout.height > 0 ? layout : this.paneGrid.layout;
+    // OpenLayers warns about a displayed map that has never had a size.
+    document.body.hidden = this.state === INITIAL_STATE || width * height === 0;
     // OpenLayers cancels a zoom or a kinetic pan when the padding changes, so new padding waits for `handleCameraIdle`.
     const {padding} = this.camera.isMovedByUser() ? this.paneGrid.layout : layout;
     if (this.paneGrid.arrange({...layout, width, height, padding})) this.camera.applyTarget();

@@ -9,8 +9,22 @@ export interface FrameMoment {
   liveNow?: number;
 }
 
-export function isInForce({validFrom, validTo}: Validity, instant: number): boolean {
-  return Date.parse(validFrom) <= instant && (validTo === null || instant < Date.parse(validTo));
+/** From `startTime` up to, but not including, `endTime`. */
+export interface ValidityPeriod {
+  startTime: number;
+  endTime: number;
+}
+
+export function parseValidity({validFrom, validTo}: Validity): ValidityPeriod {
+  return {startTime: Date.parse(validFrom), endTime: validTo === null ? Infinity : Date.parse(validTo)};
+}
+
+export function containsInstant({startTime, endTime}: ValidityPeriod, instant: number): boolean {
+  return startTime <= instant && instant < endTime;
+}
+
+export function isInForce(feature: Validity, instant: number): boolean {
+  return containsInstant(parseValidity(feature), instant);
 }
 
 /** The newest frame of a live loop stands for the present, so that a warning never waits for the next scan. */

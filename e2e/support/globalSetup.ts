@@ -1,14 +1,12 @@
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {exportDevWebsite} from '@skyperch/dev/commands/expo';
 import {spawnDevServer} from '@skyperch/dev/testing/spawnDevServer';
-
-/** A spring afternoon on the Plains, so that every run sees the same weather in daylight. */
-const START_TIME = '2027-05-06T20:32:00Z';
 
 /** Starts the one server that the tests share. Set E2E_URL to use one that is already running, or E2E_SHARP for imagery fit for screenshots. */
 export default async function globalSetup(): Promise<(() => Promise<void>) | undefined> {
   if (process.env.E2E_URL) return undefined;
   process.env.WEBSITE_DIR = await exportDevWebsite();
-  const server = await spawnDevServer(['--now', START_TIME, ...(process.env.E2E_SHARP ? [] : ['--coarse'])], {RENDER_AHEAD_VIEWS: '0'});
+  const server = await spawnDevServer(['--now', TEST_START_TIME, ...(process.env.E2E_SHARP ? [] : ['--coarse'])], {RENDER_AHEAD_VIEWS: '0'});
   process.env.E2E_URL = server.url;
   return server.stop;
 }

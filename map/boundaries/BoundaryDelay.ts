@@ -10,11 +10,11 @@ export class BoundaryDelay {
   constructor(private readonly onEnd: () => void) {}
 
   /** Call whenever the panes are updated. The first call starts the timeout. */
-  update(hasFrame: boolean): void {
+  update(isWaitingForFrame: boolean): void {
     if (this.hasEnded) return;
     this.timer ??= setTimeout(() => this.end(), FIRST_FRAME_TIMEOUT);
     // The frame is painted in the first animation frame, and is on screen by the second.
-    if (hasFrame) requestAnimationFrame(() => requestAnimationFrame(() => this.end()));
+    if (!isWaitingForFrame) requestAnimationFrame(() => requestAnimationFrame(() => this.end()));
   }
 
   private end(): void {

@@ -1,6 +1,6 @@
 import {FLASH_LIFETIME, unpackFeatures} from '@skyperch/domain/overlays/featureBatches';
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
-import {overlayInstant, presenceOnFrame, type FrameMoment} from '@skyperch/domain/overlays/validity';
+import {containsInstant, overlayInstant, parseValidity, presenceOnFrame, type FrameMoment, type ValidityPeriod} from '@skyperch/domain/overlays/validity';
 import {memoizeWeakly} from '@skyperch/map/memoize';
 
 export interface FrameTime extends FrameMoment {
@@ -18,19 +18,15 @@ export interface FrameFeature {
 }
 
 /** A feature with its validity parsed. Parsing tens of thousands of dates on every step would drop frames. */
-export interface TimedFeature {
+export interface TimedFeature extends ValidityPeriod {
   feature: OverlayFeature;
-  startTime: number;
-  endTime: number;
 }
 
 // A long loop has a batch for each model hour, so each is unpacked only when it is first shown.
 const unpackWindBatch = memoizeWeakly((batch: OverlayFeature): FrameFeature[] => unpackFeatures([batch]).map(feature => ({feature})));
 
 export function toTimedFeatures(features: OverlayFeature[]): TimedFeature[] {
-  return features
-    .flatMap(feature => (feature.properties.kind === 'flash-batch' ? unpackFeatures([feature]) : feature))
-    .map(feature => ({feature, startTime: Date.parse(feature.validFrom), endTime: feature.validTo === null ? Infinity : Date.parse(feature.validTo)}));
+  return features.flatMap(feature => (feature.properties.kind === 'flash-batch' ? unpackFeatures([feature]) : feature)).map(feature => ({feature, ...parseValidity(feature)}));
 }
 
 /** Returns an id that all versions of one warning, storm or station share. */
@@ -66,7 +62,7 @@ function selectWarnings(warnings: TimedFeature[], time: FrameTime): FrameFeature
 
 function selectInForce(features: TimedFeature[], time: FrameTime): FrameFeature[] {
   const instant = overlayInstant(time);
-  return features.filter(({startTime, endTime}) => startTime <= instant && instant < endTime);
+  return features.filter(feature => containsInstant(feature, instant));
 }
 
 /** Returns those of one layer's `features` that the frame at `time` shows. */

@@ -1,3 +1,4 @@
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {decodeMp4, getColorDistance, getPixel, SHOULD_TEST_MP4, type DecodedAnimation, type Rgb} from '@skyperch/dev/testing/decodeAnimation';
 import {testSettings} from '@skyperch/dev/testing/testContext';
 import type {Tier} from '@skyperch/domain/tiers';
@@ -13,7 +14,7 @@ import {once} from 'node:events';
 import sharp from 'sharp';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 
-const NOW = Date.parse('2027-05-06T20:32:00Z');
+const NOW = Date.parse(TEST_START_TIME);
 const WAIT_OPTIONS = {timeout: 20_000};
 const COLORS = {red: [200, 30, 30], green: [30, 200, 30], blue: [30, 30, 200], white: [255, 255, 255], black: [0, 0, 0]} satisfies Record<string, Rgb>;
 type ColorName = keyof typeof COLORS;

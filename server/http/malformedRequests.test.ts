@@ -1,10 +1,10 @@
 import {testFavorite, testRegion, testSession} from '@skyperch/dev/accounts/backendClient';
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {startDevServer} from '@skyperch/dev/server/startDevServer';
 import {errorReplySchema} from '@skyperch/domain/errors';
 import fc from 'fast-check';
 import {afterAll, expect, test} from 'vitest';
 
-const START_TIME = '2027-05-06T20:32:00Z';
 const PROPERTY_OPTIONS = {seed: 20270506, numRuns: 60, endOnFailure: true};
 const VALID_RECORD = {...testFavorite(), ...testRegion()};
 
@@ -22,8 +22,8 @@ const VALID_PARAMETERS = {
   bbox: '-99,34,-96,36',
   line: '35,-100,36,-95',
   radiusKm: '20',
-  time: START_TIME,
-  times: START_TIME,
+  time: TEST_START_TIME,
+  times: TEST_START_TIME,
 };
 const TYPED_PARAMETERS = ['sat', 'product', 'lat', 'lon', 'bbox', 'line', 'radiusKm', 'time', 'times', 'from', 'to', 'count', 'level', 'parallax'];
 const UNPARSABLE_VALUES = ['NaN', '12abc', '0x10', '1,,2', '2027-02-30T00:00:00Z', '\u0000'];
@@ -49,7 +49,7 @@ const malformedText = fc.oneof(
 );
 const malformedJson = fc.oneof(malformedText, fc.jsonValue({maxDepth: 2}), fc.constantFrom('\ud800', 2 ** 53, [[]], [{}]));
 
-const server = await startDevServer({now: Date.parse(START_TIME), detail: 0.1, environment: {RENDER_AHEAD_VIEWS: '0', RENDER_THREADS: '1'}});
+const server = await startDevServer({now: Date.parse(TEST_START_TIME), detail: 0.1, environment: {RENDER_AHEAD_VIEWS: '0', RENDER_THREADS: '1'}});
 afterAll(server.stop);
 
 const {paths} = await (await fetch(`${server.url}/openapi.json`)).json();

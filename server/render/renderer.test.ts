@@ -10,7 +10,8 @@ import {STANDARD_ATMOSPHERE} from '@skyperch/server/parallax/modelAtmosphere';
 import {createRenderer} from '@skyperch/server/render/createRenderer';
 import {groundToPixel, mercatorGrid, pixelToGround} from '@skyperch/server/render/viewGrid';
 import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
-import {afterAll, describe, expect, test, vi} from 'vitest';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {afterAll, describe, expect, onTestFinished, test, vi} from 'vitest';
 
 const OKLAHOMA_CITY = {lat: 35.47, lon: -97.52};
 const NOON = Date.parse('2027-05-06T18:30Z');
@@ -81,6 +82,15 @@ describe('sampling', () => {
     expect(getPixel(await render('c02', [stripes], {grid}), CENTER)).toEqual(getPixel(await render('c02', [mean]), CENTER));
   });
 
+  test.each([1, 2])('on the satellite’s own grid, each pixel keeps its position when shrunk by %i', async factor => {
+    const isMarked = (x, y) => (7 * x + 13 * y) % 31 === 0;
+    const image = await source.addImage(abiGrid('east', 'M1', 600), 2, (column, row) => Number(isMarked(Math.floor(column / factor), Math.floor(row / factor))));
+    const picture = await render('c02', [image], {grid: resizeGrid(await renderer.footprint(image), 600 / factor)});
+
+    const points = Array.from({length: picture.width * picture.height}, (_, index) => ({x: index % picture.width, y: Math.floor(index / picture.width)}));
+    expect(points.find(point => getPixel(picture, point)[0] > 128 !== isMarked(point.x, point.y))).toBeUndefined();
+  });
+
   test('enlarging interpolates between source pixels', async () => {
     const edge = await source.addImage(SMALL_GRID, 2, column => (column < 20 ? 0.1 : 0.9));
     const picture = await render('c02', [edge], {grid: resizeGrid(await renderer.footprint(edge), 400)});
@@ -143,6 +153,19 @@ describe('failures', () => {
     const outage = new Error('connection reset');
     readInto.mockRejectedValueOnce(outage);
     await expect(renderer.footprint(image)).rejects.toBe(outage);
+  });
+
+  test('a read that is pending when its task fails does not corrupt the next render', async () => {
+    const image = await source.addImage(abiGrid('east', 'M1', 1200), 13, (column, row) => 250 + 40 * Math.sin(column * row));
+    const grid = await renderer.footprint(image);
+    const expected = await render('c13', [image], {grid});
+    const damagedFile = source.addFile(source.getBytes(image.file).slice().fill(0, 100_000, 101_000));
+    readInto.mockImplementation((...request) => sleep(2).then(() => source.readInto(...request)));
+    onTestFinished(() => readInto.mockReset());
+
+    await expect(render('c13', [{channel: 13, file: damagedFile}], {grid})).rejects.toThrow(/chunk at offset/);
+
+    expect(Buffer.compare((await render('c13', [image], {grid})).data, expected.data)).toBe(0);
   });
 
   test('an aborted render stops reading', async () => {

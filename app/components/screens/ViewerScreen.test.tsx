@@ -5,6 +5,7 @@ import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
 import {createFrameList} from '@skyperch/dev-app/testing/testFrames';
 import {createTestMapPage} from '@skyperch/dev-app/testing/testMapPage';
 import {cannedTransport} from '@skyperch/dev-app/testing/testServices';
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {ApiError} from '@skyperch/domain/errors';
 import {MINUTE} from '@skyperch/domain/time';
 import {focusManager} from '@tanstack/react-query';
@@ -15,7 +16,7 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 
 jest.mock('expo-keep-awake');
 
-const AFTERNOON = Date.parse('2027-05-06T20:32:00Z');
+const AFTERNOON = Date.parse(TEST_START_TIME);
 const NIGHT = Date.parse('2027-05-06T07:02:00Z');
 
 let now;

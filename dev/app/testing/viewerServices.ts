@@ -4,8 +4,9 @@ import {createTestDevice} from '@skyperch/dev-app/testing/testDevice';
 import {createFrameList, type FramesParams} from '@skyperch/dev-app/testing/testFrames';
 import {createTestMapPage, type TestMapPage} from '@skyperch/dev-app/testing/testMapPage';
 import {cannedTransport, type CannedReplies} from '@skyperch/dev-app/testing/testServices';
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 
-export const NOW = Date.parse('2027-05-06T20:32:00Z');
+export const NOW = Date.parse(TEST_START_TIME);
 
 interface ViewerServices {
   page: TestMapPage;

@@ -1,9 +1,10 @@
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {createSimulatedGrids} from '@skyperch/dev/noaa/grids/simulatedGrids';
 import {stormsAt} from '@skyperch/dev/noaa/scene/weather';
 import {startGridServer, type GridServer} from '@skyperch/dev/testing/gridServer';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 
-const clock = {now: () => Date.parse('2027-05-06T20:32Z')};
+const clock = {now: () => Date.parse(TEST_START_TIME)};
 const grids = createSimulatedGrids(clock, 0.2);
 const [strongestStorm] = stormsAt(clock.now()).sort((first, second) => second.strength - first.strength);
 let server: GridServer;

@@ -1,3 +1,4 @@
+import {TEST_START_TIME} from '@skyperch/dev/clock';
 import {FEED_ADDRESSES} from '@skyperch/dev/noaa/feeds/addresses';
 import {writeZone} from '@skyperch/dev/noaa/feeds/alerts';
 import {writeProbSevere} from '@skyperch/dev/noaa/feeds/probSevere';
@@ -16,7 +17,7 @@ import {describe, expect, test} from 'vitest';
 
 type Mutate = (text: string) => string;
 
-const NOW = Date.parse('2027-05-06T20:32Z');
+const NOW = Date.parse(TEST_START_TIME);
 const RUN_OPTIONS = {seed: 20270506, numRuns: 30};
 const INVALID_TOKENS = ['', 'null', '[]', '{}', '"x"', '-1', '0', '1e999', '9'.repeat(400), 'NaN', '__proto__', '\u0000', '<', '"', ',', '\n'];
 
