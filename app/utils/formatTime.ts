@@ -1,6 +1,6 @@
 import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {HOUR, MINUTE} from '@skyperch/domain/time';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import {format} from 'date-fns/format';
 
 /** An instant, or its ISO 8601 text. */
@@ -24,7 +24,7 @@ function getZoneName(time: Time, timeZone: string): string {
   return words[words.length - 1];
 }
 
-/** `formatInTimeZone` is unsuitable: it is an hour off for a UTC time that the device's zone skips at the start of daylight saving time. */
+/** date-fns-tz is unsuitable: it is an hour off for a UTC time that the device's zone skips at the start of daylight saving time. */
 function formatInUtc(time: Time, pattern: string): string {
   return format(new UTCDateMini(time), pattern);
 }
@@ -42,7 +42,8 @@ export function formatZuluHour(time: Time): string {
 /** "1:41 PM EST" */
 export function formatLocal(time: Time, pattern: string = 'h:mm a zzz', timeZone: string = getDeviceTimeZone()): string {
   const patternWithZone = pattern.replace('zzz', () => `'${getZoneName(time, timeZone)}'`);
-  return formatInTimeZone(time, timeZone, patternWithZone);
+  // `formatInTimeZone` does the same, but imports all of date-fns.
+  return format(toZonedTime(time, timeZone), patternWithZone);
 }
 
 /** "3 min ago" */

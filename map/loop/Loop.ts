@@ -16,12 +16,16 @@ interface LoopDisplay {
   show: (step: Step | undefined) => void;
 }
 
+/** A step that is this many milliseconds late during a gesture means that the device cannot keep up. */
+const MAX_STEP_DELAY = 20;
+
 const getBaseTileUrls = memoizeWeakly((picture: TiledPicture) => getTileUrls(picture, 0));
 
 /** Loads and decodes tiles for the player, and reports the displayed frame and the load states to the app. */
 export class Loop implements StepSource {
   steps: Step[] = [];
   private state?: MapState;
+  private isOverloaded = false;
   private readonly player = new Player(this, () => this.showCurrentStep());
   private readonly report: Send;
 
@@ -91,10 +95,12 @@ export class Loop implements StepSource {
   }
 
   decode(required: Step[], ahead: Step[]): void {
-    const viewports = this.display.getViewports();
+    const isPanning = this.state?.playing === true && this.display.isCameraMoving();
+    // An overloaded device decodes at half resolution until the gesture ends.
+    this.isOverloaded = isPanning && (this.isOverloaded || this.player.lastStepDelay > MAX_STEP_DELAY);
+    const viewports = this.display.getViewports().map(({extent, resolution}) => ({extent, resolution: this.isOverloaded ? 2 * resolution : resolution}));
     // While a playing loop is panned, decoding again for each new crop would delay the next steps.
-    const keepOutdated = this.state?.playing && this.display.isCameraMoving();
-    for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports), {keepOutdated})) {
+    for (const decoding of this.bitmaps.prepare(getVisiblePictures(required, viewports), getVisiblePictures(ahead, viewports), {keepOutdated: isPanning})) {
       void decoding.then(() => {
         this.player.refresh();
         this.showCurrentStep();

@@ -12,6 +12,8 @@ export interface StepSource {
 /** Schedules the steps. A step replaces the previous one only after it is decoded, so the map never goes blank. */
 export class Player {
   shown?: Step;
+  /** How many milliseconds after its due time the playing loop last advanced. */
+  lastStepDelay = 0;
   private steps: Step[] = [];
   /** An instant instead of an index, so that it stays valid when the steps change. Null means the newest. */
   private position: number | null = null;
@@ -74,7 +76,8 @@ export class Player {
   private advance(step: Step, isLast: boolean): void {
     // Scheduling from `dueAt` prevents drift. After a stall, scheduling from `now` prevents a burst.
     const now = performance.now();
-    const start = now - this.dueAt < getStepDuration(this.fps, false) ? this.dueAt : now;
+    this.lastStepDelay = now - this.dueAt;
+    const start = this.lastStepDelay < getStepDuration(this.fps, false) ? this.dueAt : now;
     this.scheduleAdvance(start + getStepDuration(this.fps, isLast));
     this.show(step);
   }
