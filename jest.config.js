@@ -1,4 +1,5 @@
 import expoPreset from 'jest-expo/jest-preset.js';
+import process from 'node:process';
 
 // The same device zone on every machine, and one with daylight saving time.
 process.env.TZ = 'America/Chicago';

@@ -1,5 +1,5 @@
-import {postRequest, requestPrefetch, type ByteRange} from '@skyperch/server/render/pool/fileRequests';
-import {DamagedFileError, type SourceFile} from '@skyperch/server/sources/sourceFile';
+import {postRequest, requestPrefetch} from '@skyperch/server/render/pool/fileRequests';
+import {DamagedFileError, type ByteRange, type SourceFile} from '@skyperch/server/sources/sourceFile';
 import type {MessagePort} from 'node:worker_threads';
 
 const PAGE_BYTES = 64 * 1024;

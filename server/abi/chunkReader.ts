@@ -3,9 +3,8 @@ import type {BlockingFile, PendingRead} from '@skyperch/server/abi/blockingFile'
 import {decodeChunk, MAX_CHUNK_PIXELS, type ChunkStorage} from '@skyperch/server/abi/chunkDecoder';
 import {findChunkIndex, listChunks, type Chunk} from '@skyperch/server/abi/chunkIndex';
 import type {HdfFile} from '@skyperch/server/abi/hdfFile';
-import type {ByteRange} from '@skyperch/server/render/pool/fileRequests';
 import {allocateCounts, copyCounts} from '@skyperch/server/render/sampling/scratch';
-import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, type ByteRange} from '@skyperch/server/sources/sourceFile';
 
 /** Consecutive chunks that one byte range covers. */
 interface ChunkRun extends ByteRange {

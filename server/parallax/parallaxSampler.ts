@@ -54,7 +54,8 @@ export class ParallaxSampler extends Sampler {
   override resample(raster: Raster): RowReader {
     const offset = this.findAlignedOffset(raster);
     if (offset !== null) return memoizeRow(this.block, row => sampleAlignedRow(raster, offset + row * raster.width, this.readDisplacements(row)));
-    return memoizeRow(this.block, row => sampleDisplaced(raster, this.mesh.knots, this.xs(row), this.ys(row), this.readDisplacements(row)));
+    const {mesh, xs, ys} = this.getPositions();
+    return memoizeRow(this.block, row => sampleDisplaced(raster, mesh.knots, xs(row), ys(row), this.readDisplacements(row)));
   }
 
   /** Extends the range away from the subsatellite point, to where the clouds above the block appear. */

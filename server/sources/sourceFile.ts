@@ -5,7 +5,13 @@ export interface SourceFile {
   version: string;
 }
 
-/** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. They may be shared: do not change or transfer them. */
+/** From `start` up to, but not including, `end`. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Resolves to exactly the bytes from `start` up to `end`, or up to the file's end if that comes first. */
 export type ReadRange = (file: SourceFile, start: number, end: number, signal?: AbortSignal) => Promise<Uint8Array>;
 
 /** Like `ReadRange`, but copies the bytes from `start` into `target` without an intermediate buffer. Resolves to the number of bytes copied. */

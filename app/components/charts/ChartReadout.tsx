@@ -17,7 +17,7 @@ export function toValueText(items: ReadoutItem[]): string {
 /** The values at a chart's cursor. It sits above the chart, where the finger does not cover it. */
 export function ChartReadout({items}: {items: ReadoutItem[]}): ReactNode {
   return (
-    <Row alignItems="flex-start" flexWrap="wrap" justifyContent="space-between" gap={4}>
+    <Row alignItems="flex-start" flexWrap="wrap" justifyContent="space-between" gap={8}>
       {items.map(({label, value, color, minWidth = 56}) => (
         <Column key={label} minWidth={minWidth}>
           <CaptionText color="text.faint">{label}</CaptionText>

@@ -2,7 +2,7 @@ import {DRAWING_COLORS} from '@skyperch/app/theme/drawingColors';
 import {launchFieldApp, type FieldApp} from '@skyperch/dev-app/testing/launchFieldApp';
 import type {LatLon} from '@skyperch/domain/geo/coordinates';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo, Keyboard} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
@@ -132,11 +132,9 @@ test('announces its toast to screen readers', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining('Keep the stroke on the Earth'));
 });
 
-test('shows only the text field above a landscape keyboard', async () => {
+test('drops the dialog’s title to fit the text field above a landscape keyboard', async () => {
   await openTextDialog();
-  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   fireEvent(screen.getByText('Add text'), 'layout', {nativeEvent: {layout: {width: 844, height: 181}}});
-  isKeyboardVisible.mockRestore();
   expect(screen.queryByText('Add text')).toBeNull();
   expect(screen.getByLabelText('Label')).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import type {RecordKind} from '@skyperch/domain/sync/records';
 import type {Tier} from '@skyperch/domain/tiers';
 import type {ViewerState} from '@skyperch/domain/viewerState';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {randomUUID} from 'expo-crypto';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
@@ -118,6 +119,19 @@ describe('Favorites', () => {
 
     expect(await screen.findByText(/^You have 25 favorites/)).toBeOnTheScreen();
   });
+});
+
+test('the View picker folds a long list of regions', async () => {
+  const {records} = await launchSignedInApp('pro');
+  act(() => {
+    for (let index = 0; index < 13; index++) records.addRecord('regions', {id: randomUUID(), name: `Region ${index}`, bbox: [-103, 34, -93, 40]});
+  });
+  await pressText('CONUS');
+  expect(screen.queryByText('Region 12')).toBeNull();
+
+  await pressText('Saved regions');
+
+  expect(screen.getByText('Region 12')).toBeVisible();
 });
 
 describe('Region editor', () => {

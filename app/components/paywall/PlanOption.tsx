@@ -18,7 +18,7 @@ export function PlanOption({offer, discountPercent, isSelected, onSelect}: PlanO
   const colors: TappableProps = isSelected ? {bg: 'accent.tint', borderColor: 'accent'} : {borderColor: 'border'};
   return (
     <Tappable role="radio" aria-checked={isSelected} onPress={selectPlan} flexGrow={1} minWidth="48%" px={12} py={8} radius="card" borderWidth={2} {...colors}>
-      <Row flexWrap="wrap" justifyContent="space-between">
+      <Row flexWrap="wrap" justifyContent="space-between" gap={4}>
         <HeavyBodyText>{PLAN_NAMES[offer.plan]}</HeavyBodyText>
         {discountPercent > 0 && <HeavyCaptionText color="success">Save {discountPercent}%</HeavyCaptionText>}
       </Row>

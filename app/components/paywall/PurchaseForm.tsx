@@ -4,13 +4,12 @@ import {useAccountStatus} from '@skyperch/app/accounts/useAccountStatus';
 import {usePlanOffers, usePurchase} from '@skyperch/app/accounts/useBilling';
 import {Button} from '@skyperch/app/components/content/Button';
 import {RequestStatus} from '@skyperch/app/components/content/RequestStatus';
-import {Box, Column} from '@skyperch/app/components/core';
+import {Column, Row} from '@skyperch/app/components/core';
 import {FormError} from '@skyperch/app/components/form/FormError';
 import {PlanOption} from '@skyperch/app/components/paywall/PlanOption';
 import {PurchasesUnavailable} from '@skyperch/app/components/paywall/PurchasesUnavailable';
 import {computeDiscountPercent, formatPrice} from '@skyperch/app/components/paywall/prices';
 import {CaptionText} from '@skyperch/app/components/text';
-import {useIsNarrowForText} from '@skyperch/app/hooks/useIsNarrowForText';
 import {type Entitlement, type Plan, TRIAL_DAYS} from '@skyperch/domain/accounts/entitlement';
 import {type ReactNode, useState} from 'react';
 
@@ -26,7 +25,6 @@ export function PurchaseForm({billing}: {billing: BillingService}): ReactNode {
   const offersQuery = usePlanOffers(billing);
   const purchase = usePurchase(billing);
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
-  const planDirection = useIsNarrowForText() ? 'column' : 'row';
 
   const offers = offersQuery.data;
   if (!offers) return <RequestStatus query={offersQuery} />;
@@ -38,11 +36,11 @@ export function PurchaseForm({billing}: {billing: BillingService}): ReactNode {
 
   return (
     <Column gap={8}>
-      <Box role="radiogroup" aria-label="Plan" flexDirection={planDirection} gap={8}>
+      <Row role="radiogroup" aria-label="Plan" alignItems="stretch" flexWrap="wrap" gap={8}>
         {offers.map(offer => (
           <PlanOption key={offer.plan} offer={offer} discountPercent={computeDiscountPercent(offer, offers)} isSelected={offer === selectedOffer} onSelect={setSelectedPlan} />
         ))}
-      </Box>
+      </Row>
       <Button label={user ? purchaseLabel : 'Sign in to start free trial'} kind="primary" busy={purchase.isPending} onPress={startPurchase} />
       <FormError message={purchase.error?.message} />
       <CaptionText color="text.secondary" align="center">

@@ -31,6 +31,9 @@ const FOLDED_GROUPS: ListedGroup[] = ['hemisphere', 'ocean', 'region', 'subregio
 // A search for a state also finds its cities and regions, and the state itself should lead.
 const SEARCHED_GROUPS: ListedGroup[] = ['wide', 'meso', 'state', 'ocean', 'metro', 'subregion', 'region', 'hemisphere'];
 
+/** A longer list would delay the screen and push "Draw a custom region" out of reach. */
+const MAX_UNFOLDED_REGIONS = 12;
+
 function searchViews(query: string): View[] {
   return VIEWS.filter(({id, name, states = []}) => matchesSearch(query, [id, name, VIEW_ALIASES[id], ...states, ...states.map(stateName)]));
 }
@@ -49,6 +52,8 @@ export function ViewPicker({regions, onEditRegion, ...choosing}: ViewPickerProps
   const isSearching = query.trim() !== '';
   const foundViews = searchViews(query);
   const foundRegions = regions.filter(region => matchesSearch(query, [region.name, 'custom']));
+  const regionRows = foundRegions.map(region => <RegionRow key={region.id} region={region} onEdit={onEditRegion} {...choosing} />);
+  const foldsRegions = !isSearching && regions.length > MAX_UNFOLDED_REGIONS;
   const addRegion = (): void => onEditRegion();
 
   const rowsOf = (group: ListedGroup, look: {leading: ReactNode} | {pl: number}): ReactNode[] =>
@@ -83,9 +88,13 @@ export function ViewPicker({regions, onEditRegion, ...choosing}: ViewPickerProps
       {!isSearching && <PickerSection title="Closer, at full resolution">{FOLDED_GROUPS.map(folderOf)}</PickerSection>}
       {(!isSearching || foundRegions.length > 0) && (
         <PickerSection title={VIEW_GROUP_TITLES.custom}>
-          {foundRegions.map(region => (
-            <RegionRow key={region.id} region={region} onEdit={onEditRegion} {...choosing} />
-          ))}
+          {foldsRegions ? (
+            <ViewFolder title="Saved regions" leading={<RowIcon name="crop-outline" />} isLocked={tier !== 'pro'} startsOpen={false}>
+              {regionRows}
+            </ViewFolder>
+          ) : (
+            regionRows
+          )}
           {!isSearching && <ListRow title="Draw a custom region" titleColor="accent" leading={<RowIcon name="add" />} onPress={addRegion} />}
         </PickerSection>
       )}

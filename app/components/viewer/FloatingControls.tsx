@@ -35,6 +35,7 @@ function RailAndNotices({layout}: {layout: ControlLayout}): ReactNode {
   const {railPosition, legendPosition} = layout;
   const {AboveLoop} = useModeParts();
   const hasMode = useViewerSession('mode') !== null;
+  const isCardOpen = useViewerSession('isCardOpen');
   const isSideBySide = railPosition === 'right' && legendPosition === 'bottom';
   const stackDirection = railPosition === 'right' ? 'column' : 'column-reverse';
   // In every layout the notices are as wide as the loop controls below them.
@@ -48,7 +49,10 @@ function RailAndNotices({layout}: {layout: ControlLayout}): ReactNode {
       )}
       <Column pointerEvents="box-none" gap={4} {...noticesLayout}>
         <BadgeRow />
-        {!hasMode && <LoopNotices />}
+        {/* Hidden instead of unmounted, so that a dismissed notice stays dismissed. */}
+        <Column pointerEvents="box-none" gap={4} style={{display: hasMode || isCardOpen ? 'none' : 'flex'}}>
+          <LoopNotices />
+        </Column>
         {COMPANIONS.map((Companion, index) => (
           <Companion key={index} />
         ))}

@@ -1,5 +1,5 @@
 import type {PrefetchRange, ReadInto, SourceFile} from '@skyperch/server/sources/sourceFile';
-import {DamagedFileError} from '@skyperch/server/sources/sourceFile';
+import {DamagedFileError, type ByteRange} from '@skyperch/server/sources/sourceFile';
 import type {MessagePort} from 'node:worker_threads';
 
 // HDF5 reads synchronously, but bytes arrive on the main thread. So a worker posts a request and sleeps until it is answered in shared memory.
@@ -7,11 +7,6 @@ import type {MessagePort} from 'node:worker_threads';
 export interface ByteSource {
   readInto: ReadInto;
   prefetchRange: PrefetchRange;
-}
-
-export interface ByteRange {
-  start: number;
-  end: number;
 }
 
 type BlockingRequest = {kind: 'read'; file: SourceFile; reads: {start: number; target: Uint8Array}[]} | {kind: 'damage'; file: SourceFile; reason: string};

@@ -9,6 +9,13 @@ import type {ViewGrid} from '@skyperch/server/render/viewGrid';
 /** Maps a position on the view grid to a field’s projection, or to null where the projection is undefined. */
 export type Projection = (column: number, row: number) => Point | null;
 
+/** The projected position of each pixel of a block. `xs` and `ys` give one value per knot of `mesh`. */
+interface ProjectedPositions {
+  mesh: Mesh;
+  xs: RowReader;
+  ys: RowReader;
+}
+
 /** Pixel centers within this distance, in pixels, are treated as equal. */
 const PIXEL_TOLERANCE = 0.02;
 const SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
@@ -26,25 +33,25 @@ function getMedianPixelSpan({width, height}: ViewGrid, project: Projection): Poi
   return {x: getMedian('x'), y: getMedian('y')};
 }
 
+function projectBlock(block: Block, project: Projection): ProjectedPositions {
+  const mesh = new Mesh(block, (column, row) => {
+    const point = project(column, row);
+    return point && [point.x, point.y];
+  });
+  return {mesh, xs: mesh.createKnotReader(0), ys: mesh.createKnotReader(1)};
+}
+
 /** Resamples fields of one projection onto a block: box averaging where the view is coarser than the field, bilinear interpolation where it is finer. */
 export class Sampler {
   protected readonly block: Block;
   private readonly project: Projection;
-  protected readonly mesh: Mesh;
   private readonly span: Point;
-  protected readonly xs: RowReader;
-  protected readonly ys: RowReader;
+  private positions: ProjectedPositions | undefined;
 
   constructor(block: Block, project: Projection) {
     this.block = block;
     this.project = project;
-    this.mesh = new Mesh(block, (column, row) => {
-      const point = project(column, row);
-      return point && [point.x, point.y];
-    });
     this.span = getMedianPixelSpan(block.grid, project);
-    this.xs = this.mesh.createKnotReader(0);
-    this.ys = this.mesh.createKnotReader(1);
   }
 
   /** The approximate fraction of a layout’s area that the whole view covers. */
@@ -76,8 +83,9 @@ export class Sampler {
     const shrink = this.getShrinkFactor(layout);
     const [[west, east], [south, north]] = [this.getSourceRange(0), this.getSourceRange(1)];
     const [first, last] = [toPixel(layout, {x: west, y: north}), toPixel(layout, {x: east, y: south})];
+    const {mesh} = this.getPositions();
     // Pixels between the last node and the limb lie outside the nodes' range.
-    const padding = 0.5 - PIXEL_TOLERANCE + margin + (this.mesh.hasNullNodes ? 3 * this.mesh.step : 0);
+    const padding = 0.5 - PIXEL_TOLERANCE + margin + (mesh.hasNullNodes ? 3 * mesh.step : 0);
     const alignment = Math.max(margin, 1);
     const getStart = (axis: keyof Point): number => Math.floor((first[axis] / shrink[axis] - padding) / alignment) * alignment * shrink[axis];
     const getEnd = (axis: keyof Point): number => Math.ceil(last[axis] / shrink[axis] + padding) * shrink[axis];
@@ -86,13 +94,19 @@ export class Sampler {
 
   resample(raster: Raster): RowReader {
     const offset = this.findAlignedOffset(raster);
-    if (offset === null) return memoizeRow(this.block, row => sampleBilinear(raster, this.mesh.knots, this.xs(row), this.ys(row)));
-    return row => raster.values.subarray(offset + row * raster.width, offset + row * raster.width + this.block.width);
+    if (offset !== null) return row => raster.values.subarray(offset + row * raster.width, offset + row * raster.width + this.block.width);
+    const {mesh, xs, ys} = this.getPositions();
+    return memoizeRow(this.block, row => sampleBilinear(raster, mesh.knots, xs(row), ys(row)));
+  }
+
+  /** Computed on first use, because a block on the satellite’s own grid needs none. */
+  protected getPositions(): ProjectedPositions {
+    return (this.positions ??= projectBlock(this.block, this.project));
   }
 
   /** The projected coordinates that the block samples, along x (`axisIndex` 0) or y (1). */
   protected getSourceRange(axisIndex: number): [min: number, max: number] {
-    return this.mesh.getRange(axisIndex);
+    return this.getPositions().mesh.getRange(axisIndex);
   }
 
   /** The index in `raster` of the block’s first pixel, if all of the block’s pixels coincide with pixels of `raster`, as on the satellite’s own grid. */
