@@ -43,13 +43,17 @@ function createSignalReader(scene: Scene, channels: Record<number, RowReader>, s
   return memoizeRow(scene.block, row => computeShortwaveReflectance(channels[7](row), channels[13](row), sunCosines(row)));
 }
 
+function isSolarSignal(signal: Signal): boolean {
+  return 'channel' in signal && isSolarChannel(signal.channel);
+}
+
 /** Reads the channels of `recipe` and returns one reader for each of `signals`. */
 export function readSignals(scene: Scene, recipe: Recipe, signals: Signal[]): RowReader[] {
   const channels = scene.sample(recipeChannels(recipe));
-  const gains = recipe.kind === 'rgb' && recipe.sunNormalized ? createSunMesh(scene, getSunGain).createReader(0) : undefined;
+  const needsGains = recipe.kind === 'rgb' && recipe.sunNormalized && signals.some(isSolarSignal);
+  const gains = needsGains ? createSunMesh(scene, getSunGain).createReader(0) : undefined;
   return signals.map(signal => {
     const reader = createSignalReader(scene, channels, signal);
-    const isSolar = 'channel' in signal && isSolarChannel(signal.channel);
-    return gains && isSolar ? memoizeRow(scene.block, row => multiplyRow(reader(row), gains(row))) : reader;
+    return gains && isSolarSignal(signal) ? memoizeRow(scene.block, row => multiplyRow(reader(row), gains(row))) : reader;
   });
 }

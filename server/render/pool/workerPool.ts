@@ -4,7 +4,7 @@ import {createThreadPool} from '@skyperch/server/threads/threadPool';
 import {MessageChannel} from 'node:worker_threads';
 
 /** Far below V8's defaults. Pixels live outside the heap, and frequent collections free zlib's output buffers sooner. */
-const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024};
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 12};
 
 export interface WorkerPool {
   /** An abort fails the task's next read. That stops it within a row of chunks, without the cost of replacing its thread. */
