@@ -9,6 +9,8 @@ export interface ChunkIndex {
   rootAddress: number;
   chunkWidth: number;
   chunkHeight: number;
+  /** The bytes of the B-tree nodes read so far, by address. */
+  nodeCache: Map<number, Buffer>;
 }
 
 /** A stored chunk: its first pixel and its byte range. Bit n of `filterMask` is set if filter n was skipped. */
@@ -67,18 +69,23 @@ export function findChunkIndex(file: BlockingFile, headerAddress: number): Chunk
 
   const layout = findLayoutMessage(file, messages, flags & HEADER_FLAGS.creationOrder ? 6 : 4);
   if (layout?.[0] !== LAYOUT_VERSION || layout[1] !== CHUNKED_CLASS) return undefined;
-  return {rootAddress: readUint64(layout, 3), chunkHeight: layout.readUInt32LE(11), chunkWidth: layout.readUInt32LE(15)};
+  return {rootAddress: readUint64(layout, 3), chunkHeight: layout.readUInt32LE(11), chunkWidth: layout.readUInt32LE(15), nodeCache: new Map()};
+}
+
+function readNodeBytes(file: BlockingFile, address: number): Buffer {
+  const header = readBytes(file, address, NODE_HEADER_BYTES);
+  if (header.toString('latin1', 0, SIGNATURE_BYTES) !== 'TREE') throw new DamagedFileError(file.source, `it has no B-tree node at ${address}`);
+  return readBytes(file, address, NODE_HEADER_BYTES + header.readUInt16LE(6) * NODE_ENTRY_BYTES);
 }
 
 /** In a node above level 0, an entry's `start` is the address of a child node, and its pixel is the first one under that child. */
-function readNode(file: BlockingFile, address: number, parentLevel: number): {level: number; entries: Chunk[]} {
-  const header = readBytes(file, address, NODE_HEADER_BYTES);
-  const level = header[5];
-  if (header.toString('latin1', 0, SIGNATURE_BYTES) !== 'TREE' || level >= parentLevel) throw new DamagedFileError(file.source, `its B-tree node at ${address} is invalid`);
-  const entryCount = header.readUInt16LE(6);
-  const body = readBytes(file, address + NODE_HEADER_BYTES, entryCount * NODE_ENTRY_BYTES);
-  const entries = Array.from({length: entryCount}, (_, index) => {
-    const entry = body.subarray(index * NODE_ENTRY_BYTES);
+function readNode(file: BlockingFile, nodeCache: ChunkIndex['nodeCache'], address: number, parentLevel: number): {level: number; entries: Chunk[]} {
+  const bytes = nodeCache.get(address) ?? readNodeBytes(file, address);
+  nodeCache.set(address, bytes);
+  const level = bytes[5];
+  if (level >= parentLevel) throw new DamagedFileError(file.source, `its B-tree node at ${address} has level ${level} under a parent of level ${parentLevel}`);
+  const entries = Array.from({length: bytes.readUInt16LE(6)}, (_, index) => {
+    const entry = bytes.subarray(NODE_HEADER_BYTES + index * NODE_ENTRY_BYTES);
     const start = readUint64(entry, 32);
     return {start, end: start + entry.readUInt32LE(0), filterMask: entry.readUInt32LE(4), top: entry.readUInt32LE(8), left: entry.readUInt32LE(16)};
   });
@@ -86,16 +93,16 @@ function readNode(file: BlockingFile, address: number, parentLevel: number): {le
 }
 
 /** The stored chunks that overlap `window`, in row-major order. */
-export function listChunks(file: BlockingFile, {rootAddress, chunkWidth, chunkHeight}: ChunkIndex, window: PixelBox): Chunk[] {
+export function listChunks(file: BlockingFile, {rootAddress, chunkWidth, chunkHeight, nodeCache}: ChunkIndex, window: PixelBox): Chunk[] {
   const isAboveWindow = ({top}: Chunk): boolean => top + chunkHeight <= window.top;
   const isBelowWindow = ({top}: Chunk): boolean => top >= window.top + window.height;
   const overlapsColumns = ({left}: Chunk): boolean => left < window.left + window.width && left + chunkWidth > window.left;
 
   function visitNode(address: number, parentLevel: number): Chunk[] {
-    const {level, entries} = readNode(file, address, parentLevel);
+    const {level, entries} = readNode(file, nodeCache, address, parentLevel);
     if (level === 0) return entries.filter(chunk => !isAboveWindow(chunk) && !isBelowWindow(chunk) && overlapsColumns(chunk));
     const children = entries.slice(Math.max(entries.findLastIndex(isAboveWindow), 0)).filter(child => !isBelowWindow(child));
-    for (const {start} of children) file.prefetch(start, start + NODE_HEADER_BYTES);
+    for (const {start} of children) if (!nodeCache.has(start)) file.prefetch(start, start + NODE_HEADER_BYTES);
     return children.flatMap(({start}) => visitNode(start, level));
   }
   return visitNode(rootAddress, Infinity);

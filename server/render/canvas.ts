@@ -9,6 +9,11 @@ export interface Canvas {
   box: PixelBox;
 }
 
+export type PaintBlock = (canvas: Canvas, block: PixelBox) => Promise<void>;
+
+/** Resolves once the first `rowCount` rows of a canvas are painted. */
+export type WaitForRows = (rowCount: number) => Promise<unknown>;
+
 /** Fits any tile or local view, so pooled buffers are interchangeable. */
 const MIN_BUFFER_BYTES = 16 * 1024 * 1024;
 
@@ -21,21 +26,23 @@ function acquireCanvas(box: PixelBox): Canvas {
   return {pixels: pooledBuffer && pooledBuffer.byteLength >= byteLength ? pooledBuffer : new SharedArrayBuffer(byteLength), box};
 }
 
-/** Calls `paint` for every block of `level`, and `encode` for each tile once its blocks are complete. */
-export function paintTiles<Tile>(level: Level, paint: (canvas: Canvas, block: PixelBox) => Promise<void>, encode: (canvas: Canvas) => Promise<Tile>): Promise<Tile[]> {
-  async function paintTile(tile: PixelBox): Promise<Tile> {
-    const canvas = acquireCanvas(tile);
-    const blockTasks = splitIntoBlocks(level, tile).map(block => paint(canvas, block));
-    try {
-      await Promise.all(blockTasks);
-      return await encode(canvas);
-    } finally {
-      // After one task rejects, the others can still be writing to the buffer.
-      await Promise.allSettled(blockTasks);
-      bufferPool.push(canvas.pixels);
-    }
+/** Starts `paint` for every block of `tile`, and calls `read` at once, so that it can process the upper rows while the lower ones are painted. */
+export async function paintTile<Result>(level: Level, tile: PixelBox, paint: PaintBlock, read: (canvas: Canvas, waitForRows: WaitForRows) => Promise<Result>): Promise<Result> {
+  const canvas = acquireCanvas(tile);
+  const blocks = splitIntoBlocks(level, tile);
+  const blockTasks = blocks.map(block => paint(canvas, block));
+  try {
+    return await read(canvas, rowCount => Promise.all(blockTasks.filter((_, index) => blocks[index].top - tile.top < rowCount)));
+  } finally {
+    // After one task rejects, the others can still be writing to the buffer.
+    await Promise.allSettled(blockTasks);
+    bufferPool.push(canvas.pixels);
   }
-  return Promise.all(listTileBoxes(level).map(paintTile));
+}
+
+/** Calls `paint` for every block of `level`, and `encode` for each tile once its blocks are complete. */
+export function paintTiles<Tile>(level: Level, paint: PaintBlock, encode: (canvas: Canvas) => Promise<Tile>): Promise<Tile[]> {
+  return Promise.all(listTileBoxes(level).map(tile => paintTile(level, tile, paint, (canvas, waitForRows) => waitForRows(tile.height).then(() => encode(canvas)))));
 }
 
 export function paintOnCanvas({pixels, box}: Canvas, block: PixelBox, paint: RowPainter): void {

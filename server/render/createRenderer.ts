@@ -1,7 +1,7 @@
-import type {Level} from '@skyperch/domain/frames';
+import {tileBox, type Level} from '@skyperch/domain/frames';
 import {getMetadataRanges} from '@skyperch/server/abi/blockingFile';
 import {createAtmosphere} from '@skyperch/server/parallax/modelAtmosphere';
-import {paintTiles} from '@skyperch/server/render/canvas';
+import {paintTile, paintTiles, type PaintBlock} from '@skyperch/server/render/canvas';
 import {encodeJpeg, encodeWebp} from '@skyperch/server/render/encoding';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
 import {createWorkerPool} from '@skyperch/server/render/pool/workerPool';
@@ -17,10 +17,18 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
   // Lookups are short and latency-sensitive, so they have a pool of their own.
   const lookupPool = createWorkerPool(source, Math.min(threads, LOOKUP_THREADS));
 
-  async function renderLevel(job: FrameJob, level: Level, signal?: AbortSignal): Promise<EncodedPicture[]> {
-    const levelJob = {...job, grid: {...job.grid, width: level.width, height: level.height}};
-    const encode = level.width === job.grid.width ? encodeJpeg : encodeWebp;
-    return paintTiles(level, (canvas, box) => paintPool.run('paintImagery', {job: levelJob, canvas, box}, signal), encode);
+  function createBlockPainter(job: FrameJob, {width, height}: Level, signal?: AbortSignal): PaintBlock {
+    const levelJob = {...job, grid: {...job.grid, width, height}};
+    return (canvas, box) => paintPool.run('paintImagery', {job: levelJob, canvas, box}, signal);
+  }
+
+  function renderLevel(job: FrameJob, level: Level, signal?: AbortSignal): Promise<EncodedPicture[]> {
+    return paintTiles(level, createBlockPainter(job, level, signal), level.width === job.grid.width ? encodeJpeg : encodeWebp);
+  }
+
+  function renderPicture(job: FrameJob, signal?: AbortSignal): Promise<EncodedPicture> {
+    const level = {width: job.grid.width, height: job.grid.height, columns: 1, rows: 1};
+    return paintTile(level, tileBox(level, 0, 0), createBlockPainter(job, level, signal), encodeJpeg);
   }
 
   /** Prefetches the HDF5 metadata on the main thread, where requests for many files run concurrently. */
@@ -32,7 +40,7 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
 
   return {
     renderLevel,
-    renderPicture: async (job, signal) => (await renderLevel(job, {width: job.grid.width, height: job.grid.height, columns: 1, rows: 1}, signal))[0],
+    renderPicture,
     footprint: image => prefetchMetadata(image).then(() => lookupPool.run('footprint', image)),
     probe: (image, location) => minimumWithin(image, location, 0),
     minimumWithin,

@@ -1,4 +1,4 @@
-import type {Canvas} from '@skyperch/server/render/canvas';
+import type {Canvas, WaitForRows} from '@skyperch/server/render/canvas';
 import {joinJpegStrips, MCU_SIZE} from '@skyperch/server/render/joinJpegStrips';
 import type {EncodedPicture} from '@skyperch/server/render/renderer';
 import sharp, {type Sharp} from 'sharp';
@@ -14,12 +14,13 @@ function createImage({pixels, box}: Canvas, top: number = 0, height: number = bo
   return sharp(Buffer.from(pixels, top * rowBytes, height * rowBytes), {raw: {width: box.width, height, channels: 4}});
 }
 
-/** For the full-size level, where encoding time matters most. */
-export async function encodeJpeg(canvas: Canvas): Promise<EncodedPicture> {
+/** For the full-size level, where encoding time matters most. Pass `waitForRows` if `canvas` is still being painted. */
+export async function encodeJpeg(canvas: Canvas, waitForRows?: WaitForRows): Promise<EncodedPicture> {
   const {width, height} = canvas.box;
   const stripHeight = MCU_SIZE * Math.ceil(MAX_STRIP_PIXELS / width / MCU_SIZE);
-  const strips = Array.from({length: Math.ceil(height / stripHeight)}, (_, index) => {
+  const strips = Array.from({length: Math.ceil(height / stripHeight)}, async (_, index) => {
     const top = index * stripHeight;
+    await waitForRows?.(top + stripHeight);
     // Without optimized coding, every strip has the standard Huffman tables.
     return createImage(canvas, top, Math.min(stripHeight, height - top))
       .removeAlpha()

@@ -3,7 +3,7 @@ import type {TaskInput, TaskName, TaskResult} from '@skyperch/server/render/pool
 import {createThreadPool} from '@skyperch/server/threads/threadPool';
 import {MessageChannel} from 'node:worker_threads';
 
-/** Far below V8's defaults. Pixels live outside the heap, and frequent collections free zlib's output buffers sooner. */
+/** A quarter of V8's default. A larger young generation holds zlib's output buffers longer, and a smaller one adds major garbage collections. */
 const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 12};
 
 export interface WorkerPool {
