@@ -6,6 +6,7 @@ import {encodeJpeg, encodeWebp} from '@skyperch/server/render/encoding';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
 import {createWorkerPool} from '@skyperch/server/render/pool/workerPool';
 import type {ChannelFile, EncodedPicture, FrameJob, Renderer} from '@skyperch/server/render/renderer';
+import {loadNightEarth} from '@skyperch/server/render/trueColor/nightEarth';
 import {availableParallelism} from 'node:os';
 
 const LOOKUP_THREADS = 2;
@@ -13,6 +14,7 @@ const LOOKUP_THREADS = 2;
 const PAINT_NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 
 export function createRenderer({threads = availableParallelism(), ...source}: ByteSource & {threads?: number}): Renderer {
+  loadNightEarth();
   const paintPool = createWorkerPool(source, threads, PAINT_NICE_INCREMENT);
   // Lookups are short and latency-sensitive, so they have a pool of their own.
   const lookupPool = createWorkerPool(source, Math.min(threads, LOOKUP_THREADS));

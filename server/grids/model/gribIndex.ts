@@ -3,7 +3,6 @@ import type {ByteRange} from '@skyperch/server/sources/sourceFile';
 /** For example `12.1:734576:d=2023120100:UGRD:100 mb:anl:`. */
 const LINE_PATTERN = /^\s*[\d.]+:(\d+):d=\d+:([^:]+):([^:]+):/gm;
 
-/** The byte range of a message. `end` is exclusive. */
 /** Keyed by name and level, such as `UGRD:100 mb`. */
 export type GribIndex = Map<string, ByteRange>;
 
