@@ -39,10 +39,8 @@ export class MemorySource implements ByteSource {
 /** The pixels of `job` before encoding. */
 export async function renderRgba(renderer: Renderer, job: FrameJob): Promise<RgbaImage> {
   const {width, height} = job.grid;
-  const [data] = await paintTiles(
-    {width, height, columns: 1, rows: 1},
-    (canvas, box) => renderer.runTask('paintImagery', {job, canvas, box}),
-    ({pixels}) => Promise.resolve(new Uint8Array(pixels, 0, width * height * 4).slice()),
+  const [data] = await paintTiles({width, height, columns: 1, rows: 1}, {channels: 4, paint: (canvas, box) => renderer.runTask('paintImagery', {job, canvas, box})}, ({pixels}) =>
+    Promise.resolve(new Uint8Array(pixels, 0, width * height * 4).slice()),
   );
   return {width, height, data};
 }

@@ -1,7 +1,7 @@
 import {tileBox, type Level} from '@skyperch/domain/frames';
 import {getMetadataRanges} from '@skyperch/server/abi/blockingFile';
 import {createAtmosphere} from '@skyperch/server/parallax/modelAtmosphere';
-import {paintTile, paintTiles, type PaintBlock} from '@skyperch/server/render/canvas';
+import {paintTile, paintTiles, type BlockPainter} from '@skyperch/server/render/canvas';
 import {encodeJpeg, encodeWebp} from '@skyperch/server/render/encoding';
 import type {ByteSource} from '@skyperch/server/render/pool/fileRequests';
 import {createWorkerPool} from '@skyperch/server/render/pool/workerPool';
@@ -19,9 +19,9 @@ export function createRenderer({threads = availableParallelism(), ...source}: By
   // Lookups are short and latency-sensitive, so they have a pool of their own.
   const lookupPool = createWorkerPool(source, Math.min(threads, LOOKUP_THREADS));
 
-  function createBlockPainter(job: FrameJob, {width, height}: Level, signal?: AbortSignal): PaintBlock {
+  function createBlockPainter(job: FrameJob, {width, height}: Level, signal?: AbortSignal): BlockPainter {
     const levelJob = {...job, grid: {...job.grid, width, height}};
-    return (canvas, box) => paintPool.run('paintImagery', {job: levelJob, canvas, box}, signal);
+    return {channels: 3, paint: (canvas, box) => paintPool.run('paintImagery', {job: levelJob, canvas, box}, signal)};
   }
 
   function renderLevel(job: FrameJob, level: Level, signal?: AbortSignal): Promise<EncodedPicture[]> {

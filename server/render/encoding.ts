@@ -9,9 +9,9 @@ sharp.cache(false);
 /** libjpeg encodes an image on one thread, so an image above this size is encoded as parallel strips. */
 const MAX_STRIP_PIXELS = 950_000;
 
-function createImage({pixels, box}: Canvas, top: number = 0, height: number = box.height): Sharp {
-  const rowBytes = box.width * 4;
-  return sharp(Buffer.from(pixels, top * rowBytes, height * rowBytes), {raw: {width: box.width, height, channels: 4}});
+function createImage({pixels, box, channels}: Canvas, top: number = 0, height: number = box.height): Sharp {
+  const rowBytes = box.width * channels;
+  return sharp(Buffer.from(pixels, top * rowBytes, height * rowBytes), {raw: {width: box.width, height, channels}});
 }
 
 /** For the full-size level, where encoding time matters most. Pass `waitForRows` if `canvas` is still being painted. */
@@ -23,7 +23,6 @@ export async function encodeJpeg(canvas: Canvas, waitForRows?: WaitForRows): Pro
     await waitForRows?.(top + stripHeight);
     // Without optimized coding, every strip has the standard Huffman tables.
     return createImage(canvas, top, Math.min(stripHeight, height - top))
-      .removeAlpha()
       .jpeg({quality: 85, chromaSubsampling: '4:2:0', optimiseCoding: false})
       .toBuffer();
   });
@@ -32,7 +31,7 @@ export async function encodeJpeg(canvas: Canvas, waitForRows?: WaitForRows): Pro
 
 /** For the reduced levels, where transfer size matters most. */
 export async function encodeWebp(canvas: Canvas): Promise<EncodedPicture> {
-  return {contentType: 'image/webp', bytes: await createImage(canvas).removeAlpha().webp({quality: 70, effort: 2}).toBuffer()};
+  return {contentType: 'image/webp', bytes: await createImage(canvas).webp({quality: 70, effort: 2}).toBuffer()};
 }
 
 /** For overlays, which have transparency and a few flat colors that must match their legend exactly. */

@@ -81,7 +81,7 @@ describe('Hurricane Michael with parallax correction', () => {
   test('has no seams between blocks', async () => {
     const job = await createCorrectedJob();
     const box = {left: 0, top: 0, width: 500, height: 500};
-    const canvas = {box, pixels: new SharedArrayBuffer(500 * 500 * 4)};
+    const canvas = {box, channels: 4, pixels: new SharedArrayBuffer(500 * 500 * 4)};
     await renderer.runTask('paintImagery', {job, canvas, box});
     expect(getMaxDifference((await renderRgba(renderer, job)).data, new Uint8Array(canvas.pixels))).toBeLessThanOrEqual(1);
   });

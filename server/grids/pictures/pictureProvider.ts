@@ -56,7 +56,7 @@ export function createPictureProvider<Subject>(context: ImageryContext, source: 
     const paint = await context.sources.avoidingDamage(() => source.loadPainter(subject, urlTime - EXPIRY_MARGIN, signal));
     const level = describeGrid(viewGrid).levels[levelIndex];
     const grid = {...viewGrid, width: level.width, height: level.height};
-    return paintTiles(level, (canvas, box) => paint({canvas, block: {...box, grid}}), encodeLosslessWebp);
+    return paintTiles(level, {channels: 4, paint: (canvas, box) => paint({canvas, block: {...box, grid}})}, encodeLosslessWebp);
   });
 
   /** Loads the newest picture's data ahead of its tiles, so that a damaged file shows in this response as a layer error. */
