@@ -10,6 +10,7 @@ import type {ReadTile} from '@skyperch/server/export/paneImagery';
 import type {Api} from '@skyperch/server/http/api';
 import {askerOf} from '@skyperch/server/tiles/tileRoute';
 import type {TileStore} from '@skyperch/server/tiles/tileStore';
+import {setMaxListeners} from 'node:events';
 import PQueue from 'p-queue';
 
 /** `POST /export`: encodes a list of frames as an MP4. */
@@ -34,6 +35,8 @@ export function createExport(context: Pick<ServerContext, 'settings' | 'clock'>,
       const {caller, signal: disconnectSignal} = askerOf(reply);
       const timeoutSignal = AbortSignal.timeout(settings.EXPORT_TIMEOUT_SECONDS * SECOND);
       const signal = AbortSignal.any([disconnectSignal, timeoutSignal]);
+      // Each tile that is waiting for a render adds a listener.
+      setMaxListeners(Infinity, signal);
       try {
         const video = await queue.add(() => createVideo(request.body, caller, signal), {signal});
         reply.type('video/mp4').header('cache-control', 'no-store');

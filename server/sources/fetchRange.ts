@@ -2,6 +2,7 @@ import type {Settings} from '@skyperch/server/settings';
 import {getBucketTimeouts} from '@skyperch/server/sources/bucketRequest';
 import {fetchSource, type SourceResponse} from '@skyperch/server/sources/fetchSource';
 import type {SourceFile} from '@skyperch/server/sources/sourceFile';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
 const GONE_OR_REPLACED = [404, 412, 416];
 
@@ -21,6 +22,8 @@ async function readSpan(body: AsyncIterable<Uint8Array>, skip: number, length: n
     position += chunk.length;
     // Leaving early closes the connection, so a reply of the right length is read to its end.
     if (position > length) break;
+    // On a fast link, draining every download in one turn of the event loop would delay API requests by 50 ms or more.
+    await yieldToEventLoop();
   }
   if (position < length) throw new Error('The bucket cut its reply short');
   return span;
