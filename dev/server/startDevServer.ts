@@ -25,9 +25,10 @@ export interface DevServer {
   stop: () => Promise<void>;
 }
 
-type CleanUp = () => Promise<void>;
+export type CleanUp = () => Promise<void>;
 
-async function provideStorage({DATABASE_URL, CACHE_DIR = tmpdir()}: Environment, cleanUps: CleanUp[]): Promise<Environment> {
+/** Creates a cache directory, and a database unless DATABASE_URL names one. Appends their removal to `cleanUps`. */
+export async function provideStorage({DATABASE_URL, CACHE_DIR = tmpdir()}: Environment, cleanUps: CleanUp[]): Promise<Environment> {
   const scratch = DATABASE_URL ? undefined : await createScratchDatabase();
   if (scratch) cleanUps.push(scratch.drop);
   // Each run has a folder of its own, since two skies can hold different pictures for one scan time.
