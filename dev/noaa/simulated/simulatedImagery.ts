@@ -10,6 +10,7 @@ import {LRUCache} from 'lru-cache';
 
 const THREADS = 2;
 const KEPT_BYTES = 400e6;
+const MAX_CACHED_SCANS = 2000;
 const HEADER_BYTES = 65_536;
 /** A 16-bit count, plus the compressed quality flags and the padding of edge chunks. */
 const BYTES_PER_PIXEL = 2.05;
@@ -30,7 +31,7 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
     fetchMethod: (_address, _stale, {context: order}) => pools[Math.floor(order.start / SECTOR_CADENCE[order.grid.sector]) % THREADS].run(order),
   });
 
-  const filesOf = (scan: Scan): SkyFile[] => {
+  const listScanFiles = (scan: Scan): SkyFile[] => {
     const folder = scanFolder(scan);
     const nameOf = abiNamer(scan, 'L1b-Rad');
     return ALL_CHANNELS.map(channel => {
@@ -42,8 +43,11 @@ export function simulatedImagery(clock: Clock, detail: number = 1): SimulatedIma
     });
   };
 
+  // Every request lists at least an hour of scans, and formatting their names is most of its cost.
+  const filesByScan = new LRUCache<string, SkyFile[], Scan>({max: MAX_CACHED_SCANS, memoMethod: (_key, _stale, {context: scan}) => listScanFiles(scan)});
+
   return {
-    sky: prefix => scansUnder(prefix, clock.now()).flatMap(filesOf),
+    sky: prefix => scansUnder(prefix, clock.now()).flatMap(scan => filesByScan.memo(JSON.stringify(scan), {context: scan})),
     close: async () => void (await Promise.all(pools.map(pool => pool.close()))),
   };
 }
