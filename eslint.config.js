@@ -11,7 +11,7 @@ const ALLOWED_IMPORTS = {
   domain: ['domain/'],
   server: ['server/', 'domain/'],
   map: ['map/', 'domain/'],
-  app: ['app/', 'domain/', 'map/page$', 'map/messages/'],
+  app: ['app/', 'domain/', 'map/page$', 'map/data/', 'map/messages/'],
 };
 
 const workspaceBoundaries = Object.entries(ALLOWED_IMPORTS).map(([workspace, allowed]) => ({

@@ -5,15 +5,17 @@ import process from 'node:process';
 process.env.TZ = 'America/Chicago';
 
 // The d3 packages and their dependency internmap ship ES modules, so they join the preset's list of packages to transform.
-const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', '(?!(d3-|internmap|'));
+const presetIgnorePatterns = expoPreset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', '(?!(d3-|internmap|'));
+// The preset would compile these files again, although they ship as plain CommonJS.
+const PRECOMPILED_PATTERNS = ['/node_modules/.*/lib/commonjs/.*\\.js$', '/node_modules/react-native/Libraries/Renderer/implementations/'];
 
-const phone = platform => ({
+const createProject = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['app', 'dev/app'],
   testMatch: ['**/*.test.ts?(x)'],
-  transformIgnorePatterns,
-  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [...presetIgnorePatterns, ...PRECOMPILED_PATTERNS],
+  transform: {'\\.mjs$': 'babel-jest', '\\.mapdata$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/app/testing/setUpJest.ts'],
   // The worklets library ships this to pick its own files that need no native code.
@@ -21,4 +23,4 @@ const phone = platform => ({
 });
 
 // The default leaves one core idle, which halves the speed on two cores.
-export default {testTimeout: 120_000, maxWorkers: '100%', projects: [phone('ios'), phone('android')]};
+export default {testTimeout: 120_000, maxWorkers: '100%', projects: [createProject('ios'), createProject('android')]};

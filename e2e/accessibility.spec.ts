@@ -1,27 +1,18 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {freshEmail} from '@skyperch/dev/accounts/backendClient';
 import {openSignedIn} from '@skyperch/e2e/support/accounts';
-import {findScreenPoint, pressButton, selectRadio, setFrameCount} from '@skyperch/e2e/support/field';
+import {findSeriousViolations} from '@skyperch/e2e/support/axe';
+import {pressButton, selectRadio, setFrameCount, tapMap} from '@skyperch/e2e/support/field';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
 import {expect, test} from '@skyperch/e2e/support/test';
 import {STORM_TOP, STORM_VIEW} from '@skyperch/e2e/support/viewer';
 
-/** Waits for `visibleText`, then runs axe-core on the whole screen. The map's iframe holds only canvases and is skipped. */
+/** Waits for `visibleText`, then checks the whole screen. */
 async function expectAccessible(page: Page, visibleText: string | RegExp) {
   await expect(page.getByText(visibleText).filter({visible: true}).first()).toBeInViewport();
   // axe-core would measure contrast in the middle of a dialog's fade.
   await page.waitForFunction(() => document.getAnimations().every(({effect}) => effect?.getTiming().iterations === Infinity));
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({iframes: false, resultTypes: ['violations']})
-    .analyze();
-  const failures = violations.filter(({impact}) => impact === 'serious' || impact === 'critical').flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
-  expect.soft(failures, `Violations on the screen with ${visibleText}`).toEqual([]);
-}
-
-async function tapMap(page: Page, position = STORM_TOP) {
-  await page.mouse.click(...(await findScreenPoint(page, position)));
+  expect.soft(await findSeriousViolations(page), `Violations on the screen with ${visibleText}`).toEqual([]);
 }
 
 test('the Viewer, its sheets and its dialogs are accessible', async ({page, context}) => {
@@ -61,14 +52,14 @@ test('Draw and Measure are accessible', async ({page}) => {
   await pressButton(page, 'Draw');
   await expectAccessible(page, /\d UTC/);
   await selectRadio(page, 'Text');
-  await tapMap(page);
+  await tapMap(page, STORM_TOP);
   await expectAccessible(page, 'Add text');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Measure');
   await expect(page.getByRole('tablist')).toBeHidden();
-  await tapMap(page);
+  await tapMap(page, STORM_TOP);
   await tapMap(page, {lat: 40, lon: -85});
   await expectAccessible(page, /\d km/);
 });
@@ -121,7 +112,7 @@ test('cards, panes and side panels are accessible', async ({page}) => {
   await setFrameCount(page, 6);
   await pressButton(page, 'Pause');
 
-  await tapMap(page);
+  await tapMap(page, STORM_TOP);
   await expectAccessible(page, 'Official text');
   await pressButton(page, 'Official text');
   await expectAccessible(page, 'This tornado watch is simulated.');

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
 import {getColorDistance, type Rgb} from '@skyperch/dev/testing/decodeAnimation';
-import {dragPointer, findScreenPoint, pressButton, selectRadio, unprojectPoints, type ScreenPoint} from '@skyperch/e2e/support/field';
+import {dragPointer, findScreenPoint, pressButton, selectRadio, tapMap, unprojectPoints, type ScreenPoint} from '@skyperch/e2e/support/field';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
-import {expect, test} from '@skyperch/e2e/support/test';
+import {expect, sharePage, test} from '@skyperch/e2e/support/test';
 import sharp from 'sharp';
 
 const MAGENTA: Rgb = [255, 61, 242];
@@ -30,17 +30,20 @@ async function readScreenPixel(page: Page, [x, y]: ScreenPoint) {
 }
 
 test.describe('Measure', () => {
-  // At this size one pixel is about 4 km.
-  test.use({viewport: SCREEN_SIZES.desktop});
+  sharePage(async page => {
+    // At this size one pixel is about 4 km.
+    await page.setViewportSize(SCREEN_SIZES.desktop);
+    await openPausedViewer(page);
+  });
 
   test.beforeEach(async ({page}) => {
-    await openPausedViewer(page);
     await startMode(page, 'Measure');
-    await page.mouse.click(...(await findScreenPoint(page, {lat: 35, lon: -97})));
+    await tapMap(page, {lat: 35, lon: -97});
     await expect(page.getByText('Tap the next point')).toBeVisible();
-    await page.mouse.click(...(await findScreenPoint(page, {lat: 36, lon: -97})));
+    await tapMap(page, {lat: 36, lon: -97});
     await expect(page.getByRole('list', {name: 'Legs'})).toBeVisible();
   });
+  test.afterEach(({page}) => pressButton(page, 'Done'));
 
   test('acceptance 9: two points 1° of latitude apart measure about 111 km', async ({page}) => {
     expect(await readTotalKilometers(page)).toBeCloseTo(111, -1);

@@ -1,25 +1,13 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {setFrameCount} from '@skyperch/e2e/support/field';
-import {expect, test} from '@skyperch/e2e/support/test';
+import {findDrawnPixel, getLayerCanvas} from '@skyperch/e2e/support/layerCanvas';
+import {expect, sharePage, test} from '@skyperch/e2e/support/test';
 import {getLoopSlider, waitForLoop} from '@skyperch/e2e/support/viewer';
 
 const getLayerRow = (page: Page, name: string) => page.getByRole('listitem', {name, exact: true});
 
-const getLayerCanvas = (page: Page, layerId: string) => page.frameLocator('iframe').locator(`[data-layer-id="${layerId}"]`);
-
 async function openLayersSheet(page: Page) {
   await page.getByRole('button', {name: /^Layers, /}).click();
-}
-
-/** Returns the topmost non-transparent pixel. It reads a copy, because Chromium warns about repeated readbacks of one canvas. */
-function findDrawnPixel(canvas: Locator) {
-  return canvas.evaluate((element: HTMLCanvasElement) => {
-    const {width, height} = element;
-    const context = new OffscreenCanvas(width, height).getContext('2d')!;
-    context.drawImage(element, 0, 0);
-    const index = new Uint32Array(context.getImageData(0, 0, width, height).data.buffer).findIndex(pixel => pixel !== 0);
-    return index < 0 ? undefined : {x: index % width, y: Math.floor(index / width)};
-  });
 }
 
 test('a failing feed shows its error and recovers on Retry while other layers keep drawing', async ({page, request}) => {
@@ -38,6 +26,15 @@ test('a failing feed shows its error and recovers on Retry while other layers ke
 
   await expect(page.getByRole('button', {name: 'Layers, 2 on', exact: true})).toBeVisible();
   await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'surface-analysis'))).toBeDefined();
+});
+
+test('a boundary layer whose file failed to download is drawn after a retry', async ({page}) => {
+  await page.route(/\/roads\..*\.mapdata$/, route => route.abort(), {times: 1});
+  const failedRequest = page.waitForEvent('requestfailed', request => request.url().endsWith('.mapdata'));
+  await page.goto('/?product=c13&layers=roads');
+  await failedRequest;
+
+  await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'roads'))).toBeDefined();
 });
 
 test('dragging a layer’s handle changes the order, which survives a reload', async ({page}) => {
@@ -113,11 +110,17 @@ test('fast scrubbing never pairs a frame with the features of another time', asy
   expect(overlaySets.map(overlays => overlays.length).filter(count => count > 1)).toEqual([]);
 });
 
-for (const layerId of ['radar-reflectivity', 'lightning-density', 'model-contours']) {
-  test(`the gridded layer ${layerId} draws on the map`, async ({page}) => {
-    await page.goto(`/?product=c13&layers=${layerId}`);
-    await setFrameCount(page, 6);
+test.describe('gridded layers', () => {
+  const layerIds = ['radar-reflectivity', 'lightning-density', 'model-contours'];
 
-    await expect.poll(() => findDrawnPixel(getLayerCanvas(page, layerId))).toBeDefined();
+  sharePage(async page => {
+    await page.goto(`/?product=c13&layers=${layerIds.join()}`);
+    await setFrameCount(page, 6);
   });
-}
+
+  for (const layerId of layerIds) {
+    test(`${layerId} draws on the map`, async ({page}) => {
+      await expect.poll(() => findDrawnPixel(getLayerCanvas(page, layerId))).toBeDefined();
+    });
+  }
+});

@@ -168,18 +168,8 @@ test('a wheel zoom completes although the padding changes during it', async ({pa
   await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.zoom).toBeCloseTo(6, 1);
 });
 
-test('the first frame is painted before any boundary data is read', async ({page}) => {
+test('the first frame shows before any boundary file is requested', async ({page}) => {
   const host = await MapPageHost.open(page, createGrayTile);
-  const eventsHandle = await host.mapFrame.evaluateHandle(() => {
-    const events: string[] = [];
-    const getElementById = document.getElementById.bind(document);
-    document.getElementById = id => {
-      events.push(id);
-      return getElementById(id);
-    };
-    CanvasRenderingContext2D.prototype.drawImage = image => void (image instanceof ImageBitmap && events.push('frame'));
-    return events;
-  });
   const url = 'c13/0/0/0/0';
 
   await host.send(
@@ -187,6 +177,19 @@ test('the first frame is painted before any boundary data is read', async ({page
     {type: 'tile', url, data: (await createGrayTile(url)).toString('base64')},
   );
 
-  await expect.poll(() => eventsHandle.jsonValue()).toContain('states.json');
-  expect((await eventsHandle.jsonValue())[0]).toBe('frame');
+  await expect.poll(() => host.getMessages('requestBoundaryFile')).not.toEqual([]);
+  expect(host.getMessages('frameShown', 'requestBoundaryFile')[0].type).toBe('frameShown');
+});
+
+test('a share waits for a boundary file that is still loading', async ({page}) => {
+  const host = await openMapPage(page, {loops: [createGrayFrames(1)]});
+  const options = {format: 'still' as const, withDrawings: false, caption: null};
+
+  await host.send({type: 'state', state: {layers: [createLayerStates(['rivers'])]}}, {type: 'share', requestId: 'loading', options});
+  await expect.poll(() => host.getMessages('shared')).toHaveLength(1);
+  await host.send({type: 'state', state: {layers: [[]]}}, {type: 'share', requestId: 'without rivers', options});
+  await expect.poll(() => host.getMessages('shared')).toHaveLength(2);
+
+  const [withRivers, withoutRivers] = host.getMessages('shared');
+  expect(withRivers.result).not.toEqual(withoutRivers.result);
 });

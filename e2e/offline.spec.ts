@@ -1,5 +1,6 @@
 import {MINUTE} from '@skyperch/domain/time';
 import {openSignedIn} from '@skyperch/e2e/support/accounts';
+import {findDrawnPixel, getLayerCanvas} from '@skyperch/e2e/support/layerCanvas';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
 import {expect, test} from '@skyperch/e2e/support/test';
 import {waitForLoop} from '@skyperch/e2e/support/viewer';
@@ -37,6 +38,16 @@ test.describe('installed website', () => {
     await waitForLoop(page, 20);
     await page.getByRole('tab', {name: 'Account'}).click();
     await expect(page.getByText(user.email)).toBeVisible();
+  });
+
+  test('a boundary layer that was never shown online is drawn offline', async ({page, context}) => {
+    await page.goto('/tools');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+    await context.setOffline(true);
+    await page.goto('/?layers=rivers');
+
+    await expect.poll(() => findDrawnPixel(getLayerCanvas(page, 'rivers'))).toBeDefined();
   });
 });
 

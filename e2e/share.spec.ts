@@ -3,7 +3,7 @@ import {decodeGif, decodeMp4, getColorDistance, getPixel, SHOULD_TEST_MP4, type 
 import {frameListSchema} from '@skyperch/domain/frames';
 import {downloadFile, dragPointer, makeLoop, pressButton, selectRadio, setFrameCount} from '@skyperch/e2e/support/field';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
-import {expect, test} from '@skyperch/e2e/support/test';
+import {expect, sharePage, test} from '@skyperch/e2e/support/test';
 import sharp from 'sharp';
 
 const FRAME_COUNT = 6;
@@ -14,7 +14,7 @@ const LINE = {left: 100, right: 260, y: 420};
 /** The caption's layout, in points from its top left. */
 const CAPTION = {height: 52, left: 12, title: {fontSize: 15, baseline: 22}, time: {fontSize: 13, baseline: 41}};
 
-test.beforeEach(async ({page}) => {
+sharePage(async page => {
   await page.goto('/?product=c13&layers=states');
   await pressButton(page, 'Pause');
   await setFrameCount(page, FRAME_COUNT);
@@ -26,8 +26,10 @@ test.beforeEach(async ({page}) => {
   await dragPointer(page, [LINE.left, LINE.y], [LINE.right, LINE.y]);
   await expect(page.getByRole('button', {name: 'Undo'})).toBeEnabled();
   await pressButton(page, 'Done');
-  await pressButton(page, 'Share');
 });
+
+test.beforeEach(({page}) => pressButton(page, 'Share'));
+test.afterEach(({page}) => pressButton(page, 'Close Share'));
 
 function getPixelRatio(animation: DecodedAnimation) {
   return animation.width / SCREEN_SIZES.phone.width;

@@ -1,7 +1,7 @@
 import {HOUR, MINUTE} from '@skyperch/domain/time';
 import {openSignedIn, setEntitlement, signIn} from '@skyperch/e2e/support/accounts';
 import {SCREEN_SIZES} from '@skyperch/e2e/support/screenSizes';
-import {expect, test} from '@skyperch/e2e/support/test';
+import {expect, sharePage, test} from '@skyperch/e2e/support/test';
 import {getLoopSlider, waitForLoop} from '@skyperch/e2e/support/viewer';
 import {randomUUID} from 'node:crypto';
 
@@ -31,7 +31,7 @@ test('acceptance 4: stepping back as a free user stops at the 6 h boundary', asy
   await page.goto(INFRARED_PATH);
   await waitForLoop(page);
   const boundaryNotice = page.getByText('The free archive ends 6 hours back.');
-  while (!(await boundaryNotice.isVisible())) await page.keyboard.press('ArrowLeft');
+  while (!(await boundaryNotice.isVisible())) await page.keyboard.press('ArrowLeft', {delay: 50});
   await getButton(page, 'Step back').click();
 
   const {archiveStart} = await frameList;
@@ -56,27 +56,30 @@ test('acceptance 5: a Pro loop of 48 h on Full Disk has at most 100 frames withi
   await waitForLoop(page, 100);
 });
 
-test('one tap returns from the archive to the live loop', async ({page}) => {
-  await page.goto(INFRARED_PATH);
-  await waitForLoop(page, 20);
-  await getLoopSlider(page).click({position: {x: 1, y: 22}});
-  await getButton(page, 'Step back').click();
-  await getButton(page, 'Back to live').click();
+test.describe('on the first frame of the loop', () => {
+  sharePage(page => page.goto(INFRARED_PATH));
 
-  await expect(getButton(page, 'Pause')).toBeVisible();
-  await expect(page.getByTestId('frame-time')).toHaveText(/· \d+ min ago/);
-});
+  test.beforeEach(async ({page}) => {
+    await waitForLoop(page, 20);
+    await getLoopSlider(page).click({position: {x: 1, y: 22}});
+  });
 
-test('Space and the arrow keys control the loop, also after a click on the map', async ({page}) => {
-  await page.goto(INFRARED_PATH);
-  await waitForLoop(page, 20);
-  await getLoopSlider(page).click({position: {x: 1, y: 22}});
-  await page.mouse.click(150, 450);
+  test('one tap returns from the archive to the live loop', async ({page}) => {
+    await getButton(page, 'Step back').click();
+    await getButton(page, 'Back to live').click();
 
-  await page.keyboard.press('ArrowRight');
-  await expect(getLoopSlider(page)).toHaveAttribute('aria-valuenow', /^[23]$/);
-  await page.keyboard.press('Space');
-  await expect(getButton(page, 'Pause')).toBeVisible();
+    await expect(getButton(page, 'Pause')).toBeVisible();
+    await expect(page.getByTestId('frame-time')).toHaveText(/· \d+ min ago/);
+  });
+
+  test('Space and the arrow keys control the loop, also after a click on the map', async ({page}) => {
+    await page.mouse.click(150, 450);
+
+    await page.keyboard.press('ArrowRight');
+    await expect(getLoopSlider(page)).toHaveAttribute('aria-valuenow', /^[23]$/);
+    await page.keyboard.press('Space');
+    await expect(getButton(page, 'Pause')).toBeVisible();
+  });
 });
 
 test('picker choices go into the URL and are restored at the next launch', async ({page}) => {

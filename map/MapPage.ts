@@ -1,5 +1,6 @@
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
 import {BoundaryDelay} from '@skyperch/map/boundaries/BoundaryDelay';
+import {BoundaryFileStore} from '@skyperch/map/boundaries/BoundaryFileStore';
 import type {Send} from '@skyperch/map/bridge';
 import {Camera} from '@skyperch/map/camera/Camera';
 import type {CameraPosition} from '@skyperch/map/camera/viewState';
@@ -43,6 +44,7 @@ const INITIAL_STATE: PageState = {
 export class MapPage {
   private state = INITIAL_STATE;
   private readonly tiles: TileStore;
+  private readonly boundaryFiles: BoundaryFileStore;
   private readonly paneGrid: PaneGrid;
   private readonly camera: Camera;
   private readonly loop: Loop;
@@ -50,10 +52,18 @@ export class MapPage {
   private readonly boundaryDelay = new BoundaryDelay(() => this.showBoundaries());
 
   constructor(private readonly send: Send) {
+    // The satellite is unknown until the first `state` message, and the page may have no size yet.
+    document.body.hidden = true;
     this.tiles = new TileStore(send);
+    this.boundaryFiles = new BoundaryFileStore(send);
     const bitmaps = new BitmapCache(this.tiles, MAX_DECODED_BYTES);
     const layout = this.getLayout(createProjection(this.state.satellite));
-    this.paneGrid = new PaneGrid(document.body, layout, bitmaps, {onNewPane: pane => addGestures(pane, send), onMove: () => this.camera.handleMove()});
+    this.paneGrid = new PaneGrid(
+      document.body,
+      layout,
+      {bitmaps, boundaryFiles: this.boundaryFiles},
+      {onNewPane: pane => addGestures(pane, send), onMove: () => this.camera.handleMove()},
+    );
     this.loop = new Loop(
       this.tiles,
       bitmaps,
@@ -62,8 +72,6 @@ export class MapPage {
     );
     this.camera = new Camera(this.paneGrid, {onIdle: () => this.handleCameraIdle(), onMoveEnd: (position, byUser) => this.reportCamera(position, byUser)});
     this.shares = new ShareJobs(send);
-    // The satellite is unknown until the first `state` message.
-    document.body.hidden = true;
     window.addEventListener('resize', () => this.arrange(this.paneGrid.projection));
   }
 
@@ -83,12 +91,21 @@ export class MapPage {
         return this.loop.seek(message.scanTime);
       case 'tile':
         return this.tiles.receive(message.url, message.data);
-      case 'retryTiles':
+      case 'boundaryFile':
+        return this.boundaryFiles.receiveFile(message.name, message.text);
+      case 'retryRequests':
+        this.boundaryFiles.retryFailedFiles();
         return this.tiles.retry();
       case 'unproject':
         return this.send({type: 'unprojected', requestId: message.requestId, positions: this.paneGrid.toPositions(message.points)});
       case 'share':
-        return void this.shares.start(message.requestId, message.options, {paneGrid: this.paneGrid, loop: this.loop, tiles: this.tiles, state: this.state});
+        return void this.shares.start(message.requestId, message.options, {
+          paneGrid: this.paneGrid,
+          loop: this.loop,
+          tiles: this.tiles,
+          boundaryFiles: this.boundaryFiles,
+          state: this.state,
+        });
       case 'cancelShare':
         return this.shares.cancel(message.requestId);
     }

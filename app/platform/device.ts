@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {readBrowserAsset, readPhoneAsset, type ReadTextAsset} from '@skyperch/app/platform/assets';
 import {listenForEscape, onHardwareBack, type OnBack} from '@skyperch/app/platform/backAction';
 import {watchConnectivity, type WatchConnectivity} from '@skyperch/app/platform/connectivity';
 import {browserCacheDirectory} from '@skyperch/app/platform/fileCache/browserCacheDirectory';
@@ -37,6 +38,7 @@ export interface Device {
   captureView: CaptureView;
   addShortcuts: AddShortcuts;
   cacheDirectory: CacheDirectory;
+  readTextAsset: ReadTextAsset;
   MapHost: ComponentType<MapHostProps>;
 }
 
@@ -51,6 +53,7 @@ function createPhone(): Device {
     captureView,
     addShortcuts: ignoreShortcuts,
     cacheDirectory: openPhoneCacheDirectory(),
+    readTextAsset: readPhoneAsset,
     MapHost: WebViewHost,
   };
 }
@@ -67,6 +70,7 @@ function createBrowser(): Device {
     captureView,
     addShortcuts: listenForShortcuts(),
     cacheDirectory: browserCacheDirectory,
+    readTextAsset: readBrowserAsset,
     MapHost: IframeHost,
   };
 }

@@ -6,7 +6,7 @@ import {generateSW} from 'workbox-build';
 
 const EXPORT_DIRECTORY = 'dist';
 const WORKER_FILE_NAME = 'service-worker.js';
-// The bundle embeds the map page and its boundary data, which exceeds Workbox's 2 MiB default.
+// The bundle exceeds Workbox's 2 MiB default.
 const MAX_PRECACHED_FILE_BYTES = 32 * 2 ** 20;
 
 function listScreenPaths(screens) {
@@ -23,7 +23,7 @@ async function injectRegistration() {
 await injectRegistration();
 const {warnings} = await generateSW({
   globDirectory: EXPORT_DIRECTORY,
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,ico,mapdata}'],
   // The default ignores node_modules, which is part of the exported fonts' paths.
   globIgnores: [],
   swDest: join(EXPORT_DIRECTORY, WORKER_FILE_NAME),

@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
 
 const EXPORT_DIRECTORY = 'dist';
-const COMPRESSIBLE_FILE = /\.(html|js|css|ttf)$/;
+const COMPRESSIBLE_FILE = /\.(html|js|css|ttf|mapdata)$/;
 // The default quality of 11 takes longer than the export itself.
 const BROTLI_OPTIONS = {params: {[constants.BROTLI_PARAM_QUALITY]: 6}};
 

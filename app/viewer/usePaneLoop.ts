@@ -40,7 +40,7 @@ export function usePaneLoop(index: number): PaneLoop {
   const stuckAt = isStuck && list ? dataUpdatedAt : undefined;
 
   useEffect(() => {
-    if (index === 0) viewer.map.send({type: 'retryTiles'});
+    if (index === 0) viewer.map.send({type: 'retryRequests'});
   }, [viewer, index, dataUpdatedAt]);
 
   // A saved list may be longer than the tier now allows.

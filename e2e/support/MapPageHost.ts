@@ -1,12 +1,13 @@
-import type {Frame, Page} from '@playwright/test';
+import {expect, type Frame, type Page} from '@playwright/test';
+import type {BoundaryFileName} from '@skyperch/map/messages/boundaryFiles';
 import {fromPageSchema, type FromPage} from '@skyperch/map/messages/fromPage';
 import type {ToPage} from '@skyperch/map/messages/toPage';
-import {buildPage} from '@skyperch/map/scripts/buildPage';
+import {readFile} from 'node:fs/promises';
 
 /** Resolves to null for a failed download. */
 export type TileLoader = (url: string) => Promise<Buffer | null>;
 
-/** Hosts the map page in a sandboxed iframe without the app. It serves the page's tile requests and records its messages. */
+/** Hosts the built map page in a sandboxed iframe without the app. It serves the page's requests and records its messages. */
 export class MapPageHost {
   sentTileBytes = 0;
   private readonly messages: FromPage[] = [];
@@ -19,15 +20,10 @@ export class MapPageHost {
   static async open(page: Page, loadTile: TileLoader): Promise<MapPageHost> {
     const host = new MapPageHost(page, loadTile);
     await page.exposeFunction('receiveMessage', (text: string) => host.receiveMessage(fromPageSchema.parse(JSON.parse(text))));
-    await page.setContent('<iframe sandbox="allow-scripts" style="position: fixed; inset: 0; width: 100%; height: 100%; border: 0"></iframe>');
-    await page.addScriptTag({content: "addEventListener('message', event => receiveMessage(event.data))"});
-    await page.locator('iframe').evaluate(
-      async (iframe, html) => {
-        iframe.setAttribute('srcdoc', html);
-        await new Promise(resolve => addEventListener('message', resolve, {once: true}));
-      },
-      await buildPage(),
-    );
+    await page.goto(new URL('mapPageHost.html', import.meta.url).href);
+    // A sandboxed iframe runs in another process, which can learn its size after the load event.
+    await host.mapFrame.waitForFunction(() => innerWidth > 0);
+    await expect.poll(() => host.getMessages('ready')).toHaveLength(1);
     return host;
   }
 
@@ -42,15 +38,24 @@ export class MapPageHost {
     );
   }
 
-  getMessages<Type extends FromPage['type']>(type: Type): Extract<FromPage, {type: Type}>[] {
-    return this.messages.filter((message): message is Extract<FromPage, {type: Type}> => message.type === type);
+  getMessages<Type extends FromPage['type']>(...types: Type[]): Extract<FromPage, {type: Type}>[] {
+    return this.messages.filter((message): message is Extract<FromPage, {type: Type}> => types.some(type => type === message.type));
   }
 
   private async receiveMessage(message: FromPage): Promise<void> {
     this.messages.push(message);
-    if (message.type !== 'requestTile') return;
-    const tile = await this.loadTile(message.url);
+    if (message.type === 'requestTile') await this.sendTile(message.url);
+    if (message.type === 'requestBoundaryFile') await this.sendBoundaryFile(message.name);
+  }
+
+  private async sendTile(url: string): Promise<void> {
+    const tile = await this.loadTile(url);
     this.sentTileBytes += tile?.length ?? 0;
-    await this.send({type: 'tile', url: message.url, data: tile?.toString('base64') ?? null});
+    await this.send({type: 'tile', url, data: tile?.toString('base64') ?? null});
+  }
+
+  private async sendBoundaryFile(name: BoundaryFileName): Promise<void> {
+    const text = await readFile(new URL(import.meta.resolve(`@skyperch/map/data/${name}.mapdata`)), 'utf8');
+    await this.send({type: 'boundaryFile', name, text});
   }
 }

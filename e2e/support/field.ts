@@ -70,6 +70,10 @@ export async function findScreenPoint(page: Page, target: LatLon): Promise<Scree
   return [x, y];
 }
 
+export async function tapMap(page: Page, position: LatLon): Promise<void> {
+  await page.mouse.click(...(await findScreenPoint(page, position)));
+}
+
 /** Makes a loop in the open Share sheet, and waits until it can be downloaded. */
 export async function makeLoop(page: Page, formatName: 'GIF' | 'MP4'): Promise<void> {
   await selectRadio(page, formatName);

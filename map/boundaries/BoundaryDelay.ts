@@ -2,7 +2,7 @@ import {SECOND} from '@skyperch/domain/time';
 
 const FIRST_FRAME_TIMEOUT = SECOND;
 
-/** Delays the boundaries, which are slow to parse and project, until the first frame is on screen or FIRST_FRAME_TIMEOUT has passed. */
+/** Delays the boundaries, which are slow to load and project, until the first frame is on screen or FIRST_FRAME_TIMEOUT has passed. */
 export class BoundaryDelay {
   private timer?: ReturnType<typeof setTimeout>;
   private hasEnded = false;
@@ -20,8 +20,6 @@ export class BoundaryDelay {
   private end(): void {
     if (this.hasEnded) return;
     this.hasEnded = true;
-    // The boundary data follows the script in the document.
-    if (document.readyState === 'loading') document.addEventListener('DOMContentLoaded', this.onEnd);
-    else this.onEnd();
+    this.onEnd();
   }
 }

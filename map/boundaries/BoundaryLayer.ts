@@ -22,6 +22,7 @@ const LABEL_WRITERS = {city: queueCityLabel, grid: queueGridLabel};
 export class BoundaryLayer extends CanvasLayer {
   /** Wide, because boundaries are slow to paint and do not change between steps. */
   protected readonly movingMargin = 144;
+  private readonly handleFileChange = (): void => this.invalidate();
 
   constructor(
     grid: GridContext,
@@ -45,7 +46,11 @@ export class BoundaryLayer extends CanvasLayer {
   }
 
   private paintLevel(surface: Surface, {read, line, fill, label}: DetailLevel): void {
-    const visibleFeatures = getProjectedFeatures(read, this.grid.projection).filter(({geometry}) => intersectsExtent(geometry, surface.extent));
+    const {boundaryFiles, projection} = this.grid;
+    const features = getProjectedFeatures(read, boundaryFiles, projection);
+    if (!features) return boundaryFiles.addEventListener('change', this.handleFileChange, {once: true});
+
+    const visibleFeatures = features.filter(({geometry}) => intersectsExtent(geometry, surface.extent));
     const geometries: PathGeometry[] = [];
     // Reversed so that the most populous city is queued last and wins a label collision.
     for (const {geometry, name} of visibleFeatures.reverse()) {

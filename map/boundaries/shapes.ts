@@ -1,6 +1,7 @@
 import type {Shape} from '@skyperch/domain/overlays/overlay';
-import {readEmbedded} from '@skyperch/map/embedded';
+import type {BoundaryFileStore} from '@skyperch/map/boundaries/BoundaryFileStore';
 import {memoizeWeakly} from '@skyperch/map/memoize';
+import type {BoundaryFileName} from '@skyperch/map/messages/boundaryFiles';
 import {projectShape, type ProjectedShape} from '@skyperch/map/projection/geometry';
 import type {MapProjection} from '@skyperch/map/projection/projection';
 import {feature} from 'topojson-client';
@@ -11,32 +12,42 @@ export interface BoundaryFeature<Geometry = Shape> {
   name?: string;
 }
 
-export type BoundaryReader = () => BoundaryFeature[];
+/** Returns undefined until its file has loaded. */
+export type BoundaryReader = (files: BoundaryFileStore) => BoundaryFeature[] | undefined;
 
 /** Cities by the lowest zoom at which their label fits, most populous first. */
 export type CityTable = Record<number, [name: string, lon: number, lat: number][]>;
 
-export function createTopologyReader(fileName: string, objectName: string): BoundaryReader {
-  return () => {
-    const topology = JSON.parse(readEmbedded(`${fileName}.json`)) as Topology<Record<string, GeometryCollection>>;
+export function createTopologyReader(fileName: BoundaryFileName, objectName: string): BoundaryReader {
+  return files => {
+    const text = files.getText(fileName);
+    if (text === undefined) return undefined;
+    const topology = JSON.parse(text) as Topology<Record<string, GeometryCollection>>;
     return feature(topology, topology.objects[objectName]).features as BoundaryFeature[];
   };
 }
 
 export function createCityReader(zoom: number): BoundaryReader {
-  return () => (JSON.parse(readEmbedded('cities.json')) as CityTable)[zoom].map(([name, ...coordinates]) => ({name, geometry: {type: 'Point', coordinates}}));
+  return files => {
+    const text = files.getText('cities');
+    if (text === undefined) return undefined;
+    return (JSON.parse(text) as CityTable)[zoom].map(([name, ...coordinates]) => ({name, geometry: {type: 'Point', coordinates}}));
+  };
 }
 
-const getProjectingReader = memoizeWeakly((projection: MapProjection) =>
-  memoizeWeakly((read: BoundaryReader) =>
-    read().flatMap(({geometry, name}) => {
-      const projected = projectShape(geometry, projection);
-      return projected ? [{geometry: projected, name}] : [];
-    }),
-  ),
-);
+const getFeatureCache = memoizeWeakly((_projection: MapProjection) => new Map<BoundaryReader, BoundaryFeature<ProjectedShape>[]>());
 
-/** Parses and projects the features on first use. All panes share the result. */
-export function getProjectedFeatures(read: BoundaryReader, projection: MapProjection): BoundaryFeature<ProjectedShape>[] {
-  return getProjectingReader(projection)(read);
+function projectFeatures(features: BoundaryFeature[], projection: MapProjection): BoundaryFeature<ProjectedShape>[] {
+  return features.flatMap(({geometry, name}) => {
+    const projected = projectShape(geometry, projection);
+    return projected ? [{geometry: projected, name}] : [];
+  });
+}
+
+/** Parses and projects the features on first use. All panes share the result. Returns undefined until the file has loaded. */
+export function getProjectedFeatures(read: BoundaryReader, files: BoundaryFileStore, projection: MapProjection): BoundaryFeature<ProjectedShape>[] | undefined {
+  const cache = getFeatureCache(projection);
+  const features = cache.has(read) ? undefined : read(files);
+  if (features) cache.set(read, projectFeatures(features, projection));
+  return cache.get(read);
 }

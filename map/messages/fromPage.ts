@@ -1,4 +1,5 @@
 import {latLonSchema} from '@skyperch/domain/geo/coordinates';
+import {boundaryFileNameSchema} from '@skyperch/map/messages/boundaryFiles';
 import {shareResultSchema} from '@skyperch/map/messages/share';
 import * as z from 'zod';
 
@@ -17,6 +18,7 @@ export const fromPageSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('cancelTile'), url: z.string()}),
   /** The tile could not be decoded, so the app should evict it from its cache. */
   z.object({type: z.literal('tileCorrupt'), url: z.string()}),
+  z.object({type: z.literal('requestBoundaryFile'), name: boundaryFileNameSchema}),
 
   /** `paneTimes` holds the scan that each pane shows. */
   z.object({type: z.literal('frameShown'), scanTime: z.string(), paneTimes: z.array(z.string().nullable())}),

@@ -1,5 +1,6 @@
 import {bboxSchema, latLonSchema} from '@skyperch/domain/geo/coordinates';
 import type {OverlayFeature} from '@skyperch/domain/overlays/overlay';
+import {boundaryFileNameSchema} from '@skyperch/map/messages/boundaryFiles';
 import {shareOptionsSchema} from '@skyperch/map/messages/share';
 import {mapStateSchema} from '@skyperch/map/messages/state';
 import * as z from 'zod';
@@ -22,8 +23,10 @@ export const toPageSchema = z.discriminatedUnion('type', [
 
   /** The response to `requestTile`. `data` is base64, or null if the download failed. */
   z.object({type: z.literal('tile'), url: z.string(), data: z.string().nullable()}),
-  /** Makes the page request its failed tiles again. */
-  z.object({type: z.literal('retryTiles')}),
+  /** The response to `requestBoundaryFile`. `text` is null if the file could not be read. */
+  z.object({type: z.literal('boundaryFile'), name: boundaryFileNameSchema, text: z.string().nullable()}),
+  /** Makes the page request its failed tiles and boundary files again. */
+  z.object({type: z.literal('retryRequests')}),
 
   /** `points` are x and y from the page's top left. All are unprojected in the pane that contains the first. */
   z.object({type: z.literal('unproject'), requestId: z.string(), points: z.array(z.tuple([z.number(), z.number()]))}),

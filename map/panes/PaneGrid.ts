@@ -6,7 +6,7 @@ import type {Padding} from '@skyperch/map/messages/state';
 import type {PageState} from '@skyperch/map/pageState';
 import {LayerPool} from '@skyperch/map/panes/LayerPool';
 import {Pane} from '@skyperch/map/panes/Pane';
-import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
+import type {GridContext} from '@skyperch/map/panes/paneContext';
 import type {Viewport} from '@skyperch/map/pictures/tileRegions';
 import type {MapProjection} from '@skyperch/map/projection/projection';
 import {createEmpty, extend} from 'ol/extent.js';
@@ -39,7 +39,7 @@ export class PaneGrid {
   constructor(
     private readonly container: HTMLElement,
     public layout: Layout,
-    private readonly bitmaps: BitmapCache,
+    private readonly stores: Pick<GridContext, 'bitmaps' | 'boundaryFiles'>,
     private readonly listener?: PaneGridListener,
   ) {
     this.layerPool = this.createLayerPool(layout.projection);
@@ -109,7 +109,7 @@ export class PaneGrid {
   private createLayerPool(projection: MapProjection): LayerPool {
     return new LayerPool({
       projection,
-      bitmaps: this.bitmaps,
+      ...this.stores,
       isCameraMoving: () => this.isMoving(),
       getVisibleExtent: () => this.getViewports().reduce((union, {extent}) => extend(union, extent), createEmpty()),
       invalidatePanes: () => this.panes.forEach(pane => pane.canvas.invalidate()),

@@ -1,3 +1,4 @@
+import type {BoundaryFileStore} from '@skyperch/map/boundaries/BoundaryFileStore';
 import type {BitmapCache} from '@skyperch/map/pictures/BitmapCache';
 import type {MapProjection} from '@skyperch/map/projection/projection';
 import type {Extent} from 'ol/extent.js';
@@ -6,6 +7,7 @@ import type {Extent} from 'ol/extent.js';
 export interface GridContext {
   projection: MapProjection;
   bitmaps: BitmapCache;
+  boundaryFiles: BoundaryFileStore;
   isCameraMoving: () => boolean;
   /** The union of the panes' extents, which differ by their padding. */
   getVisibleExtent: () => Extent;

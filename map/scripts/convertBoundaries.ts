@@ -31,8 +31,8 @@ async function readNaturalEarth(name: string): Promise<Row[]> {
 
 async function writeDataFile(name: string, data: unknown): Promise<void> {
   const text = JSON.stringify(data);
-  await writeFile(join(import.meta.dirname, `../data/${name}.json`), text);
-  console.log(`${name}.json: ${Math.round(text.length / 1000)} kB`);
+  await writeFile(join(import.meta.dirname, `../data/${name}.mapdata`), text);
+  console.log(`${name}.mapdata: ${Math.round(text.length / 1000)} kB`);
 }
 
 function selectGeometries(rows: Row[], predicate: (attributes: Attributes) => boolean = () => true): Geometry[] {

@@ -1,5 +1,6 @@
 import type {PixelBox} from '@skyperch/domain/frames';
 import {roundToEven} from '@skyperch/domain/videoExport';
+import type {BoundaryFileStore} from '@skyperch/map/boundaries/BoundaryFileStore';
 import {createContext} from '@skyperch/map/canvas';
 import type {Step} from '@skyperch/map/loop/steps';
 import {getVisiblePictures} from '@skyperch/map/loop/tilePlan';
@@ -18,6 +19,7 @@ import {COLORS, DIVIDER_WIDTH} from '@skyperch/map/theme';
 export interface ShareSource {
   paneGrid: PaneGrid;
   tiles: TileStore;
+  boundaryFiles: BoundaryFileStore;
   state: PageState;
 }
 
@@ -29,12 +31,13 @@ export class ShareRenderer {
   readonly paneGrid: PaneGrid;
   private readonly container = document.createElement('div');
   private readonly bitmaps: BitmapCache;
+  private readonly boundaryFiles: BoundaryFileStore;
   private readonly context: CanvasRenderingContext2D;
   private readonly state: PageState;
   private readonly captionHeight: number;
 
   constructor(
-    {paneGrid, tiles, state}: ShareSource,
+    {paneGrid, tiles, boundaryFiles, state}: ShareSource,
     private readonly options: ShareOptions,
     steps: Step[],
   ) {
@@ -56,7 +59,8 @@ export class ShareRenderer {
     this.container.style.visibility = 'hidden';
     document.body.append(this.container);
     this.bitmaps = new BitmapCache(tiles, 0);
-    this.paneGrid = new PaneGrid(this.container, {...layout, pixelRatio: this.scale}, this.bitmaps);
+    this.boundaryFiles = boundaryFiles;
+    this.paneGrid = new PaneGrid(this.container, {...layout, pixelRatio: this.scale}, {bitmaps: this.bitmaps, boundaryFiles});
     this.paneGrid.setViewState(viewState);
     // `drawPane` merges the layers directly into the share's canvas.
     for (const pane of this.paneGrid.panes) pane.canvas.layer.setVisible(false);
@@ -87,9 +91,12 @@ export class ShareRenderer {
   private async draw(step: Step, imageryOperation: GlobalCompositeOperation): Promise<CanvasRenderingContext2D> {
     await Promise.all(this.bitmaps.prepare(getVisiblePictures([step], this.paneGrid.getViewports())));
     this.paneGrid.show(step, this.state);
-    this.context.fillStyle = COLORS.space;
-    this.context.fillRect(0, 0, this.size.width, this.size.height);
-    for (const pane of this.paneGrid.panes) this.drawPane(pane, imageryOperation);
+    this.drawPanes(imageryOperation);
+    // Drawing requests the boundary files that have not loaded yet.
+    while (this.boundaryFiles.hasPendingFiles()) {
+      await this.boundaryFiles.waitForChange();
+      this.drawPanes(imageryOperation);
+    }
 
     const {caption} = this.options;
     if (caption) {
@@ -97,6 +104,12 @@ export class ShareRenderer {
       this.context.drawImage(captionCanvas, 0, this.size.height - this.captionHeight);
     }
     return this.context;
+  }
+
+  private drawPanes(imageryOperation: GlobalCompositeOperation): void {
+    this.context.fillStyle = COLORS.space;
+    this.context.fillRect(0, 0, this.size.width, this.size.height);
+    for (const pane of this.paneGrid.panes) this.drawPane(pane, imageryOperation);
   }
 
   private drawPane(pane: Pane, imageryOperation: GlobalCompositeOperation): void {

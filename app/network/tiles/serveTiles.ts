@@ -22,7 +22,7 @@ export function serveTiles(map: MapLink, tiles: TileLoader): () => void {
   }
 
   function retryIf(canLoad: boolean): void {
-    if (canLoad) map.send({type: 'retryTiles'});
+    if (canLoad) map.send({type: 'retryRequests'});
   }
 
   const subscriptions = [

@@ -30,6 +30,7 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
     captureView: () => Promise.resolve(''),
     addShortcuts: ignoreShortcuts,
     cacheDirectory: createMemoryDirectory(),
+    readTextAsset: () => Promise.resolve('{}'),
     MapHost: createTestMapPage().MapHost,
     ...overrides,
   };
