@@ -16,6 +16,8 @@ const createProject = platform => ({
   testMatch: ['**/*.test.ts?(x)'],
   transformIgnorePatterns: [...presetIgnorePatterns, ...PRECOMPILED_PATTERNS],
   transform: {'\\.mjs$': 'babel-jest', '\\.mapdata$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  // Global lookups are slow in Jest's sandbox, and React's development build makes many of them.
+  sandboxInjectedGlobals: ['Object'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/app/testing/setUpJest.ts'],
   // The worklets library ships this to pick its own files that need no native code.

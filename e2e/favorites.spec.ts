@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {call, testFavorite} from '@skyperch/dev/accounts/backendClient';
 import {bboxContains} from '@skyperch/domain/geo/coordinates';
 import {openSignedIn, setEntitlement, signIn} from '@skyperch/e2e/support/accounts';
-import {expect, test} from '@skyperch/e2e/support/test';
+import {expect, sharePage, test} from '@skyperch/e2e/support/test';
 
 const getCards = (page: Page) => page.getByTestId('favorite-card');
 const clickButton = (page: Page, name: string) => page.getByRole('button', {name, exact: true}).click();
@@ -82,24 +82,25 @@ test('a favorite saved offline is uploaded on reconnect', async ({page, context}
   expect(await (await upload).json()).toMatchObject({name: 'Dryline'});
 });
 
-test('dragging a handle reorders favorites', async ({page}) => {
-  await openWithProFavorites(page, ['Plains', 'Gulf', 'Rockies']);
-  await expect(getCards(page).locator('img')).toHaveCount(3);
-  const firstHandle = (await page.getByTestId('drag-handle').first().boundingBox())!;
+test.describe('with three favorites', () => {
+  sharePage(page => openWithProFavorites(page, ['Plains', 'Gulf', 'Rockies']));
 
-  await page.getByTestId('drag-handle').last().hover();
-  await page.mouse.down();
-  await page.mouse.move(firstHandle.x + firstHandle.width / 2, firstHandle.y, {steps: 20});
-  await expect.poll(async () => (await getCards(page).first().boundingBox())!.y).toBeGreaterThan(firstHandle.y);
-  await page.mouse.up();
+  test('dragging a handle reorders favorites', async ({page}) => {
+    await expect(getCards(page).locator('img')).toHaveCount(3);
+    const firstHandle = (await page.getByTestId('drag-handle').first().boundingBox())!;
 
-  await expect(getCards(page)).toContainText(['Rockies', 'Plains', 'Gulf']);
-});
+    await page.getByTestId('drag-handle').last().hover();
+    await page.mouse.down();
+    await page.mouse.move(firstHandle.x + firstHandle.width / 2, firstHandle.y, {steps: 20});
+    await expect.poll(async () => (await getCards(page).first().boundingBox())!.y).toBeGreaterThan(firstHandle.y);
+    await page.mouse.up();
 
-test('a favorite shows its newest frame as a thumbnail', async ({page}) => {
-  await openWithProFavorites(page, ['Plains']);
+    await expect(getCards(page)).toContainText(['Rockies', 'Plains', 'Gulf']);
+  });
 
-  await expect(getCards(page).locator('img')).toHaveJSProperty('naturalWidth', 625);
+  test('a favorite shows its newest frame as a thumbnail', async ({page}) => {
+    await expect(getCards(page).locator('img').first()).toHaveJSProperty('naturalWidth', 625);
+  });
 });
 
 test('a rectangle dragged on the map is saved and synced as a region', async ({page}) => {
