@@ -134,6 +134,17 @@ test('the View picker folds a long list of regions', async () => {
   expect(screen.getByText('Region 12')).toBeVisible();
 });
 
+test('the View picker sorts numbers in region names by value', async () => {
+  const {records} = await launchSignedInApp('pro');
+  act(() => {
+    for (const name of ['Day 10', 'Day 2']) records.addRecord('regions', {id: randomUUID(), name, bbox: [-103, 34, -93, 40]});
+  });
+
+  await pressText('CONUS');
+
+  expect(screen.getAllByText(/^Day \d+$/)[0]).toHaveTextContent('Day 2');
+});
+
 describe('Region editor', () => {
   async function openEditor() {
     const mapPage = createTestMapPage();
