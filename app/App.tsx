@@ -1,5 +1,6 @@
 import {NavigationContainer, type DocumentTitleOptions} from '@react-navigation/native';
 import {Notices} from '@skyperch/app/components/content/Notices';
+import {Centered, Spinner} from '@skyperch/app/components/core';
 import {CrashScreen} from '@skyperch/app/components/screens/CrashScreen';
 import {NAVIGATION_THEME} from '@skyperch/app/components/screens/navigation/navigationTheme';
 import {ScreenStack} from '@skyperch/app/components/screens/navigation/ScreenStack';
@@ -25,6 +26,15 @@ const ROOT_STYLE: ViewStyle = {flex: 1, backgroundColor: COLORS.page, ...(Platfo
 
 const DOCUMENT_TITLE: DocumentTitleOptions = {formatter: (options, route) => (route?.name === 'viewer' || !options ? 'Skyperch' : `${options.title} · Skyperch`)};
 
+/** A phone's splash screen covers this. The website shows it while the fonts download. */
+function LaunchIndicator(): ReactNode {
+  return (
+    <Centered flex={1}>
+      <Spinner label="Loading Skyperch" size="large" />
+    </Centered>
+  );
+}
+
 function RunningApp({runtime}: {runtime: Runtime}): ReactNode {
   useRefetchTriggers(runtime.device);
   return (
@@ -48,7 +58,7 @@ export function createApp(openRuntime: () => Promise<Runtime>): ComponentType {
 
   function Launch(): ReactNode {
     const runtime = useLaunch(openRuntime);
-    return runtime && <RunningApp runtime={runtime} />;
+    return runtime ? <RunningApp runtime={runtime} /> : <LaunchIndicator />;
   }
 
   return function App(): ReactNode {

@@ -19,10 +19,18 @@
         height: 100%;
         flex: 1;
       }
+      #loading {
+        display: grid;
+        flex: 1;
+        place-items: center;
+        background: #0a1220;
+        color: #b8c4d6;
+        font: 16px sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>Skyperch needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="loading" role="status">Loading Skyperch…</div></div>
   </body>
 </html>

@@ -16,7 +16,8 @@ function listScreenPaths(screens) {
 // Registered in the export, not in the app: Metro's dev server has no worker file to serve.
 async function injectRegistration() {
   const indexPath = join(EXPORT_DIRECTORY, 'index.html');
-  const script = `<script>addEventListener('load', () => navigator.serviceWorker?.register('/${WORKER_FILE_NAME}'))</script>`;
+  // The delay equals the page's load time, so that on a weak signal precaching does not compete with the first loop.
+  const script = `<script>addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('/${WORKER_FILE_NAME}'), performance.now()))</script>`;
   await writeFile(indexPath, (await readFile(indexPath, 'utf8')).replace('</body>', `${script}</body>`));
 }
 
