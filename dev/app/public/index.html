@@ -12,7 +12,9 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
+        background: #0a1220;
       }
       #root {
         display: flex;
@@ -23,7 +25,6 @@
         display: grid;
         flex: 1;
         place-items: center;
-        background: #0a1220;
         color: #b8c4d6;
         font: 16px sans-serif;
       }
