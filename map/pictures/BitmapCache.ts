@@ -83,7 +83,7 @@ export class BitmapCache {
 
   private async decodeRegion({url, crop, width, height, extent}: TileRegion): Promise<GeoreferencedBitmap | null> {
     try {
-      const bitmap = await createImageBitmap(this.tiles.get(url) as Blob, crop.left, crop.top, crop.width, crop.height, {resizeWidth: width, resizeHeight: height});
+      const bitmap = await createImageBitmap(this.tiles.getBlob(url) as Blob, crop.left, crop.top, crop.width, crop.height, {resizeWidth: width, resizeHeight: height});
       return {bitmap, extent};
     } catch {
       this.tiles.markCorrupt(url);

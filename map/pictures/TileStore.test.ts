@@ -1,5 +1,5 @@
 import type {FromPage} from '@skyperch/map/messages/fromPage';
-import {TileStore} from '@skyperch/map/pictures/TileStore';
+import {MAX_READS_PER_BLOB, TileStore} from '@skyperch/map/pictures/TileStore';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 
 function createStore() {
@@ -56,4 +56,11 @@ test('requests a failed tile again only on retry', () => {
   expect(getRequestedUrls()).toEqual(['a']);
   store.retry();
   expect(getRequestedUrls()).toEqual(['a', 'a']);
+});
+
+test('a Blob is replaced by one with the same bytes after MAX_READS_PER_BLOB reads', async () => {
+  const {store} = createStore();
+  store.receive('a', btoa('tile'));
+  const blobs = new Set(Array.from({length: MAX_READS_PER_BLOB + 1}, () => store.getBlob('a')));
+  expect(await Promise.all([...blobs].map(blob => blob.text()))).toEqual(['tile', 'tile']);
 });

@@ -5,10 +5,16 @@ import {toByteArray} from 'base64-js';
 const MAX_CONCURRENT_REQUESTS = 4;
 const PRIORITY_TIMEOUT = 2 * SECOND;
 const MAX_UNUSED_BYTES = 32 * 2 ** 20;
+/**
+ * Chromium retains about 600 bytes for each read of a Blob until the Blob is collected, so a tile's Blob is periodically replaced by a slice of itself.
+ * Slicing on every read makes the loop's steps late.
+ */
+export const MAX_READS_PER_BLOB = 16;
 
 /** Requests tiles from the app and stores them encoded. Dispatches `change` when a tile loads or fails, or the required set changes. */
 export class TileStore extends EventTarget {
   private readonly blobs = new Map<string, Blob>();
+  private readonly readCounts = new WeakMap<Blob, number>();
   private readonly inFlight = new Set<string>();
   private readonly failed = new Set<string>();
   private urgent: string[] = [];
@@ -52,8 +58,13 @@ export class TileStore extends EventTarget {
     this.processQueue();
   }
 
-  get(url: string): Blob | undefined {
-    return this.blobs.get(url);
+  getBlob(url: string): Blob | undefined {
+    const blob = this.blobs.get(url);
+    if (!blob) return undefined;
+    const readCount = (this.readCounts.get(blob) ?? 0) + 1;
+    this.readCounts.set(blob, readCount);
+    if (readCount === MAX_READS_PER_BLOB) this.blobs.set(url, blob.slice());
+    return blob;
   }
 
   isLoaded = (url: string): boolean => this.blobs.has(url);
