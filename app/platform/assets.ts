@@ -1,6 +1,10 @@
+import {MINUTE} from '@skyperch/domain/time';
 import axios from 'axios';
 import {Asset} from 'expo-asset';
 import {File} from 'expo-file-system';
+
+/** Long enough for the largest asset on a weak signal. Without it, a stalled download would never be retried. */
+const DOWNLOAD_TIMEOUT = MINUTE;
 
 /** What importing an asset gives: an id on a phone, a URL in a browser. */
 export type AssetModule = number | string;
@@ -13,4 +17,7 @@ export const readPhoneAsset: ReadTextAsset = async assetModule => {
   return new File(localUri ?? uri).text();
 };
 
-export const readBrowserAsset: ReadTextAsset = async assetModule => (await axios.get<string>(Asset.fromModule(assetModule).uri, {responseType: 'text'})).data;
+export const readBrowserAsset: ReadTextAsset = async assetModule => {
+  const response = await axios.get<string>(Asset.fromModule(assetModule).uri, {responseType: 'text', timeout: DOWNLOAD_TIMEOUT});
+  return response.data;
+};
