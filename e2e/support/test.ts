@@ -24,7 +24,7 @@ export const test = base.extend({
 
 /**
  * Runs the tests of the enclosing block on one `page`, which `setUpPage` prepares once. Launching the app takes longer than most tests do.
- * Each test must leave the page fit for any other, because it can also run alone.
+ * No test may depend on another: each must also pass alone.
  */
 export function sharePage(setUpPage: (page: Page) => Promise<unknown>): void {
   let page: Page;
