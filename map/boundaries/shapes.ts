@@ -18,21 +18,19 @@ export type BoundaryReader = (files: BoundaryFileStore) => BoundaryFeature[] | u
 /** Cities by the lowest zoom at which their label fits, most populous first. */
 export type CityTable = Record<number, [name: string, lon: number, lat: number][]>;
 
-export function createTopologyReader(fileName: BoundaryFileName, objectName: string): BoundaryReader {
+function createFileReader<Content>(fileName: BoundaryFileName, listFeatures: (content: Content) => BoundaryFeature[]): BoundaryReader {
   return files => {
     const text = files.getText(fileName);
-    if (text === undefined) return undefined;
-    const topology = JSON.parse(text) as Topology<Record<string, GeometryCollection>>;
-    return feature(topology, topology.objects[objectName]).features as BoundaryFeature[];
+    return text === undefined ? undefined : listFeatures(JSON.parse(text) as Content);
   };
 }
 
+export function createTopologyReader(fileName: BoundaryFileName, objectName: string): BoundaryReader {
+  return createFileReader(fileName, (topology: Topology<Record<string, GeometryCollection>>) => feature(topology, topology.objects[objectName]).features as BoundaryFeature[]);
+}
+
 export function createCityReader(zoom: number): BoundaryReader {
-  return files => {
-    const text = files.getText('cities');
-    if (text === undefined) return undefined;
-    return (JSON.parse(text) as CityTable)[zoom].map(([name, ...coordinates]) => ({name, geometry: {type: 'Point', coordinates}}));
-  };
+  return createFileReader('cities', (cities: CityTable) => cities[zoom].map(([name, ...coordinates]) => ({name, geometry: {type: 'Point', coordinates}})));
 }
 
 const getFeatureCache = memoizeWeakly((_projection: MapProjection) => new Map<BoundaryReader, BoundaryFeature<ProjectedShape>[]>());
