@@ -168,8 +168,19 @@ test('a wheel zoom completes although the padding changes during it', async ({pa
   await expect.poll(() => host.getMessages('cameraMoved').at(-1)?.zoom).toBeCloseTo(6, 1);
 });
 
-test('the first frame shows before any boundary file is requested', async ({page}) => {
+test('the first frame is painted before any boundary file is requested', async ({page}) => {
   const host = await MapPageHost.open(page, createGrayTile);
+  const eventsHandle = await host.mapFrame.evaluateHandle(() => {
+    const events: string[] = [];
+    window.ReactNativeWebView = {
+      postMessage: text => {
+        const {type, name} = JSON.parse(text);
+        if (type === 'requestBoundaryFile') events.push(name);
+      },
+    };
+    CanvasRenderingContext2D.prototype.drawImage = image => void (image instanceof ImageBitmap && events.push('frame'));
+    return events;
+  });
   const url = 'c13/0/0/0/0';
 
   await host.send(
@@ -177,8 +188,8 @@ test('the first frame shows before any boundary file is requested', async ({page
     {type: 'tile', url, data: (await createGrayTile(url)).toString('base64')},
   );
 
-  await expect.poll(() => host.getMessages('requestBoundaryFile')).not.toEqual([]);
-  expect(host.getMessages('frameShown', 'requestBoundaryFile')[0].type).toBe('frameShown');
+  await expect.poll(() => eventsHandle.jsonValue()).toContain('states');
+  expect((await eventsHandle.jsonValue())[0]).toBe('frame');
 });
 
 test('a share waits for a boundary file that is still loading', async ({page}) => {

@@ -38,8 +38,8 @@ export class MapPageHost {
     );
   }
 
-  getMessages<Type extends FromPage['type']>(...types: Type[]): Extract<FromPage, {type: Type}>[] {
-    return this.messages.filter((message): message is Extract<FromPage, {type: Type}> => types.some(type => type === message.type));
+  getMessages<Type extends FromPage['type']>(type: Type): Extract<FromPage, {type: Type}>[] {
+    return this.messages.filter((message): message is Extract<FromPage, {type: Type}> => message.type === type);
   }
 
   private async receiveMessage(message: FromPage): Promise<void> {
